@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const DATABASE_TEST_TIMEOUT_MS = 120_000;
+
+export default defineConfig({
+  resolve: { tsconfigPaths: true },
+  test: {
+    setupFiles: ['test/support/seedPropertyTests.ts'],
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{domain,src,server,dev}/**/*.test.ts', 'test/app/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'database',
+          include: ['test/{server,simulation}/**/*.test.ts'],
+          testTimeout: DATABASE_TEST_TIMEOUT_MS,
+          hookTimeout: DATABASE_TEST_TIMEOUT_MS,
+        },
+      },
+    ],
+  },
+});
