@@ -1,0 +1,3 @@
+export const LEDGER_ERROR_STATUSES = {
+  too_many_changes: 413,
+} as const;
