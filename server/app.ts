@@ -1,0 +1,50 @@
+import { MAX_REQUEST_BODY_BYTES } from '@domain/contracts/common';
+import { bodyLimit } from 'hono/body-limit';
+import { secureHeaders } from 'hono/secure-headers';
+import { accountRoutes } from './accounts/routes';
+import type { ServerDependencies } from './dependencies';
+import { historyRoutes } from './history/routes';
+import { handleError, RequestError, sendError } from './http/errors';
+import { healthRoutes } from './http/healthRoutes';
+import { logRequest } from './http/requestLog';
+import { createRouter } from './http/router';
+import { ledgerRoutes } from './ledger/routes';
+import { notificationRoutes } from './notifications/routes';
+import { payeeRoutes } from './payees/routes';
+import { paymentRoutes } from './payments/routes';
+
+const limitBodySize = bodyLimit({
+  maxSize: MAX_REQUEST_BODY_BYTES,
+  onError: () => {
+    throw new RequestError('payload_too_large', `Body exceeds ${MAX_REQUEST_BODY_BYTES} bytes`);
+  },
+});
+
+export function createApp(dependencies: ServerDependencies) {
+  const app = createRouter();
+
+  app.use((context, next) => {
+    context.set('dependencies', dependencies);
+    context.header('Cache-Control', 'no-store');
+    return next();
+  });
+  app.use(logRequest, secureHeaders(), limitBodySize);
+
+  app.route('/', healthRoutes);
+  app.route('/', accountRoutes);
+  app.route('/', ledgerRoutes);
+  app.route('/', paymentRoutes);
+  app.route('/', historyRoutes);
+  app.route('/', payeeRoutes);
+  app.route('/', notificationRoutes);
+
+  app.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Doel Khata', version: '1' } });
+
+  app.notFound((context) => sendError(context, new RequestError('not_found', 'Unknown route')));
+  app.onError(handleError);
+  return app;
+}

@@ -1,0 +1,30 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+
+function getStackFrames({ stack = '', message }: Error): string {
+  return stack.slice(stack.indexOf(message) + message.length).trim();
+}
+
+/**
+ * Logs an allow-list of error fields. Drizzle's message contains the bound parameters and
+ * PostgreSQL's can quote a value, so both are replaced by the statement and the SQLSTATE.
+ */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  if (error instanceof pg.DatabaseError) {
+    const { code, routine, table, constraint } = error;
+    return { type: 'DatabaseError', sqlState: code, routine, table, constraint };
+  }
+  return {
+    type: error.name,
+    message: error instanceof DrizzleQueryError ? `Query failed: ${error.query}` : error.message,
+    stack: getStackFrames(error),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+/** Pass errors as `{ err }` together with a message: pino otherwise logs `err.message` as is. */
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
