@@ -1,0 +1,23 @@
+import { AxiosError, isAxiosError } from 'axios';
+import { errorResponseSchema } from '@domain/contracts/common';
+import { ApiError, type ErrorCode } from './ApiError';
+
+const TRANSPORT_ERROR_CODES: Partial<Record<string, ErrorCode>> = {
+  [AxiosError.ECONNABORTED]: 'timeout',
+  [AxiosError.ETIMEDOUT]: 'timeout',
+  [AxiosError.ERR_CANCELED]: 'cancelled',
+};
+
+export function toApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) return new ApiError('unknown_error');
+  if (!error.response) {
+    return new ApiError(TRANSPORT_ERROR_CODES[error.code ?? ''] ?? 'network_error');
+  }
+
+  const { status, data } = error.response;
+  const body = errorResponseSchema.safeParse(data).data;
+  if (body) return new ApiError(body.error.code, { status, details: body.error.details });
+
+  // A proxy's error page, or a code that is newer than this build.
+  return new ApiError(status >= 500 ? 'service_unavailable' : 'unknown_error', { status });
+}
