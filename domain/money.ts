@@ -61,6 +61,15 @@ export function poishaToDecimal(amount: Poisha): string {
   return `${amount < 0 ? '-' : ''}${takaDigits}.${poishaDigits}`;
 }
 
+function groupDigits(digits: string): string {
+  return digits.replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+}
+
+/** Formats a count or other plain number with lakh grouping: `1,00,000`. */
+export function formatNumber(value: number, language: Language): string {
+  return localizeDigits(String(value).replace(/\d+/, groupDigits), language);
+}
+
 interface TakaFormatOptions {
   /** Keeps `.00`, as receipts and statements do. */
   alwaysShowPoisha?: boolean;
@@ -76,7 +85,7 @@ export function formatTaka(
   { alwaysShowPoisha = false }: TakaFormatOptions = {}
 ): string {
   const { takaDigits, poishaDigits } = splitDigits(amount);
-  const groupedTaka = takaDigits.replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+  const groupedTaka = groupDigits(takaDigits);
   const fraction = alwaysShowPoisha || !isWholeTaka(amount) ? `.${poishaDigits}` : '';
   return localizeDigits(`${amount < 0 ? '−' : ''}৳${groupedTaka}${fraction}`, language);
 }

@@ -1,0 +1,3 @@
+import type { payees as english } from '../en/payees';
+
+export const payees: typeof english = {};

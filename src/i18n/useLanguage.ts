@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import type { Language } from '@domain/language';
+import { resolveLanguage } from './i18n';
+
+export function useLanguage(): Language {
+  return resolveLanguage(useTranslation().i18n.language);
+}
