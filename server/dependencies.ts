@@ -1,9 +1,28 @@
+import type { SupportContact } from '@domain/contracts/accounts';
 import type { Logger } from 'pino';
+import type { SecretHasher } from './accounts/secrets';
 import type { Database } from './db/database';
+import type { PaymentProviders } from './providers/payments';
+import type { PushProvider } from './providers/push';
+import type { SmsProvider } from './providers/sms';
 
 /** The only source of the current time, so that an entry point can substitute a movable one. */
 export interface Clock {
   now(): Date;
+}
+
+export interface Providers extends PaymentProviders {
+  sms: SmsProvider;
+  push?: PushProvider;
+}
+
+export interface ServerSettings {
+  /** Where phones and providers reach this server, without a trailing slash. */
+  publicUrl: string;
+  supportContact: SupportContact;
+  /** The number of reverse proxies in front of the server that append to `X-Forwarded-For`. */
+  trustedProxyCount: number;
+  addressLimits: { authRequestsPerMinute: number; codesPerHour: number };
 }
 
 /** Everything that an entry point hands to the server. */
@@ -11,6 +30,9 @@ export interface ServerDependencies {
   database: Database;
   clock: Clock;
   logger: Logger;
+  secretHasher: SecretHasher;
+  providers: Providers;
+  settings: ServerSettings;
 }
 
 export interface ServerEnv {

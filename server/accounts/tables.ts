@@ -1,0 +1,177 @@
+import { ACTIVITY_EVENT_TYPES, USER_STATUSES } from '@domain/contracts/accounts';
+import { LANGUAGES } from '@domain/language';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instantColumn } from '../db/columns';
+
+export const languageEnum = pgEnum('language', LANGUAGES);
+export const activityEventTypeEnum = pgEnum('activity_event_type', ACTIVITY_EVENT_TYPES);
+export const attemptScopeEnum = pgEnum('attempt_scope', [
+  'signInPassword',
+  'sessionPassword',
+  'pin',
+]);
+export const challengePurposeEnum = pgEnum('challenge_purpose', [
+  'register',
+  'signIn',
+  'passwordReset',
+]);
+export const deletionStatusEnum = pgEnum('deletion_status', ['open', 'done', 'cancelled']);
+
+/** A deleted account keeps its row, with empty identity columns, for the money rows to reference. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    phone: text().notNull(),
+    name: text().notNull(),
+    language: languageEnum().notNull(),
+    shopName: text(),
+    paymentInstructions: text(),
+    passwordHash: text().notNull(),
+    passwordChangedAt: instantColumn().notNull(),
+    pinHash: text(),
+    pinChangedAt: instantColumn(),
+    // Generated, because a freeze and a deletion request can overlap and end independently.
+    status: text({ enum: USER_STATUSES })
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when frozen_at is not null then 'locked' when deletion_requested_at is not null then 'deletionRequested' else 'active' end`
+      ),
+    frozenAt: instantColumn(),
+    deletionRequestedAt: instantColumn(),
+    paymentsHeldUntil: instantColumn(),
+    resetAllowedUntil: instantColumn(),
+    createdAt: instantColumn().notNull(),
+    deletedAt: instantColumn(),
+  },
+  (table) => [
+    uniqueIndex('users_phone_index')
+      .on(table.phone)
+      .where(sql`deleted_at is null`),
+  ]
+);
+
+export const userIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
+
+export const devices = pgTable(
+  'devices',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userIdColumn(),
+    keyHash: text().notNull(),
+    label: text().notNull(),
+    pushToken: text(),
+    trusted: boolean().notNull().default(false),
+    lastSeenAt: instantColumn().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [
+    uniqueIndex('devices_key_index').on(table.userId, table.keyHash),
+    index('devices_push_token_index')
+      .on(table.pushToken)
+      .where(sql`push_token is not null`),
+  ]
+);
+
+/** Revoking a session deletes its row. An expired row stays, because renewal requires it. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    deviceId: uuid()
+      .notNull()
+      .references(() => devices.id, { onDelete: 'cascade' }),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [index('sessions_device_index').on(table.deviceId)]
+);
+
+/** Consecutive attempts since the last correct secret, per account and scope. */
+export const credentialAttempts = pgTable(
+  'credential_attempts',
+  {
+    userId: userIdColumn(),
+    scope: attemptScopeEnum().notNull(),
+    /** Includes attempts whose hash is still being computed. */
+    attemptCount: integer().notNull().default(0),
+    failureCount: integer().notNull().default(0),
+    lastAttemptAt: instantColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'credential_attempts_pkey', columns: [table.userId, table.scope] }),
+  ]
+);
+
+export const challenges = pgTable(
+  'challenges',
+  {
+    id: uuid().primaryKey(),
+    purpose: challengePurposeEnum().notNull(),
+    phone: text().notNull(),
+    language: languageEnum().notNull(),
+    /** The account to create. Set only when `purpose` is `register`. */
+    registration: jsonb().$type<{ name: string; passwordHash: string }>(),
+    deviceKeyHash: text().notNull(),
+    deviceLabel: text().notNull(),
+    codeHash: text().notNull(),
+    codeSentAt: instantColumn().notNull(),
+    resendCount: integer().notNull().default(0),
+    failureCount: integer().notNull().default(0),
+    /** Set once the code of a password reset has been used. */
+    resetTokenHash: text(),
+  },
+  (table) => [
+    index('challenges_phone_index').on(table.phone),
+    uniqueIndex('challenges_reset_token_index').on(table.resetTokenHash),
+  ]
+);
+
+export const activityEvents = pgTable(
+  'activity_events',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userIdColumn(),
+    type: activityEventTypeEnum().notNull(),
+    // No foreign key, and a copy of the label: an event outlives the removal of its device.
+    deviceId: uuid().notNull(),
+    deviceLabel: text().notNull(),
+    at: instantColumn().notNull(),
+  },
+  (table) => [index('activity_events_page_index').on(table.userId, table.at, table.id)]
+);
+
+export const deletionRequests = pgTable(
+  'deletion_requests',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userIdColumn(),
+    status: deletionStatusEnum().notNull().default('open'),
+    at: instantColumn().notNull(),
+    closedAt: instantColumn(),
+  },
+  (table) => [
+    uniqueIndex('deletion_requests_open_index')
+      .on(table.userId)
+      .where(sql`status = 'open'`),
+  ]
+);
+
+export type UserRow = typeof users.$inferSelect;
+export type DeviceRow = typeof devices.$inferSelect;
+export type ChallengeRow = typeof challenges.$inferSelect;
+export type CredentialAttemptsRow = typeof credentialAttempts.$inferSelect;

@@ -1,0 +1,119 @@
+CREATE TYPE "public"."activity_event_type" AS ENUM('signIn', 'newDevice', 'passwordChanged', 'pinChanged', 'deletionRequested');--> statement-breakpoint
+CREATE TYPE "public"."attempt_scope" AS ENUM('signInPassword', 'sessionPassword', 'pin');--> statement-breakpoint
+CREATE TYPE "public"."challenge_purpose" AS ENUM('register', 'signIn', 'passwordReset');--> statement-breakpoint
+CREATE TYPE "public"."deletion_status" AS ENUM('open', 'done', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."language" AS ENUM('en', 'bn');--> statement-breakpoint
+CREATE TABLE "activity_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" "activity_event_type" NOT NULL,
+	"device_id" uuid NOT NULL,
+	"device_label" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"purpose" "challenge_purpose" NOT NULL,
+	"phone" text NOT NULL,
+	"language" "language" NOT NULL,
+	"registration" jsonb,
+	"device_key_hash" text NOT NULL,
+	"device_label" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"code_sent_at" timestamp (3) with time zone NOT NULL,
+	"resend_count" integer DEFAULT 0 NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"reset_token_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "credential_attempts" (
+	"user_id" uuid NOT NULL,
+	"scope" "attempt_scope" NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"last_attempt_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "credential_attempts_pkey" PRIMARY KEY("user_id","scope")
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" "deletion_status" DEFAULT 'open' NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key_hash" text NOT NULL,
+	"label" text NOT NULL,
+	"push_token" text,
+	"trusted" boolean DEFAULT false NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"device_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text NOT NULL,
+	"name" text NOT NULL,
+	"language" "language" NOT NULL,
+	"shop_name" text,
+	"payment_instructions" text,
+	"password_hash" text NOT NULL,
+	"password_changed_at" timestamp (3) with time zone NOT NULL,
+	"pin_hash" text,
+	"pin_changed_at" timestamp (3) with time zone,
+	"status" text GENERATED ALWAYS AS (case when frozen_at is not null then 'locked' when deletion_requested_at is not null then 'deletionRequested' else 'active' end) STORED NOT NULL,
+	"frozen_at" timestamp (3) with time zone,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"payments_held_until" timestamp (3) with time zone,
+	"reset_allowed_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "change_events" (
+	"user_id" uuid NOT NULL,
+	"topics" text[] NOT NULL,
+	"source_device_id" uuid,
+	"xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"content" jsonb NOT NULL,
+	"transaction_id" uuid,
+	"read" boolean DEFAULT false NOT NULL,
+	"push_pending" boolean DEFAULT false NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credential_attempts" ADD CONSTRAINT "credential_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activity_events_page_index" ON "activity_events" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "challenges_phone_index" ON "challenges" USING btree ("phone");--> statement-breakpoint
+CREATE UNIQUE INDEX "challenges_reset_token_index" ON "challenges" USING btree ("reset_token_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "deletion_requests_open_index" ON "deletion_requests" USING btree ("user_id") WHERE status = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "devices_key_index" ON "devices" USING btree ("user_id","key_hash");--> statement-breakpoint
+CREATE INDEX "devices_push_token_index" ON "devices" USING btree ("push_token") WHERE push_token is not null;--> statement-breakpoint
+CREATE INDEX "sessions_device_index" ON "sessions" USING btree ("device_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "change_events_poll_index" ON "change_events" USING btree ("user_id","xid");--> statement-breakpoint
+CREATE INDEX "notifications_page_index" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
+CREATE INDEX "notifications_push_index" ON "notifications" USING btree ("at") WHERE push_pending;

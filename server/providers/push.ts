@@ -1,0 +1,13 @@
+export interface PushMessage {
+  /** The token that the app's `PushChannel.register()` returned. */
+  pushToken: string;
+  notificationId: string;
+  transactionId: string | null;
+  title: string;
+  body: string;
+}
+
+export interface PushProvider {
+  /** Called at most once per message. On `invalidToken` the server deletes the token. */
+  sendPush(message: PushMessage, signal: AbortSignal): Promise<'accepted' | 'invalidToken'>;
+}
