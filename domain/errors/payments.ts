@@ -17,4 +17,6 @@ export const PAYMENT_ERROR_STATUSES = {
   biller_unavailable: 424,
   checkout_unavailable: 424,
   invalid_signature: 403,
+  duplicate_payee: 409,
+  too_many_payees: 422,
 } as const;
