@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import type { Tone } from '@/theme/colors';
+import { createStyles } from '@/theme/createStyles';
+import { useTheme } from '@/theme/useTheme';
+import { Icon, type IconName } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { useAnnouncement } from '../basics/useAnnouncement';
+import { type Action, Button } from '../buttons/Button';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  green: 'checkmark-circle-outline',
+  amber: 'warning-outline',
+  blue: 'information-circle-outline',
+  red: 'alert-circle-outline',
+  neutral: 'information-circle-outline',
+};
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  action?: Action;
+}
+
+/** Red and amber banners are announced: the title if there is one, otherwise the message. */
+export function Banner({ tone = 'blue', icon, title, message, action }: BannerProps) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const isAlert = tone === 'red' || tone === 'amber';
+  useAnnouncement(isAlert ? (title ?? message) : null);
+
+  return (
+    <View
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />
+      <View style={styles.content}>
+        {title ? (
+          <Text variant="row" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        <Text color={tone}>{message}</Text>
+        {action && <Button {...action} variant="neutral" size="small" style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing, radii }) => ({
+  banner: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.panel },
+  content: { flex: 1 },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -spacing.xs },
+}));

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '@/theme/useTheme';
+
+export function Spinner() {
+  const { t } = useTranslation();
+  const { colors, spacing } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.accent}
+      style={{ padding: spacing.lg }}
+    />
+  );
+}
