@@ -2,6 +2,7 @@ import { MAX_REQUEST_BODY_BYTES } from '@domain/contracts/common';
 import { bodyLimit } from 'hono/body-limit';
 import { secureHeaders } from 'hono/secure-headers';
 import { accountRoutes } from './accounts/routes';
+import { changeRoutes } from './changes/routes';
 import type { ServerDependencies } from './dependencies';
 import { historyRoutes } from './history/routes';
 import { handleError, RequestError, sendError } from './http/errors';
@@ -12,6 +13,7 @@ import { ledgerRoutes } from './ledger/routes';
 import { notificationRoutes } from './notifications/routes';
 import { payeeRoutes } from './payees/routes';
 import { paymentRoutes } from './payments/routes';
+import { supportRoutes } from './support/routes';
 
 const limitBodySize = bodyLimit({
   maxSize: MAX_REQUEST_BODY_BYTES,
@@ -37,6 +39,8 @@ export function createApp(dependencies: ServerDependencies) {
   app.route('/', historyRoutes);
   app.route('/', payeeRoutes);
   app.route('/', notificationRoutes);
+  app.route('/', changeRoutes);
+  app.route('/', supportRoutes);
 
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
     type: 'http',

@@ -1,6 +1,7 @@
 import type { SupportContact } from '@domain/contracts/accounts';
 import type { Logger } from 'pino';
 import type { SecretHasher } from './accounts/secrets';
+import type { ChangeListener } from './changes/changeListener';
 import type { Database } from './db/database';
 import type { PaymentProviders } from './providers/payments';
 import type { PushProvider } from './providers/push';
@@ -17,8 +18,6 @@ export interface Providers extends PaymentProviders {
 }
 
 export interface ServerSettings {
-  /** Where phones and providers reach this server, without a trailing slash. */
-  publicUrl: string;
   supportContact: SupportContact;
   /** The number of reverse proxies in front of the server that append to `X-Forwarded-For`. */
   trustedProxyCount: number;
@@ -28,6 +27,7 @@ export interface ServerSettings {
 /** Everything that an entry point hands to the server. */
 export interface ServerDependencies {
   database: Database;
+  changeListener: ChangeListener;
   clock: Clock;
   logger: Logger;
   secretHasher: SecretHasher;

@@ -1,4 +1,4 @@
-import { createRoute, type RouteConfig } from '@hono/zod-openapi';
+import type { RouteConfig } from '@hono/zod-openapi';
 import { createMiddleware } from 'hono/factory';
 import type { ServerEnv } from '../dependencies';
 import { RequestError } from '../http/errors';
@@ -23,5 +23,5 @@ export function definePrivateRoute<
   Path extends string,
   Config extends Omit<RouteConfig, 'path' | 'middleware' | 'security'> & { path: Path },
 >(config: Config) {
-  return createRoute({ ...config, security: [{ bearerAuth: [] }], middleware: requireSession });
+  return { ...config, security: [{ bearerAuth: [] }], middleware: requireSession };
 }

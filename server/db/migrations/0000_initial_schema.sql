@@ -3,6 +3,7 @@ CREATE TYPE "public"."attempt_scope" AS ENUM('signInPassword', 'sessionPassword'
 CREATE TYPE "public"."challenge_purpose" AS ENUM('register', 'signIn', 'passwordReset');--> statement-breakpoint
 CREATE TYPE "public"."deletion_status" AS ENUM('open', 'done', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'bn');--> statement-breakpoint
+CREATE TYPE "public"."journal_entry_type" AS ENUM('topup', 'debit', 'refund', 'payout');--> statement-breakpoint
 CREATE TABLE "activity_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -89,6 +90,11 @@ CREATE TABLE "change_events" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"expiry_times" timestamp (3) with time zone[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -99,12 +105,32 @@ CREATE TABLE "notifications" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "wallet_journal" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "wallet_journal_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"transaction_id" uuid,
+	"type" "journal_entry_type" NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallet_journal_once_per_transaction" UNIQUE("transaction_id","type"),
+	CONSTRAINT "wallet_journal_sign" CHECK (case when "wallet_journal"."type" in ('topup', 'refund') then "wallet_journal"."amount" > 0 else "wallet_journal"."amount" < 0 end),
+	CONSTRAINT "wallet_journal_transaction_required" CHECK (("wallet_journal"."type" = 'payout') = ("wallet_journal"."transaction_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"balance" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "wallets_balance_not_negative" CHECK ("wallets"."balance" >= 0)
+);
+--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credential_attempts" ADD CONSTRAINT "credential_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_journal" ADD CONSTRAINT "wallet_journal_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_page_index" ON "activity_events" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "challenges_phone_index" ON "challenges" USING btree ("phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "challenges_reset_token_index" ON "challenges" USING btree ("reset_token_hash");--> statement-breakpoint
@@ -116,4 +142,5 @@ CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE d
 CREATE INDEX "change_events_poll_index" ON "change_events" USING btree ("user_id","xid");--> statement-breakpoint
 CREATE INDEX "notifications_page_index" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
-CREATE INDEX "notifications_push_index" ON "notifications" USING btree ("at") WHERE push_pending;
+CREATE INDEX "notifications_push_index" ON "notifications" USING btree ("at") WHERE push_pending;--> statement-breakpoint
+CREATE INDEX "wallet_journal_user" ON "wallet_journal" USING btree ("user_id");

@@ -1,0 +1,30 @@
+import { type Language, LANGUAGES } from '@domain/language';
+import { getConnInfo } from '@hono/node-server/conninfo';
+import type { Context } from 'hono';
+import { parseAccept } from 'hono/utils/accept';
+import ipaddr from 'ipaddr.js';
+
+/** One IPv6 subscriber controls a whole /64, which is four 16-bit groups. */
+const IPV6_SUBSCRIBER_GROUP_COUNT = 4;
+
+function toSubscriberAddress(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  const parsedAddress = ipaddr.process(address);
+  return 'parts' in parsedAddress
+    ? parsedAddress.parts.slice(0, IPV6_SUBSCRIBER_GROUP_COUNT).join(':')
+    : parsedAddress.toString();
+}
+
+/** Counts hops from the right: the client controls whatever precedes the proxies' entries. */
+export function getClientAddress(context: Context, trustedProxyCount: number): string {
+  const peerAddress = getConnInfo(context).remote.address ?? '';
+  const hops = [...(context.req.header('X-Forwarded-For')?.split(',') ?? []), peerAddress];
+  return toSubscriberAddress(hops.at(-1 - trustedProxyCount)?.trim() ?? peerAddress);
+}
+
+/** The supported language that `Accept-Language` ranks highest, if it names one. */
+export function getRequestLanguage(context: Context): Language | undefined {
+  return parseAccept(context.req.header('Accept-Language')?.toLowerCase() ?? '')
+    .flatMap(({ type }) => LANGUAGES.filter((language) => language === type.split('-')[0]))
+    .at(0);
+}
