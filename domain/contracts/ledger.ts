@@ -84,15 +84,15 @@ const entryRecordSchema = z
   })
   .meta({ id: 'LedgerEntry' });
 
-/** Rows are validated one by one, so that an invalid row does not fail the request. */
-function createRowListSchema(rowSchemaName: string) {
-  return z.array(z.unknown()).default([]).describe(`Items follow the ${rowSchemaName} schema.`);
+/** An invalid row passes here and is rejected by itself, so that it does not fail the request. */
+function createRowListSchema(rowSchema: z.ZodType) {
+  return z.array(rowSchema.or(z.unknown())).default([]);
 }
 
 export const syncRequestSchema = z.object({
   cursor: z.string().max(400).nullable(),
-  customers: createRowListSchema('LedgerCustomerChange'),
-  entries: createRowListSchema('LedgerEntryChange'),
+  customers: createRowListSchema(customerChangeSchema),
+  entries: createRowListSchema(entryChangeSchema),
   packed: z.boolean().optional().describe("Returns a restore's entries in `packedEntries`."),
   pushOnly: z.boolean().optional().describe('Answers the changes without advancing the cursor.'),
 });

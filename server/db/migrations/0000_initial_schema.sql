@@ -95,6 +95,64 @@ CREATE TABLE "rate_limits" (
 	"expiry_times" timestamp (3) with time zone[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_counters" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"customer_count" integer DEFAULT 0 NOT NULL,
+	"entry_count" integer DEFAULT 0 NOT NULL,
+	"erased" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_credit_sales" (
+	"owner_id" uuid NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"refunded" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "ledger_credit_sales_owner_id_transaction_id_pk" PRIMARY KEY("owner_id","transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_customers" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"note" text,
+	"promised_date" date,
+	"balance" numeric(16, 2) NOT NULL,
+	"entry_count" integer NOT NULL,
+	"last_entry_at" timestamp (3) with time zone,
+	"deleted" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "ledger_customers_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"transaction_id" uuid,
+	"deleted" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "ledger_entries_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "ledger_entries_amount_check" CHECK ("ledger_entries"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_timestamp_corrections" (
+	"owner_id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"corrected_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_timestamp_corrections_owner_id_record_id_sent_at_pk" PRIMARY KEY("owner_id","record_id","sent_at")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -129,6 +187,11 @@ ALTER TABLE "credential_attempts" ADD CONSTRAINT "credential_attempts_user_id_us
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_counters" ADD CONSTRAINT "ledger_counters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_credit_sales" ADD CONSTRAINT "ledger_credit_sales_owner_id_ledger_counters_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."ledger_counters"("owner_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_customers" ADD CONSTRAINT "ledger_customers_owner_id_ledger_counters_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."ledger_counters"("owner_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_customer_fk" FOREIGN KEY ("owner_id","customer_id") REFERENCES "public"."ledger_customers"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_timestamp_corrections" ADD CONSTRAINT "ledger_timestamp_corrections_owner_id_ledger_counters_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."ledger_counters"("owner_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_journal" ADD CONSTRAINT "wallet_journal_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_page_index" ON "activity_events" USING btree ("user_id","at","id");--> statement-breakpoint
@@ -140,6 +203,10 @@ CREATE INDEX "devices_push_token_index" ON "devices" USING btree ("push_token") 
 CREATE INDEX "sessions_device_index" ON "sessions" USING btree ("device_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "change_events_poll_index" ON "change_events" USING btree ("user_id","xid");--> statement-breakpoint
+CREATE INDEX "ledger_customers_version_index" ON "ledger_customers" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "ledger_entries_version_index" ON "ledger_entries" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "ledger_entries_timeline_index" ON "ledger_entries" USING btree ("owner_id","customer_id","date","created_at","id") WHERE not "ledger_entries"."deleted";--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_entries_transaction_index" ON "ledger_entries" USING btree ("transaction_id","owner_id") WHERE "ledger_entries"."transaction_id" is not null and not "ledger_entries"."deleted";--> statement-breakpoint
 CREATE INDEX "notifications_page_index" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_push_index" ON "notifications" USING btree ("at") WHERE push_pending;--> statement-breakpoint

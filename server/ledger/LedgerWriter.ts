@@ -1,0 +1,201 @@
+import type { CustomerRecord, EntryRecord } from '@domain/contracts/ledger';
+import { getSignedAmount } from '@domain/ledger/balance';
+import { addPoisha, subtractPoisha, ZERO_POISHA } from '@domain/money';
+import { and, eq, getTableColumns, max, not, sql, type Table } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { publishChange } from '../changes/publishChange';
+import type { QueryExecutor } from '../db/database';
+import { lockCounter } from './counters';
+import { findCustomerRows, findEntryRows, findLinkedEntryRows, matchAnyId } from './records';
+import {
+  type CounterRow,
+  type CustomerRow,
+  type EntryRow,
+  ledgerCounters,
+  ledgerCustomers,
+  ledgerEntries,
+} from './tables';
+
+interface RecordSelection {
+  customerIds?: string[];
+  entryIds?: string[];
+  transactionIds?: string[];
+}
+
+/** The `set` clause of an upsert that replaces the whole row. */
+function selectExcludedColumns(table: Table) {
+  const columnKeys = Object.keys(getTableColumns(table));
+  return Object.fromEntries(
+    columnKeys.map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`])
+  );
+}
+
+/**
+ * The unit of work for every ledger write. It holds the account's lock, keeps balances, counts and
+ * versions consistent in memory, and stores all modified rows in `save`.
+ */
+export class LedgerWriter {
+  private readonly savedVersion: number;
+  private readonly customers: Map<string, CustomerRow>;
+  private readonly entries: Map<string, EntryRow>;
+  /** Customers that lost their latest entry, so `lastEntryAt` must be queried. */
+  private readonly staleActivityIds: string[] = [];
+
+  private constructor(
+    private readonly executor: QueryExecutor,
+    readonly counter: CounterRow,
+    customerRows: CustomerRow[],
+    entryRows: EntryRow[]
+  ) {
+    this.savedVersion = counter.version;
+    this.customers = new Map(customerRows.map((row) => [row.id, row]));
+    this.entries = new Map(entryRows.map((row) => [row.id, row]));
+  }
+
+  /** Locks the account's counter, then loads the selected records and the entries' customers. */
+  static async open(
+    executor: QueryExecutor,
+    ownerId: string,
+    { customerIds = [], entryIds = [], transactionIds = [] }: RecordSelection
+  ): Promise<LedgerWriter> {
+    const counter = await lockCounter(executor, ownerId);
+    const entryRows = [
+      ...(await findEntryRows(executor, ownerId, entryIds)),
+      ...(await findLinkedEntryRows(executor, ownerId, transactionIds)),
+    ];
+    const customerRows = await findCustomerRows(executor, ownerId, [
+      ...customerIds,
+      ...entryRows.map((row) => row.customerId),
+    ]);
+    return new LedgerWriter(executor, counter, customerRows, entryRows);
+  }
+
+  findCustomer(id: string): CustomerRow | undefined {
+    return this.customers.get(id);
+  }
+
+  findEntry(id: string): EntryRow | undefined {
+    return this.entries.get(id);
+  }
+
+  findLinkedEntry(transactionId: string): EntryRow | undefined {
+    return [...this.entries.values()].find(
+      (entry) => entry.transactionId === transactionId && !entry.deleted
+    );
+  }
+
+  putCustomer(record: CustomerRecord): void {
+    const previous = this.customers.get(record.id);
+    if (!previous && !record.deleted) this.counter.customerCount += 1;
+    if (previous && record.deleted) {
+      this.counter.customerCount -= 1;
+      this.counter.entryCount -= previous.entryCount;
+    }
+    this.customers.set(record.id, {
+      ...record,
+      ownerId: this.counter.ownerId,
+      balance: previous?.balance ?? ZERO_POISHA,
+      entryCount: previous?.entryCount ?? 0,
+      lastEntryAt: previous?.lastEntryAt ?? null,
+      updatedAt: new Date(record.updatedAt),
+      version: this.incrementVersion(),
+    });
+  }
+
+  putEntry(record: EntryRecord): void {
+    const previous = this.entries.get(record.id);
+    const entry: EntryRow = {
+      ...record,
+      ownerId: this.counter.ownerId,
+      createdAt: new Date(record.createdAt),
+      updatedAt: new Date(record.updatedAt),
+      version: this.incrementVersion(),
+    };
+    this.entries.set(entry.id, entry);
+
+    if (previous) {
+      this.subtractFromCustomer(previous);
+      const leavesCustomer = entry.deleted || entry.customerId !== previous.customerId;
+      if (leavesCustomer) this.staleActivityIds.push(previous.customerId);
+    }
+    if (!entry.deleted) this.addToCustomer(entry);
+  }
+
+  /** `sourceDeviceId` is not woken by the long poll: it gets the result in its own reply. */
+  async save(sourceDeviceId?: string): Promise<void> {
+    if (this.counter.version === this.savedVersion) return;
+    const { ownerId, version, customerCount, entryCount } = this.counter;
+
+    await this.upsertModifiedRows(ledgerCustomers, this.customers);
+    await this.upsertModifiedRows(ledgerEntries, this.entries);
+    await this.refreshStaleActivity();
+    await this.executor
+      .update(ledgerCounters)
+      .set({ version, customerCount, entryCount })
+      .where(eq(ledgerCounters.ownerId, ownerId));
+    await publishChange(this.executor, ownerId, 'ledger', sourceDeviceId);
+  }
+
+  private incrementVersion(): number {
+    this.counter.version += 1;
+    return this.counter.version;
+  }
+
+  /** Gives the customer a new version, so that phones receive its new balance. */
+  private changeEntryCount(customerId: string, difference: number): CustomerRow {
+    const customer = this.customers.get(customerId);
+    if (!customer) throw new Error("The entry's customer was not loaded");
+    customer.entryCount += difference;
+    customer.version = this.incrementVersion();
+    if (!customer.deleted) this.counter.entryCount += difference;
+    return customer;
+  }
+
+  private addToCustomer(entry: EntryRow): void {
+    const customer = this.changeEntryCount(entry.customerId, 1);
+    customer.balance = addPoisha(customer.balance, getSignedAmount(entry));
+    if (!customer.lastEntryAt || customer.lastEntryAt < entry.createdAt) {
+      customer.lastEntryAt = entry.createdAt;
+    }
+  }
+
+  private subtractFromCustomer(entry: EntryRow): void {
+    const customer = this.changeEntryCount(entry.customerId, -1);
+    customer.balance = subtractPoisha(customer.balance, getSignedAmount(entry));
+  }
+
+  private async upsertModifiedRows(
+    table: typeof ledgerCustomers | typeof ledgerEntries,
+    rows: Map<string, CustomerRow | EntryRow>
+  ): Promise<void> {
+    const modifiedRows = [...rows.values()].filter((row) => row.version > this.savedVersion);
+    if (modifiedRows.length === 0) return;
+    await this.executor
+      .insert(table)
+      .values(modifiedRows)
+      .onConflictDoUpdate({ target: [table.ownerId, table.id], set: selectExcludedColumns(table) });
+  }
+
+  private async refreshStaleActivity(): Promise<void> {
+    if (this.staleActivityIds.length === 0) return;
+    const latestCreation = this.executor
+      .select({ createdAt: max(ledgerEntries.createdAt) })
+      .from(ledgerEntries)
+      .where(
+        and(
+          eq(ledgerEntries.ownerId, ledgerCustomers.ownerId),
+          eq(ledgerEntries.customerId, ledgerCustomers.id),
+          not(ledgerEntries.deleted)
+        )
+      );
+    await this.executor
+      .update(ledgerCustomers)
+      .set({ lastEntryAt: sql`${latestCreation}` })
+      .where(
+        and(
+          eq(ledgerCustomers.ownerId, this.counter.ownerId),
+          matchAnyId(ledgerCustomers.id, this.staleActivityIds)
+        )
+      );
+  }
+}

@@ -1,0 +1,94 @@
+import { and, eq, gt, not } from 'drizzle-orm';
+import type { QueryExecutor } from '../db/database';
+import type { SyncPage } from './changesPage';
+import type { SyncCursor } from './cursor';
+import {
+  joinEntryGroups,
+  readEntryGroups,
+  type TimelineKey,
+  unpackEntryGroup,
+} from './packedEntries';
+import { toSyncedCustomer } from './records';
+import { type CounterRow, ledgerCustomers } from './tables';
+
+const CUSTOMERS_PER_PAGE = 2500;
+const ENTRIES_PER_PAGE = 5000;
+
+interface RestoreContext {
+  executor: QueryExecutor;
+  counter: CounterRow;
+  /** Entries above this version are left to the changes pages that follow the restore. */
+  pinnedVersion: number;
+  packed: boolean;
+}
+
+function describeProgress(
+  { counter, pinnedVersion }: RestoreContext,
+  restoredCount: number,
+  position: SyncCursor['position']
+) {
+  const totalCount = Math.max(restoredCount, counter.customerCount + counter.entryCount);
+  return {
+    cursor: { epoch: counter.epoch, version: pinnedVersion, position },
+    hasMore: position.length > 0 || pinnedVersion < counter.version,
+    restoreProgress: { restoredCount, totalCount },
+  };
+}
+
+export async function readRestoreEntries(
+  context: RestoreContext,
+  previousCount: number,
+  after?: TimelineKey
+): Promise<SyncPage> {
+  const groups = await readEntryGroups(context.executor, {
+    ownerId: context.counter.ownerId,
+    maxVersion: context.pinnedVersion,
+    after,
+    limit: ENTRIES_PER_PAGE,
+  });
+  const rowCount = groups.reduce((sum, group) => sum + group.rowCount, 0);
+  const restoredCount = previousCount + rowCount;
+
+  const lastGroup = rowCount === ENTRIES_PER_PAGE ? groups.at(-1) : undefined;
+  const last = lastGroup && unpackEntryGroup(lastGroup).at(-1);
+  const position: SyncCursor['position'] = last
+    ? ['entries', restoredCount, last.customerId, last.date, last.createdAt, last.id]
+    : [];
+
+  const page = { ...describeProgress(context, restoredCount, position), customers: [] };
+  return context.packed
+    ? { ...page, entries: [], packedEntries: joinEntryGroups(groups) }
+    : { ...page, entries: groups.flatMap(unpackEntryGroup) };
+}
+
+/** Customers are not limited to the pinned version: each entry changes its customer's version. */
+export async function readRestoreCustomers(
+  context: RestoreContext,
+  previousCount: number,
+  afterId?: string
+): Promise<SyncPage> {
+  const rows = await context.executor
+    .select()
+    .from(ledgerCustomers)
+    .where(
+      and(
+        eq(ledgerCustomers.ownerId, context.counter.ownerId),
+        not(ledgerCustomers.deleted),
+        afterId ? gt(ledgerCustomers.id, afterId) : undefined
+      )
+    )
+    .orderBy(ledgerCustomers.id)
+    .limit(CUSTOMERS_PER_PAGE);
+  const customers = rows.map(toSyncedCustomer);
+  const restoredCount = previousCount + rows.length;
+  const lastId = rows[CUSTOMERS_PER_PAGE - 1]?.id;
+
+  // A small ledger takes one request. In a large one, the list does not wait for any entry.
+  if (!lastId && context.counter.entryCount < ENTRIES_PER_PAGE) {
+    return { ...(await readRestoreEntries(context, restoredCount)), customers };
+  }
+  const position: SyncCursor['position'] = lastId
+    ? ['customers', restoredCount, lastId]
+    : ['entries', restoredCount];
+  return { ...describeProgress(context, restoredCount, position), customers, entries: [] };
+}

@@ -1,0 +1,60 @@
+import { addMilliseconds } from '@domain/duration';
+import { createTimestamp } from '@domain/ledger/conflicts';
+import { and, eq } from 'drizzle-orm';
+import type { QueryExecutor } from '../db/database';
+import { matchAnyId } from './records';
+import { ledgerTimestampCorrections as corrections } from './tables';
+
+export interface TimestampCorrector {
+  /** The `updatedAt` under which `change` competes with the `stored` version. */
+  correctUpdatedAt(
+    change: { id: string; updatedAt: string },
+    stored?: { updatedAt: string }
+  ): string;
+  correctCreatedAt(createdAt: string): string;
+  save(): Promise<void>;
+}
+
+const getCorrectionKey = (recordId: string, sentAt: Date) => `${recordId}/${sentAt.getTime()}`;
+
+/** Replaces timestamps that are later than `now`. Call it while the account's counter is locked. */
+export async function loadTimestampCorrector(
+  executor: QueryExecutor,
+  ownerId: string,
+  recordIds: string[],
+  now: Date
+): Promise<TimestampCorrector> {
+  const storedRows = await executor
+    .select()
+    .from(corrections)
+    .where(and(eq(corrections.ownerId, ownerId), matchAnyId(corrections.recordId, recordIds)));
+  const correctedTimes = new Map(
+    storedRows.map((row) => [getCorrectionKey(row.recordId, row.sentAt), row.correctedAt])
+  );
+  const newRows: (typeof corrections.$inferInsert)[] = [];
+  let creationTime = addMilliseconds(now, -recordIds.length);
+
+  return {
+    correctUpdatedAt(change, stored) {
+      const sentAt = new Date(change.updatedAt);
+      const key = getCorrectionKey(change.id, sentAt);
+      if (sentAt > now && !correctedTimes.has(key)) {
+        const correctedAt = new Date(createTimestamp(now.getTime(), stored));
+        correctedTimes.set(key, correctedAt);
+        newRows.push({ ownerId, recordId: change.id, sentAt, correctedAt });
+      }
+      return (correctedTimes.get(key) ?? sentAt).toISOString();
+    },
+
+    correctCreatedAt(createdAt) {
+      if (new Date(createdAt) <= now) return createdAt;
+      // Consecutive values keep the timeline in the order of the request.
+      creationTime = addMilliseconds(creationTime, 1);
+      return creationTime.toISOString();
+    },
+
+    async save() {
+      if (newRows.length > 0) await executor.insert(corrections).values(newRows);
+    },
+  };
+}
