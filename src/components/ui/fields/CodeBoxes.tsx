@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createStyles } from '@/theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../basics/Text';
-import { CODE_LENGTH, extractCode } from './extractCode';
+import { CODE_LENGTH, getNextCode } from './codeInput';
 import { FieldError } from './FieldError';
 import { useShakeStyle } from './useShakeStyle';
 
@@ -28,7 +28,7 @@ export function CodeBoxes({ label, value, onChangeText, onComplete, error, ref }
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChangeText(text: string) {
-    const code = extractCode(text);
+    const code = getNextCode(value, text);
     if (code === value) return;
     onChangeText(code);
     if (code.length === CODE_LENGTH) onComplete?.(code);

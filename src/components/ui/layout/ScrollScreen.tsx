@@ -1,8 +1,9 @@
-import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
 import { Screen, type ScreenProps } from './Screen';
 import { useListContentStyle } from './useListContentStyle';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface ScrollScreenProps extends ScreenProps {
   onRefresh?: () => unknown;
@@ -14,20 +15,24 @@ export function ScrollScreen({ onRefresh, contentStyle, children, ...props }: Sc
   const styles = useStyles();
   const listContentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
+  const { contentRef, scrollViewProps } = useScrollToFocusedInput();
 
   return (
     <Screen {...props}>
       <ScrollView
-        keyboardShouldPersistTaps="handled"
+        {...scrollViewProps}
         refreshControl={refreshControl}
-        contentContainerStyle={[listContentStyle, styles.content, contentStyle]}
+        contentContainerStyle={styles.container}
       >
-        {children}
+        <View ref={contentRef} style={[listContentStyle, styles.content, contentStyle]}>
+          {children}
+        </View>
       </ScrollView>
     </Screen>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md },
 }));

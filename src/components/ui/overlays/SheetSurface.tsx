@@ -12,6 +12,7 @@ import { spacing } from '@/theme/metrics';
 import { Text } from '../basics/Text';
 import { useAnnouncement } from '../basics/useAnnouncement';
 import { IconButton } from '../buttons/IconButton';
+import { useScrollToFocusedInput } from '../layout/useScrollToFocusedInput';
 import { IsOverlayOpenContext, OVERLAY_TRANSITION_MS } from './Overlay';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -33,6 +34,7 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
   const insets = useSafeAreaInsets();
   const isOpen = use(IsOverlayOpenContext);
   const sheetRef = useRef<BottomSheet>(null);
+  const { contentRef, scrollViewProps } = useScrollToFocusedInput();
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
 
@@ -68,6 +70,9 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
         animationConfigs={ANIMATION_CONFIG}
         topInset={insets.top + spacing.sm}
         enablePanDownToClose={dismissible}
+        enableOverDrag={false}
+        // Removes the off-screen padding that the library reserves for over-drag.
+        overDragResistanceFactor={0}
         onClose={requestClose}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
@@ -76,8 +81,11 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+        <BottomSheetScrollView {...scrollViewProps}>
+          <View
+            ref={contentRef}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
             <View style={styles.titleRow}>
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}

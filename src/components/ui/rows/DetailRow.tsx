@@ -23,26 +23,22 @@ export function DetailRow({ label, value, valueColor, emphasized, copyValue }: D
 
   return (
     <View role="group" aria-label={label} style={styles.row}>
-      <Text
-        variant={emphasized ? 'section' : 'body'}
-        color={emphasized ? 'text' : 'textSecondary'}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-      <View style={styles.value}>
-        {typeof value === 'string' ? (
-          <Text
-            variant={emphasized ? 'heading' : 'row'}
-            color={valueColor}
-            align="right"
-            style={styles.valueText}
-          >
-            {value}
-          </Text>
-        ) : (
-          value
-        )}
+      <View style={styles.pair}>
+        <Text
+          variant={emphasized ? 'section' : 'body'}
+          color={emphasized ? 'text' : 'textSecondary'}
+        >
+          {label}
+        </Text>
+        <View style={styles.value}>
+          {typeof value === 'string' ? (
+            <Text variant={emphasized ? 'heading' : 'row'} color={valueColor}>
+              {value}
+            </Text>
+          ) : (
+            value
+          )}
+        </View>
       </View>
       {copyValue !== undefined && (
         <View style={styles.copyButton}>
@@ -60,9 +56,16 @@ export function DetailRow({ label, value, valueColor, emphasized, copyValue }: D
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { maxWidth: '50%' },
-  value: { flex: 1, alignItems: 'flex-end' },
-  valueText: { alignSelf: 'stretch' },
+  // A long value moves below its label, so that a reference is not split across lines.
+  pair: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  value: { maxWidth: '100%' },
   // The touch target overlaps the card's gaps, so every row has the same height.
   copyButton: { margin: -spacing.md },
 }));

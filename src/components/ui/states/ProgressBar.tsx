@@ -33,13 +33,13 @@ export function ProgressBar({ label, progress, tone = 'green' }: ProgressBarProp
   );
 }
 
-const useStyles = createStyles(({ tones, radii }) => ({
+const useStyles = createStyles(({ colors, radii }) => ({
   track: {
     flexDirection: 'row',
     alignSelf: 'stretch',
     height: 6,
     borderRadius: radii.pill,
-    backgroundColor: tones.neutral.tint,
+    backgroundColor: colors.border,
   },
   fill: { borderRadius: radii.pill },
 }));
