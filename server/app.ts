@@ -2,6 +2,7 @@ import { MAX_REQUEST_BODY_BYTES } from '@domain/contracts/common';
 import { bodyLimit } from 'hono/body-limit';
 import { secureHeaders } from 'hono/secure-headers';
 import { accountRoutes } from './accounts/routes';
+import { catalogRoutes } from './catalog/routes';
 import { changeRoutes } from './changes/routes';
 import type { ServerDependencies } from './dependencies';
 import { historyRoutes } from './history/routes';
@@ -35,6 +36,7 @@ export function createApp(dependencies: ServerDependencies) {
   app.route('/', healthRoutes);
   app.route('/', accountRoutes);
   app.route('/', ledgerRoutes);
+  app.route('/', catalogRoutes);
   app.route('/', paymentRoutes);
   app.route('/', historyRoutes);
   app.route('/', payeeRoutes);

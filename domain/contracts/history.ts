@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { poishaSchema } from '../money';
+import { ACTIVITY_EVENT_TYPES } from './accounts';
 import { dateSchema, idSchema, instantSchema } from './common';
 import { PAYEE_KINDS, targetInputSchema } from './payees';
 import { catalogCodeSchema, localizedTextSchema } from './paymentCatalog';
@@ -42,7 +43,7 @@ export const historyQuerySchema = historyFilterSchema.extend({
 const activityEventSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  type: z.enum(['signIn', 'newDevice', 'passwordChanged', 'pinChanged', 'deletionRequested']),
+  type: z.enum(ACTIVITY_EVENT_TYPES),
   deviceId: idSchema.nullable(),
   deviceLabel: z.string().nullable(),
   at: instantSchema,

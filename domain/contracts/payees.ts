@@ -52,6 +52,7 @@ const recentNumberSchema = z.object({
 
 export const recentNumberListSchema = z.object({ items: z.array(recentNumberSchema) });
 
+export type PayeeKind = (typeof PAYEE_KINDS)[number];
 export type SavePayeeRequest = z.output<typeof savePayeeRequestSchema>;
 export type Payee = z.output<typeof payeeSchema>;
 export type PayeeResponse = z.output<typeof payeeResponseSchema>;

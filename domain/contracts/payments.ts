@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { isWholeTaka, poishaSchema } from '../money';
 import { MAX_SERVICE_CHARGE, RECHARGE_RANGE, TOPUP_RANGE } from '../payments/limits';
 import { dateSchema, idSchema, mobileNumberSchema } from './common';
+import { credentialSchema } from './credentials';
 import { targetInputSchema } from './payees';
 import { catalogCodeSchema } from './paymentCatalog';
 import { transactionSchema } from './transactions';
@@ -17,9 +18,7 @@ export const idempotencyKeySchema = z
 
 const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
 
-const paymentRequestSchema = z.object({
-  pin: z.string().optional(),
-  password: z.string().optional(),
+const paymentRequestSchema = credentialSchema.safeExtend({
   /** The fee that the user confirmed. If the server's differs, the reply is `fee_changed`. */
   expectedFee: poishaSchema.nonnegative().optional(),
   confirmDuplicate: z.boolean().optional(),
@@ -29,7 +28,7 @@ const paymentRequestSchema = z.object({
   serviceCharge: poishaSchema.nonnegative().max(MAX_SERVICE_CHARGE).optional(),
 });
 
-export const rechargeRequestSchema = paymentRequestSchema.extend({
+export const rechargeRequestSchema = paymentRequestSchema.safeExtend({
   phone: mobileNumberSchema,
   operator: catalogCodeSchema,
   amount: poishaSchema
@@ -44,7 +43,7 @@ export const billFetchRequestSchema = z.object({
   month: monthSchema.nullish(),
 });
 
-export const billPaymentRequestSchema = paymentRequestSchema.extend({
+export const billPaymentRequestSchema = paymentRequestSchema.safeExtend({
   ...billFetchRequestSchema.shape,
   amount: poishaSchema.positive(),
   billNumber: targetInputSchema.nullish(),

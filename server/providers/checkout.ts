@@ -11,6 +11,8 @@ export interface CheckoutOrder {
   language: Language;
   /** The path on this server to which the gateway returns the browser, whatever the outcome. */
   returnPath: string;
+  /** The path on this server to which the gateway posts its callback. */
+  callbackPath: string;
 }
 
 export interface CheckoutSession {

@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { bigint, check, index, pgEnum, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
+import { userIdColumn } from '../accounts/tables';
 import { instantColumn, takaColumn } from '../db/columns';
 
 export const wallets = pgTable(
   'wallets',
   {
-    userId: uuid().primaryKey(),
+    userId: userIdColumn().primaryKey(),
     /** The sum of the journal. Only the journal's insert trigger writes it. */
     balance: takaColumn()
       .notNull()

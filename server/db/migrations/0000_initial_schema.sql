@@ -3,6 +3,11 @@ CREATE TYPE "public"."attempt_scope" AS ENUM('signInPassword', 'sessionPassword'
 CREATE TYPE "public"."challenge_purpose" AS ENUM('register', 'signIn', 'passwordReset');--> statement-breakpoint
 CREATE TYPE "public"."deletion_status" AS ENUM('open', 'done', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'bn');--> statement-breakpoint
+CREATE TYPE "public"."bill_account_format" AS ENUM('digits', 'alphanumeric', 'username');--> statement-breakpoint
+CREATE TYPE "public"."bill_category" AS ENUM('electricity', 'gas', 'water', 'internet');--> statement-breakpoint
+CREATE TYPE "public"."totals_period" AS ENUM('day', 'month');--> statement-breakpoint
+CREATE TYPE "public"."transaction_kind" AS ENUM('recharge', 'bill', 'topup');--> statement-breakpoint
+CREATE TYPE "public"."transaction_status" AS ENUM('initiated', 'pending', 'success', 'failed', 'refunded');--> statement-breakpoint
 CREATE TYPE "public"."journal_entry_type" AS ENUM('topup', 'debit', 'refund', 'payout');--> statement-breakpoint
 CREATE TABLE "activity_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -82,12 +87,55 @@ CREATE TABLE "users" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "billers" (
+	"code" text PRIMARY KEY NOT NULL,
+	"localized_name" jsonb NOT NULL,
+	"min_amount" numeric(14, 2) NOT NULL,
+	"max_amount" numeric(14, 2) NOT NULL,
+	"fee" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"sort_order" integer DEFAULT 0 NOT NULL,
+	"category" "bill_category" NOT NULL,
+	"fetch_supported" boolean DEFAULT false NOT NULL,
+	"prepaid" boolean DEFAULT false NOT NULL,
+	"month_required" boolean DEFAULT false NOT NULL,
+	"account_label" jsonb NOT NULL,
+	"account_hint" jsonb NOT NULL,
+	"account_format" "bill_account_format" NOT NULL,
+	"account_pattern" text NOT NULL,
+	CONSTRAINT "billers_valid" CHECK (code ~ '^[A-Za-z0-9_-]{1,40}$' and localized_name ?& array['en', 'bn'] and min_amount > 0 and max_amount >= min_amount and fee >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"code" text PRIMARY KEY NOT NULL,
+	"localized_name" jsonb NOT NULL,
+	"min_amount" numeric(14, 2) NOT NULL,
+	"max_amount" numeric(14, 2) NOT NULL,
+	"fee" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"sort_order" integer DEFAULT 0 NOT NULL,
+	"prefixes" text[] NOT NULL,
+	CONSTRAINT "operators_valid" CHECK (code ~ '^[A-Za-z0-9_-]{1,40}$' and localized_name ?& array['en', 'bn'] and min_amount > 0 and max_amount >= min_amount and fee >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "change_events" (
 	"user_id" uuid NOT NULL,
 	"topics" text[] NOT NULL,
 	"source_device_id" uuid,
 	"xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transaction_totals" (
+	"user_id" uuid NOT NULL,
+	"period" "totals_period" NOT NULL,
+	"period_start" date NOT NULL,
+	"kind" "transaction_kind" NOT NULL,
+	"status" "transaction_status" NOT NULL,
+	"operator_or_biller" text NOT NULL,
+	"transaction_count" integer NOT NULL,
+	"total_charge" numeric(14, 2) NOT NULL,
+	CONSTRAINT "transaction_totals_pkey" PRIMARY KEY("user_id","period","period_start","kind","status","operator_or_biller")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -163,6 +211,60 @@ CREATE TABLE "notifications" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payees" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"target" text NOT NULL,
+	"operator_or_biller" text NOT NULL,
+	"nickname" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transactions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"reference" text NOT NULL,
+	"kind" "transaction_kind" NOT NULL,
+	"target" text NOT NULL,
+	"operator_or_biller" text,
+	"operator_or_biller_name" jsonb,
+	"amount" numeric(14, 2) NOT NULL,
+	"fee" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"status" "transaction_status" NOT NULL,
+	"timeline" jsonb NOT NULL,
+	"provider_ref" text,
+	"failure_reason" text,
+	"bill_category" text,
+	"bill_number" text,
+	"bill_month" text,
+	"bill_account_name" text,
+	"meter_tokens" text[] DEFAULT '{}' NOT NULL,
+	"customer_id" uuid,
+	"service_charge" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"checkout_session_id" text,
+	"checkout_url" text,
+	"next_check_at" timestamp (3) with time zone,
+	"refreshed_at" timestamp (3) with time zone,
+	"support_reason" text,
+	"sent_to_support_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (upper(regexp_replace(target || ' ' || reference || ' ' || coalesce(provider_ref, ''), '[^A-Za-z0-9 ]', '', 'g'))) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "transactions_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "transactions_idempotency_key" UNIQUE("idempotency_key","user_id"),
+	CONSTRAINT "transactions_amounts" CHECK ("transactions"."amount" > 0 and "transactions"."fee" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "voided_idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"voided_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "voided_idempotency_keys_user_id_idempotency_key_pk" PRIMARY KEY("user_id","idempotency_key")
+);
+--> statement-breakpoint
 CREATE TABLE "wallet_journal" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "wallet_journal_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
@@ -193,7 +295,11 @@ ALTER TABLE "ledger_customers" ADD CONSTRAINT "ledger_customers_owner_id_ledger_
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_customer_fk" FOREIGN KEY ("owner_id","customer_id") REFERENCES "public"."ledger_customers"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_timestamp_corrections" ADD CONSTRAINT "ledger_timestamp_corrections_owner_id_ledger_counters_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."ledger_counters"("owner_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payees" ADD CONSTRAINT "payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voided_idempotency_keys" ADD CONSTRAINT "voided_idempotency_keys_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_journal" ADD CONSTRAINT "wallet_journal_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_page_index" ON "activity_events" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "challenges_phone_index" ON "challenges" USING btree ("phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "challenges_reset_token_index" ON "challenges" USING btree ("reset_token_hash");--> statement-breakpoint
@@ -210,4 +316,14 @@ CREATE UNIQUE INDEX "ledger_entries_transaction_index" ON "ledger_entries" USING
 CREATE INDEX "notifications_page_index" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_push_index" ON "notifications" USING btree ("at") WHERE push_pending;--> statement-breakpoint
-CREATE INDEX "wallet_journal_user" ON "wallet_journal" USING btree ("user_id");
+CREATE INDEX "payees_by_user" ON "payees" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "transactions_bill_paid_once" ON "transactions" USING btree ("operator_or_biller","target","bill_number") WHERE bill_number is not null and status in ('pending', 'success');--> statement-breakpoint
+CREATE INDEX "transactions_by_time" ON "transactions" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_by_kind" ON "transactions" USING btree ("user_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_by_status" ON "transactions" USING btree ("user_id","status","created_at","id","kind");--> statement-breakpoint
+CREATE INDEX "transactions_by_operator_or_biller" ON "transactions" USING btree ("user_id","operator_or_biller","created_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_by_target" ON "transactions" USING btree ("target","user_id","created_at");--> statement-breakpoint
+CREATE INDEX "transactions_next_check" ON "transactions" USING btree ("next_check_at") WHERE "transactions"."next_check_at" is not null;--> statement-breakpoint
+CREATE INDEX "transactions_with_support" ON "transactions" USING btree ("sent_to_support_at") WHERE "transactions"."sent_to_support_at" is not null;--> statement-breakpoint
+CREATE INDEX "wallet_journal_user" ON "wallet_journal" USING btree ("user_id");--> statement-breakpoint
+CREATE VIEW "public"."stuck_payments" AS (select "transactions"."reference", "transactions"."support_reason", "transactions"."sent_to_support_at", "transactions"."kind", "transactions"."status", "transactions"."target", "transactions"."operator_or_biller", "transactions"."amount", "transactions"."fee", "transactions"."provider_ref", "transactions"."created_at", "users"."phone" as "account_phone" from "transactions" inner join "users" on "users"."id" = "transactions"."user_id" where "transactions"."sent_to_support_at" is not null order by "transactions"."sent_to_support_at");

@@ -1,0 +1,26 @@
+import { parseMobileNumber } from '@domain/phone';
+
+export const PROVIDER_OUTCOMES = ['success', 'failed', 'pending', 'timeout'] as const;
+
+export type ProviderOutcome = (typeof PROVIDER_OUTCOMES)[number];
+
+function toTargetKey(target: string): string {
+  return parseMobileNumber(target) ?? target.toLowerCase();
+}
+
+/** How the airtime and bill stand-ins answer: per number or bill account, else the default. */
+export function createOutcomeSettings() {
+  let defaultOutcome: ProviderOutcome = 'success';
+  const outcomesByTarget = new Map<string, ProviderOutcome>();
+  return {
+    setOutcome(outcome: ProviderOutcome, target?: string): void {
+      if (target === undefined) defaultOutcome = outcome;
+      else outcomesByTarget.set(toTargetKey(target), outcome);
+    },
+    getOutcome(target = ''): ProviderOutcome {
+      return outcomesByTarget.get(toTargetKey(target)) ?? defaultOutcome;
+    },
+  };
+}
+
+export type OutcomeSettings = ReturnType<typeof createOutcomeSettings>;

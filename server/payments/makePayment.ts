@@ -1,0 +1,115 @@
+import type { PaymentRequest } from '@domain/contracts/payments';
+import type { Language } from '@domain/language';
+import { addPoisha, ZERO_POISHA } from '@domain/money';
+import { getTotalCharge } from '@domain/payments/transactionRules';
+import { publishChange } from '../changes/publishChange';
+import type { QueryExecutor } from '../db/database';
+import type { Clock, ServerDependencies } from '../dependencies';
+import { recordCreditSale } from '../ledger/creditSales';
+import type { DeliveryResult } from '../providers/delivery';
+import { appendJournalEntry, lockWallet } from '../wallet/wallets';
+import { callProvider } from './callProvider';
+import { formatCreditSaleNote } from './creditSaleNote';
+import { checkPaymentKey, type PaymentIdentity, type PaymentKey } from './idempotency';
+import { assertFeeUnchanged, assertNotDuplicate, assertSufficientBalance } from './paymentChecks';
+import { getPaymentState } from './paymentState';
+import { toDeliveryOutcome } from './providerOutcomes';
+import { generateReference } from './reference';
+import type { PaymentState } from './serialization';
+import { settlePayment } from './settle';
+import type { TransactionRow } from './tables';
+import { insertTransaction } from './transactionStore';
+
+export interface PaymentContext extends PaymentKey {
+  language: Language;
+}
+
+/** The fields that the server decides. */
+export type PaymentTerms = Pick<TransactionRow, 'fee' | 'operatorOrBillerName'> &
+  Partial<Pick<TransactionRow, 'billCategory' | 'billNumber' | 'billAccountName'>>;
+
+/** What differs between a recharge and a bill payment. */
+interface PaymentOrder {
+  request: PaymentRequest;
+  identity: PaymentIdentity;
+  /** Runs under the wallet's lock and never for a replay. Throws to refuse the payment. */
+  resolveTerms(executor: QueryExecutor): PaymentTerms | Promise<PaymentTerms>;
+  sendToProvider(transaction: TransactionRow, signal: AbortSignal): Promise<DeliveryResult>;
+}
+
+function getCreditSaleFields({ customerId, serviceCharge = ZERO_POISHA }: PaymentRequest) {
+  return customerId
+    ? { customerId, serviceCharge }
+    : { customerId: null, serviceCharge: ZERO_POISHA };
+}
+
+async function debitWallet(
+  executor: QueryExecutor,
+  clock: Clock,
+  { language, ...key }: PaymentContext,
+  order: PaymentOrder
+): Promise<PaymentState & { isReplay: boolean }> {
+  const identity = { ...order.identity, ...getCreditSaleFields(order.request) };
+  const wallet = await lockWallet(executor, key.userId);
+  const now = clock.now();
+  const replay = await checkPaymentKey(executor, key, identity, now);
+  if (replay) return { transaction: replay, walletBalance: wallet.balance, isReplay: true };
+
+  const payment = { ...identity, ...(await order.resolveTerms(executor)) };
+  const totalCharge = getTotalCharge(payment);
+  assertFeeUnchanged(payment.fee, order.request.expectedFee);
+  if (!order.request.confirmDuplicate) await assertNotDuplicate(executor, key.userId, payment, now);
+  assertSufficientBalance(wallet.balance, totalCharge);
+
+  const transaction = await insertTransaction(executor, {
+    ...key,
+    ...payment,
+    reference: generateReference(),
+    status: 'pending',
+    createdAt: now,
+  });
+  if (transaction.customerId !== null) {
+    await recordCreditSale(executor, {
+      ownerId: key.userId,
+      customerId: transaction.customerId,
+      transactionId: transaction.id,
+      amount: addPoisha(totalCharge, transaction.serviceCharge),
+      note: formatCreditSaleNote(transaction, language),
+      now,
+    });
+  }
+  const walletBalance = await appendJournalEntry(executor, wallet, {
+    type: 'debit',
+    transactionId: transaction.id,
+    amount: totalCharge,
+    at: now,
+  });
+  return { transaction, walletBalance, isReplay: false };
+}
+
+/**
+ * The path of every recharge and bill payment. The caller has verified the PIN or password.
+ * Only the request that commits the debit sends; after a crash, the sweep's query settles it.
+ */
+export async function makePayment(
+  dependencies: ServerDependencies,
+  context: PaymentContext,
+  order: PaymentOrder
+): Promise<PaymentState> {
+  const { database, clock, logger } = dependencies;
+  const debit = await database.runTransaction((executor) =>
+    debitWallet(executor, clock, context, order)
+  );
+  if (debit.isReplay) return debit;
+
+  const { transaction } = debit;
+  const result = await callProvider(logger, `send ${transaction.reference}`, (signal) =>
+    order.sendToProvider(transaction, signal)
+  );
+  const outcome = toDeliveryOutcome(result);
+  if (outcome !== null) return settlePayment(dependencies, transaction, outcome);
+
+  // Settling publishes the change, so only a payment that stays pending needs this.
+  await publishChange(database.executor, context.userId, 'wallet');
+  return getPaymentState(database.executor, transaction.id);
+}

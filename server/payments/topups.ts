@@ -1,0 +1,65 @@
+import type { Poisha } from '@domain/money';
+import { publishChange } from '../changes/publishChange';
+import type { ServerDependencies } from '../dependencies';
+import { RequestError } from '../http/errors';
+import { type CheckoutOrder, WALLET_CURRENCY } from '../providers/checkout';
+import { lockWallet } from '../wallet/wallets';
+import { callProvider } from './callProvider';
+import { checkPaymentKey, type PaymentIdentity } from './idempotency';
+import type { PaymentContext } from './makePayment';
+import { generateReference } from './reference';
+import type { TransactionRow } from './tables';
+import { insertTransaction } from './transactionStore';
+
+const TOPUP_TARGET = 'wallet';
+
+async function createCheckoutSession(
+  { providers, logger }: ServerDependencies,
+  order: Pick<CheckoutOrder, 'reference' | 'amount' | 'language'>
+) {
+  const paths = {
+    returnPath: `/checkout-return/${order.reference}`,
+    callbackPath: '/callbacks/checkout',
+  };
+  const session = await callProvider(logger, `create checkout ${order.reference}`, (signal) =>
+    providers.checkout.createSession({ ...order, ...paths, currency: WALLET_CURRENCY }, signal)
+  );
+  if (session === null) {
+    throw new RequestError('checkout_unavailable', 'The checkout provider did not open a session');
+  }
+  return session;
+}
+
+/**
+ * The session is created before the row, so every stored top-up has a checkout URL. A session
+ * that a crash or a parallel request leaves without a row cannot be paid: nobody receives its URL.
+ */
+export async function startTopup(
+  dependencies: ServerDependencies,
+  { language, ...key }: PaymentContext,
+  amount: Poisha
+): Promise<TransactionRow> {
+  const { database, clock } = dependencies;
+  const identity: PaymentIdentity = { kind: 'topup', target: TOPUP_TARGET, amount };
+  const replay = await checkPaymentKey(database.executor, key, identity, clock.now());
+  if (replay) return replay;
+
+  const reference = generateReference();
+  const session = await createCheckoutSession(dependencies, { reference, amount, language });
+  return database.runTransaction(async (executor) => {
+    await lockWallet(executor, key.userId);
+    const parallelTopup = await checkPaymentKey(executor, key, identity, clock.now());
+    if (parallelTopup) return parallelTopup;
+
+    await publishChange(executor, key.userId, 'wallet');
+    return insertTransaction(executor, {
+      ...key,
+      ...identity,
+      reference,
+      status: 'initiated',
+      checkoutSessionId: session.sessionId,
+      checkoutUrl: session.checkoutUrl,
+      createdAt: clock.now(),
+    });
+  });
+}
