@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { loadEnvironment } from '@server/config';
 import pg from 'pg';
 
 const DEV_DATABASE_NAME = 'doel_khata_dev';
@@ -27,8 +28,7 @@ function getLocalDatabaseUrl(): string {
 }
 
 function getDatabaseUrl(): string {
-  if (existsSync('.env')) process.loadEnvFile();
-  return process.env.DATABASE_URL || getLocalDatabaseUrl();
+  return loadEnvironment().DATABASE_URL || getLocalDatabaseUrl();
 }
 
 // `URL` rejects `postgresql://user@/name?host=/socket`, which PostgreSQL accepts.

@@ -1,0 +1,46 @@
+import { createSecretHasher } from './accounts/secrets';
+import { createApp } from './app';
+import { startChangeListener } from './changes/changeListener';
+import { ConfigError, loadEnvironment, parseServerConfig } from './config';
+import { connectDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import type { ServerDependencies } from './dependencies';
+import { startHttpServer } from './http/httpServer';
+import { createLogger } from './http/logger';
+import { startScheduler } from './jobs';
+import { loadProviders } from './loadProviders';
+import { shutDownServer, waitForShutdownSignal } from './shutdown';
+
+async function serveUntilShutdown(): Promise<void> {
+  const config = parseServerConfig(loadEnvironment());
+  const logger = createLogger(config.logLevel);
+  const providers = await loadProviders(config.providersModule, logger);
+  const database = connectDatabase(config.databaseUrl, logger);
+  await migrateDatabase(database);
+
+  const dependencies: ServerDependencies = {
+    database,
+    changeListener: startChangeListener(config.databaseUrl, logger),
+    clock: { now: () => new Date() },
+    logger,
+    secretHasher: createSecretHasher(config.secretPepper),
+    providers,
+    settings: config.settings,
+  };
+  const shutdownSignal = waitForShutdownSignal();
+  const httpServer = await startHttpServer(createApp(dependencies), config.listenOptions);
+  const scheduler = startScheduler(dependencies);
+  logger.info({ port: httpServer.port }, 'Server listening');
+
+  logger.info({ signal: await shutdownSignal }, 'Server stopping');
+  await shutDownServer(dependencies, httpServer, scheduler);
+}
+
+try {
+  await serveUntilShutdown();
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exitCode = 1;
+}
+// A provider adapter may hold sockets or timers that would keep the process alive.
+process.exit();

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { sendPushMessages } from '@server/notifications/sendPushMessages';
+import { setUpTestServer } from '@test/support/setUpTestServer';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { notifyRecharge } from './notificationFixtures';
+
+const sendPush = vi.fn();
+const server = setUpTestServer({
+  overrideDependencies: ({ providers }) => ({ providers: { ...providers, push: { sendPush } } }),
+});
+let account;
+let pushToken;
+
+beforeEach(async () => {
+  sendPush.mockReset().mockResolvedValue('accepted');
+  account = await server.createAccount({ pin: null });
+  pushToken = randomUUID();
+  await account.api.put('/account/push-token', { pushToken });
+});
+
+async function notifyAndPush(fields = {}) {
+  await notifyRecharge(server.dependencies.database.executor, account, fields);
+  await sendPushMessages(server.dependencies);
+}
+
+test("a notification is pushed in the account's language", async () => {
+  const transactionId = randomUUID();
+  await account.api.patch('/account', { language: 'bn' });
+  await notifyAndPush({ transactionId });
+  expect(sendPush.mock.calls[0][0]).toMatchObject({
+    pushToken,
+    transactionId,
+    title: 'রিচার্জ সফল',
+  });
+});
+
+test('concurrent job runs push a notification once', async () => {
+  await notifyRecharge(server.dependencies.database.executor, account);
+  await Promise.all(Array.from({ length: 4 }, () => sendPushMessages(server.dependencies)));
+  expect(sendPush).toHaveBeenCalledOnce();
+});
+
+test('a signed-out device gets no push', async () => {
+  await account.api.post('/auth/logout');
+  await notifyAndPush();
+  expect(sendPush).not.toHaveBeenCalled();
+});
+
+test("a phone that another account now uses gets none of the previous account's", async () => {
+  const nextAccount = await server.createAccount({ pin: null });
+  await nextAccount.api.put('/account/push-token', { pushToken });
+  await notifyAndPush();
+  expect(sendPush).not.toHaveBeenCalled();
+});
+
+test('a token that the provider rejects is not used again', async () => {
+  sendPush.mockResolvedValue('invalidToken');
+  await notifyAndPush();
+  await notifyAndPush();
+  expect(sendPush).toHaveBeenCalledOnce();
+});
+
+test('the list still fills when the provider fails', async () => {
+  sendPush.mockRejectedValue(new Error('Push service is down'));
+  await notifyAndPush();
+  expect((await account.api.get('/notifications')).body.items).toHaveLength(1);
+});
