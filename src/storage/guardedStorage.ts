@@ -1,3 +1,5 @@
+import { createEmitter } from '@/utils/createEmitter';
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -30,10 +32,8 @@ function isValidJson(text: string): boolean {
 export function createGuardedStorage(backend: KeyValueStorage): GuardedStorage {
   const loadedKeys = new Set<string>();
   const latestWrites = new Map<string, Promise<void>>();
-  const listeners = new Set<() => void>();
+  const { emit: notifyListeners, subscribe } = createEmitter();
   const retryCallbacks: (() => void)[] = [];
-
-  const notifyListeners = () => listeners.forEach((listener) => listener());
 
   async function readValue(key: string): Promise<string | null> {
     const value = await backend.getItem(key);
@@ -75,10 +75,7 @@ export function createGuardedStorage(backend: KeyValueStorage): GuardedStorage {
       retryCallbacks.splice(0).forEach((retryRead) => retryRead());
       notifyListeners();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
     confirmWrite: async (key) => latestWrites.get(key),
   };
 }

@@ -34,6 +34,13 @@ export function getRecordIds(changes: readonly LedgerChange[]): string[] {
   return changes.map(({ record }) => record.id);
 }
 
+export function splitByKind(changes: readonly LedgerChange[]) {
+  return {
+    customers: changes.flatMap((change) => (change.kind === 'customer' ? [change.record] : [])),
+    entries: changes.flatMap((change) => (change.kind === 'entry' ? [change.record] : [])),
+  };
+}
+
 function omitRecords(changes: RejectedChange[], recordIds: string[]): RejectedChange[] {
   const omittedIds = new Set(recordIds);
   return changes.filter(({ record }) => !omittedIds.has(record.id));

@@ -1,0 +1,42 @@
+/**
+ * Folds a word of either script to keys over one small alphabet, so that "rohim" and রহিম meet at
+ * `rhim`. Sounds that spellings confuse share a letter. The sound "a" is dropped after the first
+ * letter, because Bangla does not write it. A letter with several readings gives several keys.
+ */
+import { BANGLA_SOUND_RULES, LATIN_SOUND_RULES } from './soundRules';
+
+const MAX_KEYS_PER_WORD = 16;
+
+const SOUND_RULES = [...BANGLA_SOUND_RULES, ...LATIN_SOUND_RULES];
+const SPELLING = new RegExp(SOUND_RULES.map(([pattern]) => `(${pattern})`).join('|'), 'g');
+const WORD = /[a-z\d\u0980-\u09E3]+/g;
+
+/** A consonant with no vowel sign or hasanta after it carries the inherent vowel. */
+const BARE_CONSONANT = /[\u0995-\u09B9]\u09BC?(?![\u09BC-\u09CD])/g;
+
+function listReadings(word: string): string[][] {
+  return Array.from(word.replace(BARE_CONSONANT, '$&অ').matchAll(SPELLING), ([, ...groups]) => {
+    const ruleIndex = groups.findIndex((group) => group !== undefined);
+    return SOUND_RULES[ruleIndex]?.slice(1) ?? [];
+  });
+}
+
+function simplifySounds(sounds: string): string {
+  return sounds
+    .replace(/([a-z])\1+/g, '$1')
+    .replace(/(?!^)a/g, '')
+    .replace(/([iu])\1+/g, '$1');
+}
+
+function getWordKeys(word: string): string[] {
+  let keys = [''];
+  for (const readings of listReadings(word)) {
+    keys = readings.flatMap((sound) => keys.map((key) => key + sound)).slice(0, MAX_KEYS_PER_WORD);
+  }
+  return [...new Set(keys.map(simplifySounds))].filter((key) => key !== '');
+}
+
+/** The sound keys of each word of `searchKey`, which is the output of `toSearchKey`. */
+export function getSoundKeys(searchKey: string): string[][] {
+  return (searchKey.match(WORD) ?? []).map(getWordKeys).filter((keys) => keys.length > 0);
+}

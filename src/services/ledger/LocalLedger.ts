@@ -1,0 +1,112 @@
+import { type LedgerExecutor, runTransaction } from '@/storage/ledger/executor';
+import { LedgerDatabase } from '@/storage/ledger/LedgerDatabase';
+import { storeChanges } from '@/storage/ledger/recordWrites';
+import { RESEND_START } from '@/storage/ledger/resendQueries';
+import { estimateBalances } from '@/storage/ledger/restoreWrites';
+import type { SqliteDriver } from '@/storage/ledger/sqliteDriver';
+import { buildSummaries, refreshStaleDues } from '@/storage/ledger/summaries';
+import { readSyncState, type SyncState, writeSyncState } from '@/storage/ledger/syncState';
+import { getRecordIds, type LedgerChange } from '@/store/ledgerQueueSlice';
+import { createEmitter } from '@/utils/createEmitter';
+import { type ChangeQueue, createChangeQueue, type QueuePersistence } from './changeQueue';
+
+export interface LocalLedgerOptions {
+  accountId: string;
+  persistence: QueuePersistence;
+  driver: SqliteDriver;
+  /** The phone's clock, in epoch milliseconds. */
+  getDeviceTime: () => number;
+}
+
+export function getChangeKey({ record }: LedgerChange): string {
+  return `${record.id}/${record.updatedAt}`;
+}
+
+/** The queue and the SQLite copy of one account, and the order in which they are written. */
+export class LocalLedger {
+  readonly queue: ChangeQueue;
+  readonly database: LedgerDatabase;
+  readonly getDeviceTime: () => number;
+  /** Emits after the records or the queue changed. */
+  readonly changes = createEmitter();
+  /** Emits after a write, and after a damaged copy was replaced. */
+  readonly syncRequests = createEmitter();
+  private committedState: SyncState | null = null;
+
+  constructor({ accountId, persistence, driver, getDeviceTime }: LocalLedgerOptions) {
+    this.getDeviceTime = getDeviceTime;
+    this.queue = createChangeQueue(persistence, accountId);
+    this.database = new LedgerDatabase(driver, accountId, (executor) => this.replayQueue(executor));
+  }
+
+  get syncState(): SyncState {
+    if (!this.committedState) throw new Error('The ledger database has not been opened');
+    return this.committedState;
+  }
+
+  /** The server's time in epoch milliseconds, estimated from the last reply. */
+  getServerTime(): number {
+    return this.getDeviceTime() + this.syncState.clockOffsetMs;
+  }
+
+  /**
+   * Writes `changes` to the queue and then to the copy, or to neither. It removes the rejected
+   * changes of the same records and of `resolvedIds`. Call it inside a database task.
+   */
+  async commitChanges(
+    executor: LedgerExecutor,
+    changes: LedgerChange[],
+    resolvedIds: string[] = []
+  ) {
+    const previousQueue = this.queue.getState();
+    await this.queue.appendChanges(changes, [...resolvedIds, ...getRecordIds(changes)]);
+    try {
+      await this.updateCopy(executor, {}, this.queue.getState().pending, () =>
+        storeChanges(executor, changes)
+      );
+    } catch (error) {
+      await this.queue.rollBack(previousQueue);
+      throw error;
+    }
+    this.changes.emit();
+    this.syncRequests.emit();
+  }
+
+  /** Commits `writeRecords`, the summaries that it affects and the sync state together. */
+  async updateCopy(
+    executor: LedgerExecutor,
+    stateUpdate: Partial<SyncState>,
+    pending: LedgerChange[],
+    writeRecords: () => Promise<void>
+  ): Promise<void> {
+    const state = { ...this.syncState, ...stateUpdate, hasUnconfirmedRows: pending.length > 0 };
+    await runTransaction(executor, async () => {
+      await writeRecords();
+      if (state.isRestoring) {
+        // After a kill, the queue can still hold changes that the server's balances include.
+        const answeredCount =
+          pending.map(getChangeKey).indexOf(state.lastAnsweredChangeKey ?? '') + 1;
+        await estimateBalances(executor, pending.slice(answeredCount));
+      } else {
+        if (this.syncState.isRestoring) await buildSummaries(executor);
+        await refreshStaleDues(executor);
+      }
+      await writeSyncState(executor, state);
+    });
+    this.committedState = state;
+  }
+
+  /** Repairs a kill between the two writes of `commitChanges`, and fills a new copy. */
+  private async replayQueue(executor: LedgerExecutor): Promise<void> {
+    this.committedState = await readSyncState(executor);
+    const { pending } = this.queue.getState();
+    // If the queue was lost, the copy holds the only version of its unconfirmed rows.
+    const isQueueLost = this.syncState.hasUnconfirmedRows && pending.length === 0;
+    if (isQueueLost || pending.length > 0) {
+      const stateUpdate = isQueueLost ? { resendPosition: RESEND_START } : {};
+      await this.updateCopy(executor, stateUpdate, pending, () => storeChanges(executor, pending));
+    }
+    this.changes.emit();
+    this.syncRequests.emit();
+  }
+}

@@ -1,0 +1,83 @@
+import { hasSameContent } from '@domain/ledger/conflicts';
+import { isFutureDate, matchesSaleAmount } from '@domain/ledger/entryRules';
+import { MAX_ENTRIES_PER_ACCOUNT } from '@domain/ledger/limits';
+import { findCustomer, getTotals } from '@/storage/ledger/customerQueries';
+import { findEntry, type StoredEntry } from '@/storage/ledger/entryQueries';
+import type { LedgerExecutor } from '@/storage/ledger/executor';
+import { LedgerError } from '@/storage/ledger/LedgerError';
+import { isRecordDeleted } from '@/storage/ledger/recordWrites';
+import { splitByKind } from '@/store/ledgerQueueSlice';
+import { buildEntryChange, type EntryInput } from './changeBuilders';
+import type { LocalLedger } from './LocalLedger';
+
+/** A deletion is final, so Undo saves `replacement`: the same entry under a new id. */
+export interface EntryDeletion {
+  replacement: StoredEntry;
+}
+
+async function assertCanAddEntry(executor: LedgerExecutor, id: string): Promise<void> {
+  if (await isRecordDeleted(executor, id)) throw new LedgerError('record_deleted');
+  const { entryCount } = await getTotals(executor);
+  if (entryCount >= MAX_ENTRIES_PER_ACCOUNT) throw new LedgerError('entry_limit');
+}
+
+async function assertCustomerExists(executor: LedgerExecutor, customerId: string): Promise<void> {
+  if (await findCustomer(executor, customerId)) return;
+  const isDeleted = await isRecordDeleted(executor, customerId);
+  throw new LedgerError(isDeleted ? 'customer_deleted' : 'unknown_customer');
+}
+
+export function createEntryCommands(local: LocalLedger, createId: () => string) {
+  async function commitEntry(executor: LedgerExecutor, input: EntryInput, resolvedId = input.id) {
+    const nowMs = local.getServerTime();
+    const stored = await findEntry(executor, input.id);
+    const change = buildEntryChange(input, stored, nowMs);
+
+    await assertCustomerExists(executor, input.customerId);
+    if (!stored) await assertCanAddEntry(executor, input.id);
+    // A slow clock must not block the edit of an entry that already has this date.
+    if (input.date !== stored?.date && isFutureDate(input.date, nowMs)) {
+      throw new LedgerError('future_date');
+    }
+    if (stored?.transactionId && !matchesSaleAmount(input, stored.amount)) {
+      throw new LedgerError('sale_amount_fixed');
+    }
+
+    const isUnchanged = stored !== null && hasSameContent(change.record, stored);
+    await local.commitChanges(executor, isUnchanged ? [] : [change], [resolvedId]);
+  }
+
+  return {
+    /** Adds or edits by `input.id`, so a repeated call saves once. */
+    saveEntry: (input: EntryInput) =>
+      local.database.runTask((executor) => commitEntry(executor, input)),
+
+    deleteEntry: (id: string) =>
+      local.database.runTask(async (executor): Promise<EntryDeletion> => {
+        const stored = await findEntry(executor, id);
+        if (!stored) throw new LedgerError('record_deleted');
+        const change = buildEntryChange(
+          { ...stored, deleted: true },
+          stored,
+          local.getServerTime()
+        );
+        await local.commitChanges(executor, [change]);
+        return { replacement: { ...stored, id: createId() } };
+      }),
+
+    undoEntryDeletion: ({ replacement }: EntryDeletion) =>
+      local.database.runTask((executor) => commitEntry(executor, replacement)),
+
+    /** Saves a rejected entry again with `corrections`. A new `customerId` moves it. */
+    resubmitRejectedEntry: (id: string, corrections: Partial<Omit<EntryInput, 'id'>>) =>
+      local.database.runTask(async (executor) => {
+        const rejectedEntries = splitByKind(local.queue.getState().rejected).entries;
+        const rejected = rejectedEntries.find((entry) => entry.id === id);
+        if (!rejected) return;
+        // The server may hold the old id, and its link, under a customer that is deleted.
+        const entryId = (await findEntry(executor, id)) ? id : createId();
+        const input = { ...rejected, ...corrections, id: entryId, transactionId: null };
+        await commitEntry(executor, input, id);
+      }),
+  };
+}

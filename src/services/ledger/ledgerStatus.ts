@@ -1,0 +1,40 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import type { SyncState } from '@/storage/ledger/syncState';
+import { type AccountQueue, getRecordIds, type RejectedChange } from '@/store/ledgerQueueSlice';
+import type { SyncErrorCode } from './SyncScheduler';
+
+export interface LedgerStatus {
+  isSyncing: boolean;
+  /** Why the last sync failed, or null if it succeeded. */
+  syncErrorCode: SyncErrorCode | null;
+  /** The number of records with a change that waits to be sent. */
+  pendingCount: number;
+  /** "Needs attention", oldest first. */
+  rejectedChanges: RejectedChange[];
+  /** True until this phone has received the whole ledger once. */
+  isRestoring: boolean;
+  /** From 0 to 1. Null until the first page, which brings the customers, has arrived. */
+  restoreProgress: number | null;
+}
+
+function buildStatus(
+  queue: AccountQueue,
+  { cursor, isRestoring, restoredCount, totalCount }: SyncState,
+  isSyncing: boolean,
+  syncErrorCode: SyncErrorCode | null
+): LedgerStatus {
+  const restoredFraction = isRestoring ? restoredCount / Math.max(totalCount, 1) : 1;
+  return {
+    isSyncing,
+    syncErrorCode,
+    pendingCount: new Set(getRecordIds(queue.pending)).size,
+    rejectedChanges: queue.rejected,
+    isRestoring,
+    restoreProgress: cursor === null ? null : restoredFraction,
+  };
+}
+
+/** Returns the same object for the same inputs, as `useSyncExternalStore` requires. */
+export function createStatusSelector() {
+  return lruMemoize(buildStatus);
+}

@@ -1,0 +1,104 @@
+import type { SyncRequest, SyncResponse } from '@domain/contracts/ledger';
+import { toDhakaDate } from '@domain/dates';
+import { SECOND_MS } from '@domain/duration';
+import { ApiError } from '@/api/errors/ApiError';
+import type { SyncRequestOptions } from '@/api/ledger';
+import { deleteLedgerCopy } from '@/storage/ledger/LedgerDatabase';
+import { createOfflineCache } from '@/storage/ledger/offlineCache';
+import { getRecordIds } from '@/store/ledgerQueueSlice';
+import { createEmitter } from '@/utils/createEmitter';
+import { createCustomerCommands } from './customerCommands';
+import { createEntryCommands } from './entryCommands';
+import { createLedgerReads } from './ledgerReads';
+import { createStatusSelector } from './ledgerStatus';
+import { LocalLedger, type LocalLedgerOptions } from './LocalLedger';
+import { runSync } from './runSync';
+import { SyncScheduler } from './SyncScheduler';
+
+const FLUSH_TIMEOUT_MS = 15 * SECOND_MS;
+
+export interface LedgerOptions extends LocalLedgerOptions {
+  sendSyncRequest: (request: SyncRequest, options: SyncRequestOptions) => Promise<SyncResponse>;
+  /** Returns a random UUID in lower case. */
+  createId: () => string;
+}
+
+function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptions) {
+  const statusChanges = createEmitter();
+  const scheduler = new SyncScheduler(
+    (options) =>
+      runSync(local, async (request) => {
+        // After `close`, the API client may already hold another account's token.
+        if (options.signal.aborted) throw new ApiError('cancelled');
+        return sendSyncRequest(request, options);
+      }),
+    statusChanges.emit
+  );
+  local.changes.subscribe(statusChanges.emit);
+  local.syncRequests.subscribe(() => scheduler.requestSync());
+
+  const selectStatus = createStatusSelector();
+  const getStatus = () =>
+    selectStatus(local.queue.getState(), local.syncState, scheduler.isSyncing, scheduler.errorCode);
+
+  async function flush(): Promise<number> {
+    if (getStatus().pendingCount === 0) return 0;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise((resolve) => (timer = setTimeout(resolve, FLUSH_TIMEOUT_MS)));
+    await Promise.race([scheduler.syncNow(), timeout]);
+    clearTimeout(timer);
+    return getStatus().pendingCount;
+  }
+
+  async function ensureCustomerSynced(customerId: string): Promise<boolean> {
+    if (getRecordIds(local.queue.getState().pending).includes(customerId)) await flush();
+    const { pending, rejected } = local.queue.getState();
+    return !getRecordIds([...pending, ...rejected]).includes(customerId);
+  }
+
+  return {
+    getStatus,
+    subscribeToStatus: statusChanges.subscribe,
+    /** Syncs now, after each write, and with back-off after a failure. */
+    startAutoSync: () => scheduler.start(),
+    syncNow: () => scheduler.syncNow(),
+    /** Tries for a limited time to send the queue. Resolves with the number of changes left. */
+    flush,
+    /** Resolves with true if the server has the customer, so that a payment can refer to it. */
+    ensureCustomerSynced,
+    close(): Promise<void> {
+      scheduler.stop();
+      return local.database.close();
+    },
+  };
+}
+
+/** Opens an account's ledger, with its queued changes applied. It needs no network. */
+export async function openLedger(options: LedgerOptions) {
+  const { accountId, driver, createId } = options;
+  const local = new LocalLedger(options);
+  await local.database.open();
+  const syncControls = createSyncControls(local, options);
+
+  return {
+    ...createLedgerReads(local),
+    ...createCustomerCommands(local, createId),
+    ...createEntryCommands(local, createId),
+    ...syncControls,
+    createId,
+    cache: createOfflineCache(local.database),
+    /** Calls a listener when the result of any read may have changed. */
+    subscribeToChanges: local.changes.subscribe,
+    /** Today in Dhaka by the server's clock, so that a wrong phone clock gives no wrong date. */
+    getToday: () => toDhakaDate(local.getServerTime()),
+    discardRejectedChange: (id: string) =>
+      local.database.runTask((executor) => local.commitChanges(executor, [], [id])),
+    /** Closes the ledger and deletes the copy and the cache. The queue stays. */
+    async wipe(): Promise<void> {
+      await syncControls.close();
+      await deleteLedgerCopy(driver, accountId);
+    },
+  };
+}
+
+export type Ledger = Awaited<ReturnType<typeof openLedger>>;

@@ -1,0 +1,114 @@
+import type { SyncResponse } from '@domain/contracts/ledger';
+import type { LedgerExecutor } from '@/storage/ledger/executor';
+import { discardRecords, storeChanges } from '@/storage/ledger/recordWrites';
+import { RESEND_START } from '@/storage/ledger/resendQueries';
+import { insertPackedEntries, storeServerSummaries } from '@/storage/ledger/restoreWrites';
+import type { SyncState } from '@/storage/ledger/syncState';
+import { getRecordIds, type LedgerChange, type RejectedChange } from '@/store/ledgerQueueSlice';
+import { getChangeKey, type LocalLedger } from './LocalLedger';
+import type { SyncBatch } from './syncBatch';
+
+export interface SyncExchange {
+  batch: SyncBatch;
+  response: SyncResponse;
+  /** By the phone's clock. */
+  sentAtMs: number;
+  receivedAtMs: number;
+}
+
+/**
+ * The server read its clock between the send and the receipt, which bounds the offset. It moves
+ * only if it is out of those bounds, so a slow reply does not disturb a correct clock.
+ */
+function estimateClockOffset(offsetMs: number, { response, sentAtMs, receivedAtMs }: SyncExchange) {
+  const serverTimeMs = Date.parse(response.serverTime);
+  return Math.max(serverTimeMs - receivedAtMs, Math.min(offsetMs, serverTimeMs - sentAtMs));
+}
+
+function listServerVersions({ customers, entries }: SyncResponse): LedgerChange[] {
+  return [
+    ...customers.map((record) => ({ kind: 'customer' as const, record })),
+    ...entries.map((record) => ({ kind: 'entry' as const, record })),
+  ];
+}
+
+/** A rejection needs no attention if a newer version is queued, or if there was nothing to delete. */
+function listRejectedChanges({ batch, response }: SyncExchange, unsent: LedgerChange[]) {
+  const lastSentVersions = new Map(batch.changes.map((change) => [change.record.id, change]));
+  const unsentIds = new Set(getRecordIds(unsent));
+  return response.rejected.flatMap(({ id, code }): RejectedChange[] => {
+    const change = lastSentVersions.get(id);
+    if (!change || unsentIds.has(id)) return [];
+    return change.record.deleted && code === 'unknown_customer' ? [] : [{ ...change, code }];
+  });
+}
+
+/** Stores the server's versions, with the versions that are still `unsent` on top of them. */
+async function storeRecords(
+  executor: LedgerExecutor,
+  response: SyncResponse,
+  unsent: LedgerChange[]
+) {
+  const rejectedIds = response.rejected.map(({ id }) => id);
+  const serverVersions = listServerVersions(response);
+  const affectedIds = new Set([...rejectedIds, ...getRecordIds(serverVersions)]);
+  const newerVersions = unsent.filter(({ record }) => affectedIds.has(record.id));
+
+  await discardRecords(executor, rejectedIds);
+  await storeChanges(executor, [...serverVersions, ...newerVersions]);
+  if (response.packedEntries) {
+    await insertPackedEntries(executor, response.packedEntries, getRecordIds(unsent));
+  }
+}
+
+function getStateUpdate(state: SyncState, exchange: SyncExchange): Partial<SyncState> {
+  const { batch, response } = exchange;
+  const lastAnswered = batch.resend ? undefined : batch.changes.at(-1);
+  return {
+    ...response.restoreProgress,
+    ...(lastAnswered && { lastAnsweredChangeKey: getChangeKey(lastAnswered) }),
+    cursor: response.cursor,
+    isRestoring: state.isRestoring && response.hasMore,
+    clockOffsetMs: estimateClockOffset(state.clockOffsetMs, exchange),
+    resendPosition: response.resendRequired ? RESEND_START : (batch.resend?.nextPosition ?? null),
+  };
+}
+
+/** A restored server answers from incomplete data, so the changes stay queued until it has the copy. */
+function omitAnswers(exchange: SyncExchange): SyncExchange {
+  return {
+    ...exchange,
+    batch: { ...exchange.batch, changes: [] },
+    response: { ...exchange.response, customers: [], entries: [], rejected: [] },
+  };
+}
+
+/** Commits a reply's records and cursor together. Only then do the sent changes leave the queue. */
+export function storeSyncResponse(local: LocalLedger, received: SyncExchange): Promise<void> {
+  const exchange = received.response.resendRequired ? omitAnswers(received) : received;
+  const { batch, response } = exchange;
+
+  return local.database.runTask(async (executor) => {
+    const state = local.syncState;
+    // A damaged copy was replaced while the request was in flight.
+    if (state.cursor !== batch.cursor) return;
+
+    const sentCount = batch.resend ? 0 : batch.changes.length;
+    const unsent = local.queue.getState().pending.slice(sentCount);
+    const rejected = listRejectedChanges(exchange, unsent);
+    // A resent record is not in the queue, so it must get there before it leaves the copy.
+    if (batch.resend) await local.queue.recordAnswers(0, rejected);
+    await local.updateCopy(executor, getStateUpdate(state, exchange), unsent, async () => {
+      await storeRecords(executor, response, unsent);
+      if (state.isRestoring) await storeServerSummaries(executor, response.customers);
+    });
+
+    try {
+      if (!batch.resend) await local.queue.recordAnswers(sentCount, rejected);
+    } finally {
+      const recordCount =
+        batch.changes.length + response.customers.length + response.entries.length;
+      if (recordCount > 0 || state.isRestoring) local.changes.emit();
+    }
+  });
+}

@@ -1,0 +1,60 @@
+import { sql } from 'drizzle-orm';
+import type { SyncedCustomer } from '@domain/contracts/ledger';
+import { getSignedAmount } from '@domain/ledger/balance';
+import type { LedgerChange } from '@/store/ledgerQueueSlice';
+import { type LedgerExecutor, toJsonTable } from './executor';
+
+/**
+ * Appends a page of a restore, except `queuedIds`, whose local versions are newer. SQLite parses
+ * the page, off the JavaScript thread, and the strict table checks its types.
+ */
+export async function insertPackedEntries(
+  executor: LedgerExecutor,
+  packedEntries: string,
+  queuedIds: string[]
+): Promise<void> {
+  await executor.run(sql`
+    insert into entries
+    select customer.key, entry.value->>2, entry.value->>3, entry.value->>0,
+      iif(entry.value->>1 > 0, 'credit', 'payment'), abs(entry.value->>1),
+      entry.value->>5, entry.value->>6, (entry.value->>3) + (entry.value->>4)
+    from json_each(${packedEntries}) as customer, json_each(customer.value) as entry
+    where customer.key not in (select id from tombstones)
+      and entry.value->>0 not in (select value from ${toJsonTable(queuedIds)})
+    on conflict do nothing`);
+}
+
+export async function storeServerSummaries(executor: LedgerExecutor, records: SyncedCustomer[]) {
+  if (records.length === 0) return;
+  const rows = records.map(({ id, balance, lastActivityAt }) => [
+    id,
+    balance,
+    Date.parse(lastActivityAt),
+  ]);
+  await executor.run(sql`
+    update customers set server_balance = value->>1, last_entry_at = value->>2
+    from ${toJsonTable(rows)} where customers.id = value->>0`);
+}
+
+/** While entries are still arriving, a balance is the server's plus the unconfirmed changes. */
+export async function estimateBalances(executor: LedgerExecutor, unconfirmed: LedgerChange[]) {
+  const rows = unconfirmed.flatMap((change) => {
+    if (change.kind !== 'entry') return [];
+    const { record, replacedAmount = 0 } = change;
+    const difference = (record.deleted ? 0 : getSignedAmount(record)) - replacedAmount;
+    return [[record.customerId, difference, record.deleted ? null : Date.parse(record.createdAt)]];
+  });
+  await executor.run(
+    'update customers set balance = server_balance where balance != server_balance'
+  );
+  if (rows.length === 0) return;
+  await executor.run(sql`
+    update customers
+    set balance = balance + difference,
+      last_entry_at = coalesce(max(last_entry_at, created_at), last_entry_at, created_at)
+    from (
+      select value->>0 as customer_id, sum(value->>1) as difference, max(value->>2) as created_at
+      from ${toJsonTable(rows)} group by 1
+    )
+    where id = customer_id`);
+}
