@@ -4,8 +4,10 @@ import { deleteExpiredChanges } from './changes/changeLog';
 import type { ServerDependencies } from './dependencies';
 import { deleteExpiredRateLimits } from './http/rateLimit';
 import { sendPushMessages } from './notifications/sendPushMessages';
+import { sweepPayments } from './payments/sweep';
 
 const EVERY_SECOND = '* * * * * *';
+const EVERY_5_SECONDS = '*/5 * * * * *';
 const EVERY_10_MINUTES = '0 */10 * * * *';
 
 /** Every instance runs every job, so each must be safe to run concurrently. */
@@ -16,6 +18,7 @@ interface Job {
 }
 
 const JOBS: Job[] = [
+  { schedule: EVERY_5_SECONDS, run: sweepPayments },
   { schedule: EVERY_SECOND, run: sendPushMessages },
   { schedule: EVERY_10_MINUTES, run: deleteExpiredAccountRows },
   { schedule: EVERY_10_MINUTES, run: deleteExpiredRateLimits },

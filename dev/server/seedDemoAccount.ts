@@ -12,6 +12,7 @@ import type { ServerDependencies } from '@server/dependencies';
 import { markRead } from '@server/notifications/inbox';
 import type { DemoAccount } from '../demoAccounts';
 import { createMovableClock } from './movableClock';
+import { seedPayments } from './payments/seedPayments';
 import { createSmsStandIn } from './smsStandIn';
 
 const ACCOUNT_AGE_MS = 190 * DAY_MS;
@@ -49,5 +50,6 @@ export async function seedDemoAccount(dependencies: ServerDependencies, account:
   if (await findUserByPhone(dependencies.database.executor, phone)) return;
 
   const session = await registerAccount(dependencies, { ...account, phone });
+  if (account.id !== 'large') await seedPayments(dependencies, session.userId, account.id);
   await markRead(dependencies.database, session);
 }

@@ -15,6 +15,7 @@ import { cors } from 'hono/cors';
 import type { Logger } from 'pino';
 import { createDevRoutes } from './devRoutes';
 import { createMovableClock, type MovableClock } from './movableClock';
+import { createPaymentStandIns } from './payments/standIns';
 import { createSmsStandIn, type SmsStandIn } from './smsStandIn';
 
 export const DEV_SECRET_PEPPER = 'doel-khata-development-pepper-not-a-secret';
@@ -61,13 +62,14 @@ export async function startDevServer({
   await migrateDatabase(database);
 
   const getServerUrl = (): string => `http://${host}:${httpServer.port}`;
+  const paymentStandIns = createPaymentStandIns({ clock, getServerUrl });
   const defaults: ServerDependencies = {
     database,
     changeListener: startChangeListener(databaseUrl, logger),
     clock,
     logger,
     secretHasher: createSecretHasher(DEV_SECRET_PEPPER),
-    providers: { sms },
+    providers: { sms, ...paymentStandIns.providers },
     settings: DEV_SETTINGS,
   };
   const dependencies = { ...defaults, ...overrideDependencies?.(defaults) };
@@ -79,6 +81,7 @@ export async function startDevServer({
       return next();
     })
     .route('/', createDevRoutes(clock, sms))
+    .route('/', paymentStandIns.routes)
     .all('*', (context) => productApp.fetch(context.req.raw, context.env))
     .onError(handleError);
 
@@ -90,6 +93,7 @@ export async function startDevServer({
     dependencies,
     clock,
     sms,
+    paymentStandIns,
     stop: () => shutDownServer(dependencies, httpServer, scheduler),
   };
 }

@@ -7,7 +7,7 @@ import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
 import type { BillFetchResult, BillQuery } from '../providers/bills';
-import { callProvider } from './callProvider';
+import { callProvider } from '../providers/callProvider';
 import { IS_CHARGED_BILL, transactions } from './tables';
 
 const ERROR_CODE_BY_FETCH_STATUS = {

@@ -8,7 +8,7 @@ import type { Clock, ServerDependencies } from '../dependencies';
 import { recordCreditSale } from '../ledger/creditSales';
 import type { DeliveryResult } from '../providers/delivery';
 import { appendJournalEntry, lockWallet } from '../wallet/wallets';
-import { callProvider } from './callProvider';
+import { callProvider } from '../providers/callProvider';
 import { formatCreditSaleNote } from './creditSaleNote';
 import { checkPaymentKey, type PaymentIdentity, type PaymentKey } from './idempotency';
 import { assertFeeUnchanged, assertNotDuplicate, assertSufficientBalance } from './paymentChecks';

@@ -3,7 +3,7 @@ import { normalizeLine } from '@domain/text';
 import type { ServerDependencies } from '../dependencies';
 import { type CheckoutResult, WALLET_CURRENCY } from '../providers/checkout';
 import type { DeliveryResult } from '../providers/delivery';
-import { callProvider } from './callProvider';
+import { callProvider } from '../providers/callProvider';
 import type { TransactionRow } from './tables';
 import type { PaymentOutcome } from './transitions';
 

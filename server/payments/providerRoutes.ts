@@ -4,7 +4,7 @@ import { createRoute } from '@hono/zod-openapi';
 import { z } from 'zod';
 import { RequestError } from '../http/errors';
 import { createRouter, defineJsonResponses } from '../http/router';
-import { callProvider } from './callProvider';
+import { callProvider } from '../providers/callProvider';
 import { refreshPayment, requeryPayment } from './requery';
 import { findTransactionByReference } from './transactionStore';
 

@@ -4,7 +4,7 @@ import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
 import { type CheckoutOrder, WALLET_CURRENCY } from '../providers/checkout';
 import { lockWallet } from '../wallet/wallets';
-import { callProvider } from './callProvider';
+import { callProvider } from '../providers/callProvider';
 import { checkPaymentKey, type PaymentIdentity } from './idempotency';
 import type { PaymentContext } from './makePayment';
 import { generateReference } from './reference';

@@ -30,16 +30,16 @@ function scheduleDay(plan: SeedPlan, date: CalendarDate): ScheduledPayment[] {
   });
 }
 
-/** One recharge on credit on each of the last few days, for active customers who already owe. */
+/** One recharge on credit on each of the last few days, for customers who already owe. */
 async function scheduleCreditSales(executor: QueryExecutor, userId: string, today: CalendarDate) {
-  const { id, ownerId, phone, balance, deleted, lastActivityAt } = ledgerCustomers;
+  const { id, ownerId, phone, balance, deleted } = ledgerCustomers;
   const customers = await executor
     .select({ customerId: id, target: phone })
     .from(ledgerCustomers)
     .where(
       and(eq(ownerId, userId), eq(deleted, false), gt(balance, ZERO_POISHA), like(phone, '+8801%'))
     )
-    .orderBy(desc(lastActivityAt))
+    .orderBy(desc(balance))
     .limit(CREDIT_SALE_COUNT);
 
   return customers.flatMap(({ customerId, target }, index): ScheduledPayment[] => {
