@@ -12,7 +12,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
-import { createNotification } from '../notifications/createNotification';
+import { createAccountNotification } from '../notifications/createNotification';
 import { recordActivity } from './activity';
 import { updateChallenge } from './challenges';
 import { replacePassword } from './changeCredentials';
@@ -63,11 +63,7 @@ async function getVerifiedChallenge(executor: QueryExecutor, resetToken: string,
 async function holdPayments(executor: QueryExecutor, userId: string, now: Date): Promise<void> {
   const paymentsHeldUntil = addMilliseconds(now, RESET_PAYMENT_HOLD_MS);
   await updateUser(executor, userId, { paymentsHeldUntil });
-  await createNotification(executor, {
-    userId,
-    content: { kind: 'paymentsHeld', params: {} },
-    at: now,
-  });
+  await createAccountNotification(executor, userId, 'paymentsHeld', now);
 }
 
 export async function startPasswordReset(

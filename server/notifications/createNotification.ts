@@ -1,5 +1,5 @@
 import type { ChangeTopic } from '@domain/contracts/changes';
-import type { NotificationContent } from '@domain/contracts/notifications';
+import type { AccountNotificationKind, NotificationContent } from '@domain/contracts/notifications';
 import { and, eq, exists, isNotNull, sql } from 'drizzle-orm';
 import { devices } from '../accounts/tables';
 import { buildChangeInsert } from '../changes/publishChange';
@@ -44,4 +44,13 @@ export async function createNotification(
     topics: ['notifications', ...otherTopics],
     sourceDeviceId: null,
   });
+}
+
+export function createAccountNotification(
+  executor: QueryExecutor,
+  userId: string,
+  kind: AccountNotificationKind,
+  at: Date
+): Promise<void> {
+  return createNotification(executor, { userId, content: { kind, params: {} }, at });
 }

@@ -265,6 +265,16 @@ CREATE TABLE "voided_idempotency_keys" (
 	CONSTRAINT "voided_idempotency_keys_user_id_idempotency_key_pk" PRIMARY KEY("user_id","idempotency_key")
 );
 --> statement-breakpoint
+CREATE TABLE "support_audit_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "support_audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"operator" text NOT NULL,
+	"command" text NOT NULL,
+	"user_id" uuid,
+	"details" jsonb,
+	"note" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "wallet_journal" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "wallet_journal_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
@@ -298,6 +308,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "payees" ADD CONSTRAINT "payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voided_idempotency_keys" ADD CONSTRAINT "voided_idempotency_keys_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_audit_log" ADD CONSTRAINT "support_audit_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_journal" ADD CONSTRAINT "wallet_journal_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_page_index" ON "activity_events" USING btree ("user_id","at","id");--> statement-breakpoint
@@ -325,5 +336,7 @@ CREATE INDEX "transactions_by_operator_or_biller" ON "transactions" USING btree 
 CREATE INDEX "transactions_by_target" ON "transactions" USING btree ("target","user_id","created_at");--> statement-breakpoint
 CREATE INDEX "transactions_next_check" ON "transactions" USING btree ("next_check_at") WHERE "transactions"."next_check_at" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_with_support" ON "transactions" USING btree ("sent_to_support_at") WHERE "transactions"."sent_to_support_at" is not null;--> statement-breakpoint
+CREATE INDEX "support_audit_log_user_index" ON "support_audit_log" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "wallet_journal_user" ON "wallet_journal" USING btree ("user_id");--> statement-breakpoint
-CREATE VIEW "public"."stuck_payments" AS (select "transactions"."reference", "transactions"."support_reason", "transactions"."sent_to_support_at", "transactions"."kind", "transactions"."status", "transactions"."target", "transactions"."operator_or_biller", "transactions"."amount", "transactions"."fee", "transactions"."provider_ref", "transactions"."created_at", "users"."phone" as "account_phone" from "transactions" inner join "users" on "users"."id" = "transactions"."user_id" where "transactions"."sent_to_support_at" is not null order by "transactions"."sent_to_support_at");
+CREATE VIEW "public"."stuck_payments" AS (select "transactions"."reference", "transactions"."support_reason", "transactions"."sent_to_support_at", "transactions"."kind", "transactions"."status", "transactions"."target", "transactions"."operator_or_biller", "transactions"."amount", "transactions"."fee", "transactions"."provider_ref", "transactions"."created_at", "users"."phone" as "account_phone" from "transactions" inner join "users" on "users"."id" = "transactions"."user_id" where "transactions"."sent_to_support_at" is not null order by "transactions"."sent_to_support_at");--> statement-breakpoint
+CREATE VIEW "public"."open_deletion_requests" AS (select "users"."phone", "users"."name", "wallets"."balance", "deletion_requests"."at" as "requested_at", "deletion_requests"."at" + interval '30 days' as "deadline" from "deletion_requests" inner join "users" on "users"."id" = "deletion_requests"."user_id" inner join "wallets" on "wallets"."user_id" = "deletion_requests"."user_id" where "deletion_requests"."status" = 'open' order by "deletion_requests"."at");
