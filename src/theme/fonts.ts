@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import mediumFont from '../../assets/fonts/NotoSansBengali-Medium.ttf';
 import regularFont from '../../assets/fonts/NotoSansBengali-Regular.ttf';
 import semiBoldFont from '../../assets/fonts/NotoSansBengali-SemiBold.ttf';
@@ -11,4 +11,4 @@ export const textFontAssets = {
 };
 
 /** Every font that the first screen needs, in the shape that expo-font's `useFonts` takes. */
-export const fontAssets = { ...textFontAssets, ...Ionicons.font };
+export const fontAssets = { ...textFontAssets, Ionicons: iconFont };

@@ -1,9 +1,10 @@
-// The package's index would bundle every icon font.
-import Ionicons from '@expo/vector-icons/Ionicons';
+// Not @expo/vector-icons: whenever that is installed, Paper bundles its 1.3 MB Material font.
+import glyphMap from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { type ForegroundColor, resolveForegroundColor } from '@/theme/foregroundColor';
 import { useTheme } from '@/theme/useTheme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 export function isIconName(name: string): name is IconName {
-  return name in Ionicons.glyphMap;
+  return name in glyphMap;
 }
 
 /** Decorative: the enclosing control or the adjacent text carries the meaning. */

@@ -42,7 +42,7 @@ export function ChoiceGrid<Value extends OptionValue>({
                 style={[styles.choice, isSelected && styles.selectedChoice]}
               >
                 {option.icon && <Icon name={option.icon} color={color} />}
-                <Text variant="label" color={color} align="center">
+                <Text variant="label" color={color} align="center" style={styles.label}>
                   {option.label}
                 </Text>
                 {option.detail ? (
@@ -76,5 +76,6 @@ const useStyles = createStyles(({ colors, tones, spacing, radii, borders, sizes 
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  label: { alignSelf: 'stretch' },
   selectedChoice: { borderColor: colors.accent, backgroundColor: tones.green.tint },
 }));
