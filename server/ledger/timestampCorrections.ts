@@ -39,7 +39,9 @@ export async function loadTimestampCorrector(
       const sentAt = new Date(change.updatedAt);
       const key = getCorrectionKey(change.id, sentAt);
       if (sentAt > now && !correctedTimes.has(key)) {
-        const correctedAt = new Date(createTimestamp(now.getTime(), stored));
+        const winningTime = new Date(createTimestamp(now.getTime(), stored));
+        // Never later than `sentAt`: the phone's next edit of the record only outranks that value.
+        const correctedAt = winningTime < sentAt ? winningTime : sentAt;
         correctedTimes.set(key, correctedAt);
         newRows.push({ ownerId, recordId: change.id, sentAt, correctedAt });
       }

@@ -11,6 +11,8 @@ export function createExecutor(connection: SqliteConnection): LedgerExecutor {
       // For `get`, Drizzle expects the first row itself, or undefined, in `rows`.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // Drizzle reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' }
   );
 }

@@ -62,6 +62,9 @@ const TRIGGERS = [
   `create trigger customer_inserted after insert on customers begin
     ${SUM_CUSTOMER_ENTRIES} where id = new.id;
   end`,
+  `create trigger customer_deleted after delete on customers begin
+    delete from unpaid_credits where customer_id = old.id;
+  end`,
 ];
 
 // A due consists of the newest credits, so both scans run backwards and stop when it is covered.
