@@ -1,4 +1,4 @@
-import axios, { isAxiosError } from 'axios';
+import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
 import { SECOND_MS } from '@domain/duration';
 import type { Language } from '@domain/language';
 import { type ApiError, isTransientError } from './errors/ApiError';
@@ -8,6 +8,18 @@ const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** Once configured, it sends the session token and rejects only with `ApiError`. */
 export const apiClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+
+export async function getJson<Body>(path: string, config?: AxiosRequestConfig): Promise<Body> {
+  return (await apiClient.get<Body>(path, config)).data;
+}
+
+export async function postJson<Body>(
+  path: string,
+  requestBody?: unknown,
+  config?: AxiosRequestConfig
+): Promise<Body> {
+  return (await apiClient.post<Body>(path, requestBody, config)).data;
+}
 
 interface ApiClientOptions {
   apiUrl: string;
@@ -43,7 +55,7 @@ export function configureApiClient(options: ApiClientOptions): void {
   apiClient.defaults.baseURL = options.apiUrl;
   apiClient.interceptors.request.clear();
   apiClient.interceptors.request.use((request) => {
-    request.headers.Authorization = getAuthorizationHeader();
+    request.headers.Authorization ??= getAuthorizationHeader();
     request.headers['Accept-Language'] = options.getLanguage();
     return request;
   });

@@ -1,13 +1,20 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { SECOND_MS } from '@domain/duration';
+import { ApiError } from './errors/ApiError';
 import { shouldRetryQuery } from './errors/retryPolicy';
 
 const STALE_TIME_MS = 30 * SECOND_MS;
 
-// The default network mode pauses while offline. That would block queries on the local database,
-// and would hold a payment and send it on reconnect.
-export function createQueryClient(): QueryClient {
+export function createQueryClient(reportError: (error: unknown) => void): QueryClient {
+  function reportUnexpectedError(error: unknown) {
+    if (!(error instanceof ApiError)) reportError(error);
+  }
+
   return new QueryClient({
+    queryCache: new QueryCache({ onError: reportUnexpectedError }),
+    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    // The default network mode pauses while offline. That would block queries on the local
+    // database, and would hold a payment and send it on reconnect.
     defaultOptions: {
       queries: {
         networkMode: 'always',

@@ -1,7 +1,14 @@
 import type { ErrorDetails } from '@domain/contracts/common';
 import type { ServerErrorCode } from '@domain/errors/errorCodes';
 
-type ClientErrorCode = 'network_error' | 'timeout' | 'cancelled' | 'unknown_error';
+type ClientErrorCode =
+  | 'network_error'
+  | 'timeout'
+  | 'cancelled'
+  | 'unknown_error'
+  | 'offline_unlock_unavailable'
+  | 'offline_pin_unavailable'
+  | 'offline_attempt_limit';
 
 export type ErrorCode = ServerErrorCode | ClientErrorCode;
 

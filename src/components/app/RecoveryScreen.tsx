@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ScrollScreen } from '@/components/ui';
+
+interface RecoveryScreenProps {
+  cause: 'crash' | 'unreadableStorage';
+  onRetry: () => void;
+}
+
+export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps) {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="red"
+        title={t(`errors.${cause}.title`)}
+        hint={t(`errors.${cause}.hint`)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type PropsWithChildren, useEffect, useState, useSyncExternalStore } from 'react';
+import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { watchConnectivity } from '@/services/connectivity/watchConnectivity';
+import { fontAssets } from '@/theme/fonts';
+import { RecoveryScreen } from './RecoveryScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Holds the splash screen until the fonts and the saved state are loaded. */
+export function StartupGate({ children }: PropsWithChildren) {
+  const { storage, savedStateLoaded } = useAppRuntime();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [isStateLoaded, setIsStateLoaded] = useState(false);
+  const hasFailedRead = useSyncExternalStore(storage.subscribe, storage.hasFailedRead);
+  // After a font error the app still works, in the system font.
+  const canRender = (areFontsLoaded || fontError !== null) && (isStateLoaded || hasFailedRead);
+
+  useEffect(() => watchConnectivity(), []);
+
+  useEffect(() => {
+    void savedStateLoaded.then(() => setIsStateLoaded(true));
+  }, [savedStateLoaded]);
+
+  useEffect(() => {
+    if (canRender) SplashScreen.hide();
+  }, [canRender]);
+
+  if (!canRender) return null;
+  if (hasFailedRead)
+    return <RecoveryScreen cause="unreadableStorage" onRetry={storage.retryReads} />;
+  return children;
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
+import { Button, PushedHeader, ScrollScreen } from '@/components/ui';
+import type { SettingsFormControls } from '@/hooks/settings/useSettingsForm';
+
+interface SettingsFormProps {
+  title: string;
+  controls: SettingsFormControls;
+  children: ReactNode;
+}
+
+export function SettingsForm({ title, controls, children }: SettingsFormProps) {
+  const { t } = useTranslation();
+  const { submitForm, isPending, requestError, discardDialog } = controls;
+
+  return (
+    <ScrollScreen
+      header={<PushedHeader title={title} />}
+      offlineMessage={t('settings.offline')}
+      footer={
+        <>
+          <RequestErrorBanner error={requestError} onRetry={submitForm} />
+          <Button label={t('common.save')} busy={isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      {children}
+      {discardDialog}
+    </ScrollScreen>
+  );
+}

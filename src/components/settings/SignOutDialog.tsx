@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '@/components/ui';
+import { useSignOut } from '@/hooks/session/useSignOut';
+
+interface SignOutDialogProps {
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function SignOutDialog({ visible, onClose }: SignOutDialogProps) {
+  const { t } = useTranslation();
+  const { syncAndSignOut, forceSignOut, cancelSignOut, unsyncedCount } = useSignOut();
+
+  function closeDialog() {
+    cancelSignOut();
+    onClose();
+  }
+
+  const content =
+    unsyncedCount > 0
+      ? {
+          title: t('settings.signOut.unsyncedTitle', { count: unsyncedCount }),
+          message: t('settings.signOut.unsyncedMessage'),
+          confirm: { label: t('settings.signOut.confirmUnsynced'), onPress: forceSignOut },
+        }
+      : {
+          title: t('settings.signOut.title'),
+          message: t('settings.signOut.message'),
+          confirm: { label: t('settings.signOut.label'), onPress: syncAndSignOut },
+        };
+
+  return <Dialog {...content} visible={visible} destructive onClose={closeDialog} />;
+}

@@ -1,0 +1,3 @@
+import type { FeatureGroup } from '../types';
+
+export const paymentsGroup: FeatureGroup = {};

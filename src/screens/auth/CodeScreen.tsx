@@ -1,0 +1,138 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '@/api/errors/ApiError';
+import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
+import {
+  Button,
+  CodeBoxes,
+  EmptyState,
+  PushedHeader,
+  ScrollScreen,
+  Spinner,
+  Text,
+  useToast,
+} from '@/components/ui';
+import { isFinalRefusal, useChallenge } from '@/hooks/session/useChallenge';
+import { useSignIn } from '@/hooks/session/useSignIn';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { SignInScreenProps } from '@/navigation/params/signIn';
+
+const FLOW_STEPS = {
+  register: { current: 2, total: 2 },
+  reset: { current: 2, total: 3 },
+  newDevice: undefined,
+};
+
+function isCodeRefusal(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'wrong_code' || code === 'expired_code';
+}
+
+export function CodeScreen({ navigation, route: { params } }: SignInScreenProps<'Code'>) {
+  const { t } = useTranslation();
+  const { formatCountdown, formatPhone } = useFormatters();
+  const { showToast } = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { verifyResetCode, verifySignInCode } = useSignIn();
+  const { resend, resendsLeft, expiresInMs, resendInMs } = useChallenge(params.challenge);
+  const [enteredCode, setEnteredCode] = useState('');
+
+  const verification = useMutation({
+    async mutationFn(code: string) {
+      const request = { challengeId: params.challenge.challengeId, code };
+      if (params.purpose === 'reset')
+        navigation.replace('NewPassword', await verifyResetCode(request));
+      else await verifySignInCode(request, params.password);
+    },
+    onError(error) {
+      if (isCodeRefusal(error)) setEnteredCode('');
+    },
+  });
+
+  function verifyCode(code: string) {
+    if (!verification.isPending) verification.mutate(code);
+  }
+
+  function handleCodeResent() {
+    verification.reset();
+    setEnteredCode('');
+    showToast({ message: t('auth.code.resent') });
+  }
+
+  const isExpired = expiresInMs === 0;
+  const hasEnded =
+    isFinalRefusal(verification.error) ||
+    isFinalRefusal(resend.error) ||
+    (isExpired && resendsLeft === 0);
+  const isRefused = isCodeRefusal(verification.error);
+
+  return (
+    <ScrollScreen
+      background="card"
+      offlineMessage={t('common.offlineSignIn')}
+      header={<PushedHeader title={t('auth.code.title')} step={FLOW_STEPS[params.purpose]} />}
+    >
+      {hasEnded ? (
+        <EmptyState
+          icon="time-outline"
+          tone="amber"
+          title={t('auth.code.endedTitle')}
+          hint={t('auth.code.endedHint')}
+          action={{ label: t('auth.code.startAgain'), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <>
+          <Text role="heading" variant="heading">
+            {t('auth.code.heading')}
+          </Text>
+          <Text color="textSecondary">
+            {t(params.purpose === 'newDevice' ? 'auth.code.sentToNewDevice' : 'auth.code.sent', {
+              phone: formatPhone(params.phone),
+            })}
+          </Text>
+          <CodeBoxes
+            label={t('auth.fields.code')}
+            value={enteredCode}
+            error={isRefused && enteredCode === '' ? getErrorMessage(verification.error) : null}
+            onChangeText={setEnteredCode}
+            onComplete={verifyCode}
+          />
+          {verification.isPending ? (
+            <Spinner />
+          ) : (
+            <Text variant="row" color={isExpired ? 'red' : 'accent'} align="center">
+              {isExpired
+                ? t('auth.code.expired')
+                : t('auth.code.expiresIn', { time: formatCountdown(expiresInMs) })}
+            </Text>
+          )}
+          <RequestErrorBanner
+            error={isRefused ? null : verification.error}
+            onRetry={() => verifyCode(verification.variables ?? enteredCode)}
+          />
+          <RequestErrorBanner error={resend.error} />
+          {resendsLeft > 0 && (
+            <Button
+              variant="outline"
+              label={
+                resendInMs > 0
+                  ? t('auth.code.resendIn', { time: formatCountdown(resendInMs) })
+                  : t('auth.code.resend')
+              }
+              disabled={resendInMs > 0}
+              busy={resend.isPending}
+              onPress={() => resend.mutate(undefined, { onSuccess: handleCodeResent })}
+            />
+          )}
+          <Text variant="caption" color="textSecondary" align="center">
+            {resendsLeft > 0
+              ? t('auth.code.resendsLeft', { count: resendsLeft })
+              : t('auth.code.lastCode')}
+          </Text>
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

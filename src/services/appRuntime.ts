@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { createContext } from 'react';
+import { configureApiClient } from '@/api/client';
+import { createQueryClient } from '@/api/queryClient';
+import { detectLanguage } from '@/i18n/detectLanguage';
+import { i18n, resolveLanguage } from '@/i18n/i18n';
+import { readClocks } from '@/security/lockTimeout';
+import { createOfflineCredentials } from '@/security/offlineCredentials';
+import { activityRecorded, sessionExpired } from '@/store/sessionSlice';
+import { createAppStore, waitForRehydration } from '@/store/store';
+import { reachabilityMonitor } from './connectivity/watchConnectivity';
+import type { Device } from './device/types';
+import { createSessionManager } from './session/sessionManager';
+
+/** Builds the objects that last as long as the app, and starts loading the saved state. */
+export function createAppRuntime(device: Device, apiUrl: string) {
+  const persistedStore = createAppStore(AsyncStorage);
+  const { store } = persistedStore;
+  const queryClient = createQueryClient(device.crashReporter.reportError);
+  const offlineCredentials = createOfflineCredentials(device.secureStore, randomUUID);
+  const sessionManager = createSessionManager({ device, store, queryClient, offlineCredentials });
+
+  configureApiClient({
+    apiUrl,
+    getToken: sessionManager.getToken,
+    getLanguage: () => resolveLanguage(i18n.language),
+    onServerReached: reachabilityMonitor.reportServerReached,
+    onTransientError: reachabilityMonitor.reportRequestFailure,
+    onUnauthorized({ code }) {
+      if (code === 'session_expired') store.dispatch(sessionExpired());
+      if (code === 'unauthorized') void sessionManager.clearSession({ wasRevoked: true });
+    },
+  });
+
+  async function loadSavedState(): Promise<void> {
+    // The phone's language applies until the saved choice is read, and on the retry screen.
+    await i18n.changeLanguage(detectLanguage());
+    await waitForRehydration(persistedStore);
+    await i18n.changeLanguage(store.getState().settings.language ?? detectLanguage());
+    await sessionManager.restoreSession();
+    // Decides the lock before the first screen renders.
+    store.dispatch(activityRecorded(readClocks()));
+  }
+
+  return {
+    ...persistedStore,
+    queryClient,
+    offlineCredentials,
+    sessionManager,
+    savedStateLoaded: loadSavedState(),
+  };
+}
+
+export type AppRuntime = ReturnType<typeof createAppRuntime>;
+
+export const AppRuntimeContext = createContext<AppRuntime | null>(null);

@@ -1,0 +1,23 @@
+import * as Sentry from '@sentry/react-native';
+import { filterEvent } from '@/services/crashReports/filterEvent';
+import type { CrashReporter } from '../types';
+
+/** Without a `dsn` the SDK is never initialised, and its functions do nothing. */
+export function createCrashReporter(dsn: string | undefined): CrashReporter {
+  if (dsn) {
+    Sentry.init({
+      dsn,
+      sendDefaultPii: false,
+      // Native crashes bypass `beforeSend`, so breadcrumbs (URLs, logs, taps) are never recorded.
+      maxBreadcrumbs: 0,
+      beforeBreadcrumb: () => null,
+      beforeSend: filterEvent,
+      enableAutoPerformanceTracing: false,
+    });
+  }
+
+  return {
+    setUserId: (userId) => Sentry.setUser(userId === null ? null : { id: userId }),
+    reportError: (error) => Sentry.captureException(error),
+  };
+}
