@@ -1,0 +1,20 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
+
+// A different id lets the development build sit beside the release on one phone.
+const APP_ID = 'app.doelkhata.dev';
+
+const config: ExpoConfig = {
+  name: 'Doel Khata',
+  slug: 'doel-khata-dev',
+  scheme: 'doelkhata',
+  version,
+  platforms: ['android', 'ios', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID },
+  android: { package: APP_ID },
+  plugins: ['expo-contacts'],
+};
+
+export default config;

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { App } from '@/App';
+import type { Device } from '@/services/device/types';
+import { devConfig } from './config';
+import { createBrowserDevice } from './device/createBrowserDevice';
+import { deviceOutputs } from './device/outputs';
+import { BrowserFrame } from './frame/BrowserFrame';
+import { InactiveTabNotice } from './frame/InactiveTabNotice';
+import { connectOfflineSwitch } from './offlineSwitch';
+import { pollSmsInbox } from './smsInbox';
+import { restoreSwitches, updateSwitches } from './switches';
+import { acquireTabOwnership, isInactiveTab } from './tabOwnership';
+
+async function setUpBrowser(): Promise<Device> {
+  restoreSwitches();
+  connectOfflineSwitch();
+  // The browser tests drive the stand-ins through this global.
+  Object.assign(globalThis, { devControls: { updateSwitches, deviceOutputs } });
+  if (devConfig.isSmsInboxEnabled) void pollSmsInbox();
+  await acquireTabOwnership();
+  return createBrowserDevice();
+}
+
+function BrowserApp() {
+  const [device, setDevice] = useState<Device | null>(null);
+
+  useEffect(() => {
+    void setUpBrowser().then(setDevice);
+  }, []);
+
+  return device && <App device={device} apiUrl={devConfig.apiUrl} />;
+}
+
+export function BrowserRoot() {
+  return <BrowserFrame>{isInactiveTab() ? <InactiveTabNotice /> : <BrowserApp />}</BrowserFrame>;
+}

@@ -1,0 +1,41 @@
+import axios from 'axios';
+import { useEffect, useState } from 'react';
+import { devConfig } from '../config';
+
+const OUTCOMES = ['success', 'failed', 'pending', 'timeout'];
+const STORAGE_KEY = 'dev.providerOutcome';
+
+export function ProviderOutcome() {
+  const [selectedOutcome, setSelectedOutcome] = useState(() => sessionStorage.getItem(STORAGE_KEY));
+  const [hasFailed, setHasFailed] = useState(false);
+
+  // Also runs after a reload, because the server forgets the outcome when it restarts.
+  useEffect(() => {
+    if (selectedOutcome === null) return;
+    sessionStorage.setItem(STORAGE_KEY, selectedOutcome);
+    axios.post(`${devConfig.apiUrl}/dev/providers`, { outcome: selectedOutcome }).then(
+      () => setHasFailed(false),
+      () => setHasFailed(true)
+    );
+  }, [selectedOutcome]);
+
+  return (
+    <section>
+      <h2>Provider outcome</h2>
+      <div className="segments" role="radiogroup" aria-label="Provider outcome">
+        {OUTCOMES.map((outcome) => (
+          <label key={outcome}>
+            <input
+              type="radio"
+              name="outcome"
+              checked={outcome === (selectedOutcome ?? 'success')}
+              onChange={() => setSelectedOutcome(outcome)}
+            />
+            {outcome}
+          </label>
+        ))}
+      </div>
+      {hasFailed && <small role="alert">Not applied: the dev server did not answer.</small>}
+    </section>
+  );
+}

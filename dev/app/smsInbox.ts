@@ -1,0 +1,39 @@
+import axios from 'axios';
+import { SECOND_MS } from '@domain/duration';
+import { formatPhone } from '@domain/phone';
+import { devConfig } from './config';
+import { showSystemBanner } from './frame/SystemBanner';
+import { createObservable } from './observable';
+
+const POLL_INTERVAL_MS = SECOND_MS;
+
+interface SmsMessage {
+  id: string;
+  to: string;
+  text: string;
+  code: string;
+}
+
+/** Newest first. Null until the first reply, whose messages are too old for a banner. */
+export const smsInbox = createObservable<SmsMessage[] | null>(null);
+
+async function refreshSmsInbox(): Promise<void> {
+  const { data } = await axios.get<{ items: SmsMessage[] }>(`${devConfig.apiUrl}/dev/sms`);
+  const previousMessages = smsInbox.getValue();
+  const [latestMessage] = data.items;
+  if (previousMessages && previousMessages[0]?.id === latestMessage?.id) return;
+
+  smsInbox.setValue(data.items);
+  if (previousMessages && latestMessage) {
+    showSystemBanner({
+      title: `SMS to ${formatPhone(latestMessage.to)}`,
+      body: latestMessage.text,
+    });
+  }
+}
+
+export async function pollSmsInbox(): Promise<void> {
+  // The dev server may be restarting; the next poll catches up.
+  await refreshSmsInbox().catch(() => undefined);
+  setTimeout(pollSmsInbox, POLL_INTERVAL_MS);
+}
