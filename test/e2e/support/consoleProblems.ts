@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+/** Messages from Chromium or react-native-web that say nothing about our code. */
+const THIRD_PARTY_MESSAGES = [
+  /^Failed to load resource/,
+  /`useNativeDriver` is not supported/,
+  /props\.pointerEvents is deprecated/,
+  /"shadow\*" style props are deprecated/,
+  /Reduced motion setting is enabled/,
+  /Blocked call to navigator\.vibrate/,
+];
+
+export function recordConsoleProblems(page: Page) {
+  const messages: string[] = [];
+  const allowedPatterns = [...THIRD_PARTY_MESSAGES];
+
+  page.on('pageerror', (error) => messages.push(error.stack || error.message));
+  page.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type())) messages.push(message.text());
+  });
+
+  return {
+    allowMessage: (pattern: RegExp) => allowedPatterns.push(pattern),
+    getUnexpectedMessages: () =>
+      messages.filter((message) => !allowedPatterns.some((pattern) => pattern.test(message))),
+  };
+}

@@ -1,0 +1,2 @@
+export { seedDemoAccount } from '@dev/server/seedDemoAccount';
+export { startTestServer } from '@test/support/testServer';

@@ -1,0 +1,57 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_VIEWPORT = { width: 412, height: 915 };
+const MAX_CAPTURE_ATTEMPTS = 5;
+const CAPTURE_INTERVAL_MS = 150;
+
+const VARIANTS = [
+  { name: 'light-360', colorScheme: 'light', viewport: SMALL_VIEWPORT },
+  { name: 'dark-360', colorScheme: 'dark', viewport: SMALL_VIEWPORT },
+  { name: 'dark-412', colorScheme: 'dark', viewport: LARGE_VIEWPORT },
+  { name: 'light-412', colorScheme: 'light', viewport: LARGE_VIEWPORT },
+] as const;
+
+/** `VARIANT` is a regular expression, such as `dark-360` or `light`. */
+const SELECTED_VARIANTS = VARIANTS.filter(({ name }) => name.match(process.env.VARIANT ?? ''));
+
+/** Captures until two images in a row are equal. A spinner never settles, hence the limit. */
+async function saveStableScreenshot(page: Page, path: string) {
+  let previousImage = await page.screenshot();
+  for (let attempt = 1; attempt <= MAX_CAPTURE_ATTEMPTS; attempt++) {
+    await page.waitForTimeout(CAPTURE_INTERVAL_MS);
+    const image = await page.screenshot({ path });
+    if (image.equals(previousImage)) return;
+    previousImage = image;
+  }
+}
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .include('main')
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    // Concerns a desktop keyboard in the browser build; a phone's scroll views need no tab stop.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+/** Saves `<pathPrefix>-<variant>.png` for each variant, and runs axe once per colour scheme. */
+export async function captureVariants(page: Page, pathPrefix: string) {
+  const checkedSchemes = new Set<string>();
+
+  for (const { name, colorScheme, viewport } of SELECTED_VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await saveStableScreenshot(page, `${pathPrefix}-${name}.png`);
+
+    if (checkedSchemes.has(colorScheme)) continue;
+    checkedSchemes.add(colorScheme);
+    expect.soft(await findSeriousViolations(page), `axe on ${pathPrefix}-${name}`).toEqual([]);
+  }
+}

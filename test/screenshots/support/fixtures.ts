@@ -1,0 +1,40 @@
+import { type DemoAccount, GROCER_ACCOUNT, INDIVIDUAL_ACCOUNT } from '@dev/demoAccounts';
+import { seedDemoAccount } from '@test/e2e/support/serverModules';
+import { test as base } from '@test/e2e/support/fixtures';
+import { getSuccessBody } from '@test/support/apiClient';
+import type { TestAccount } from '@test/support/testAccounts';
+import type { TestServer } from '@test/support/testServer';
+import { captureVariants } from './captureVariants';
+
+interface TestFixtures {
+  /** Saves the current state as `screenshots/<project>/<name>-<variant>.png`. */
+  captureScreen: (name: string) => Promise<void>;
+}
+
+/** Seeded on first use and shared by the worker's tests. */
+interface WorkerFixtures {
+  grocer: TestAccount;
+  individual: TestAccount;
+}
+
+async function signInToDemoAccount(server: TestServer, demoAccount: DemoAccount) {
+  await seedDemoAccount(server.dependencies, demoAccount);
+  const account = await server.addDevice(demoAccount, 'Samsung Galaxy A15');
+  const { id, phone } = await getSuccessBody(account.api.get('/account'));
+  return { ...account, userId: id, phone };
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  grocer: [
+    async ({ server }, use) => use(await signInToDemoAccount(server, GROCER_ACCOUNT)),
+    { scope: 'worker' },
+  ],
+  individual: [
+    async ({ server }, use) => use(await signInToDemoAccount(server, INDIVIDUAL_ACCOUNT)),
+    { scope: 'worker' },
+  ],
+  captureScreen: ({ page }, use, { project }) =>
+    use((name) => captureVariants(page, `screenshots/${project.name}/${name}`)),
+});
+
+export { expect } from '@playwright/test';
