@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui';
+import { createStyles } from '@/theme/createStyles';
+
+const MARK_SIZE = 20;
+
+/** Overlaps the corner of its parent, so that appearing and disappearing moves nothing. */
+export function UnsyncedMark() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="img" aria-label={t('ledger.sync.unsyncedRow')} style={styles.mark}>
+      <Icon name="cloud-upload-outline" size={12} color="text" />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, borders }) => ({
+  mark: {
+    position: 'absolute',
+    right: -MARK_SIZE / 3,
+    bottom: -MARK_SIZE / 3,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: borders.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

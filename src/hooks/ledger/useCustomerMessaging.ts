@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { useToast } from '@/components/ui';
+import { useLanguage } from '@/i18n/useLanguage';
+import {
+  buildBalanceMessage,
+  buildEntryMessage,
+  type SharedEntry,
+} from '@/services/reminders/customerMessages';
+import type { StoredCustomer } from '@/storage/ledger/customerQueries';
+import type { CalendarDate } from '@domain/dates';
+import { useAccount } from '../useAccount';
+import { useDevice } from '../useDevice';
+import { useCachedValue, useSetCachedValue } from './useCachedValue';
+import { useLedger } from './useLedger';
+
+type Recipient = Pick<StoredCustomer, 'id' | 'name' | 'phone' | 'balance'>;
+
+const getReminderKey = (customerId: string) => `lastReminderDate/${customerId}`;
+
+/** When this phone last reminded the customer, or null. */
+export function useLastReminderDate(customerId: string): CalendarDate | null {
+  return useCachedValue(getReminderKey(customerId)) ?? null;
+}
+
+/** Hands messages and calls to other apps. A failure shows a toast, and never rejects. */
+export function useCustomerMessaging() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const sender = useAccount();
+  const { getToday } = useLedger();
+  const { textShare, telephony } = useDevice();
+  const { showToast } = useToast();
+  const setCachedValue = useSetCachedValue();
+
+  function showFailure(channel: 'share' | 'sms' | 'call') {
+    showToast({ message: t(`ledger.messages.failed.${channel}`), isError: true });
+  }
+
+  function buildReminder(customer: Recipient) {
+    return buildBalanceMessage({ customer, sender, language }, getToday());
+  }
+
+  function recordReminder({ id, balance }: Recipient) {
+    if (balance > 0) setCachedValue(getReminderKey(id), getToday());
+  }
+
+  async function shareReminder(customer: Recipient) {
+    try {
+      if (await textShare.shareText(buildReminder(customer))) recordReminder(customer);
+    } catch {
+      showFailure('share');
+    }
+  }
+
+  async function draftSmsReminder(customer: Recipient) {
+    if (!customer.phone) return;
+    try {
+      await telephony.openSmsDraft(customer.phone, buildReminder(customer));
+      recordReminder(customer);
+    } catch {
+      showFailure('sms');
+    }
+  }
+
+  async function shareEntry(customer: Recipient, entry: SharedEntry) {
+    const message = buildEntryMessage({ customer, sender, language }, entry);
+    await textShare.shareText(message).catch(() => showFailure('share'));
+  }
+
+  async function callCustomer({ phone }: Recipient) {
+    if (phone) await telephony.openDialler(phone).catch(() => showFailure('call'));
+  }
+
+  return { shareReminder, draftSmsReminder, shareEntry, callCustomer };
+}
