@@ -12,6 +12,8 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: '../assets/images/icon.png',
+  web: { favicon: '../assets/images/favicon.png' },
   ios: { bundleIdentifier: APP_ID },
   android: { package: APP_ID },
   plugins: ['expo-contacts'],

@@ -7,6 +7,9 @@ import { Phone } from './Phone';
 import { startTestServer } from './serverModules';
 
 interface TestFixtures {
+  /** Gives each test its own server, for tests that move the server's clock far ahead. */
+  isServerIsolated: boolean;
+  server: TestServer;
   /** A new account with a PIN, no money and no customers. */
   account: TestAccount;
   phone: Phone;
@@ -14,13 +17,13 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
-  server: TestServer;
+  sharedServer: TestServer;
   appUrl: string;
 }
 
 /* eslint-disable no-empty-pattern -- Playwright requires a destructured first parameter. */
 export const test = base.extend<TestFixtures, WorkerFixtures>({
-  server: [
+  sharedServer: [
     async ({}, use) => {
       const server = await startTestServer();
       await use(server);
@@ -38,9 +41,18 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  isServerIsolated: [false, { option: true }],
+
+  async server({ isServerIsolated, sharedServer }, use) {
+    if (!isServerIsolated) return use(sharedServer);
+    const isolatedServer = await startTestServer();
+    await use(isolatedServer);
+    await isolatedServer.stop();
+  },
+
   account: async ({ server }, use) => use(await server.createAccount()),
 
-  async phone({ page, appUrl, server, locale }, use) {
+  async phone({ server, appUrl, page, locale }, use) {
     const language = resolveLanguage(locale?.split('-')[0]);
     const phone = new Phone(page, { appUrl, apiUrl: server.url, language });
     await use(phone);

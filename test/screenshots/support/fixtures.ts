@@ -26,11 +26,12 @@ async function signInToDemoAccount(server: TestServer, demoAccount: DemoAccount)
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   grocer: [
-    async ({ server }, use) => use(await signInToDemoAccount(server, GROCER_ACCOUNT)),
+    async ({ sharedServer }, use) => use(await signInToDemoAccount(sharedServer, GROCER_ACCOUNT)),
     { scope: 'worker' },
   ],
   individual: [
-    async ({ server }, use) => use(await signInToDemoAccount(server, INDIVIDUAL_ACCOUNT)),
+    async ({ sharedServer }, use) =>
+      use(await signInToDemoAccount(sharedServer, INDIVIDUAL_ACCOUNT)),
     { scope: 'worker' },
   ],
   captureScreen: ({ page }, use, { project }) =>
