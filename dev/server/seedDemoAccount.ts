@@ -11,6 +11,8 @@ import { findUserByPhone } from '@server/accounts/users';
 import type { ServerDependencies } from '@server/dependencies';
 import { markRead } from '@server/notifications/inbox';
 import type { DemoAccount } from '../demoAccounts';
+import { LARGE_LEDGER, seedGeneratedLedger } from './ledger/generatedLedger';
+import { seedGrocerLedger } from './ledger/grocerLedger';
 import { createMovableClock } from './movableClock';
 import { seedPayments } from './payments/seedPayments';
 import { createSmsStandIn } from './smsStandIn';
@@ -44,12 +46,21 @@ async function registerAccount(baseDependencies: ServerDependencies, account: De
   return session;
 }
 
+async function seedHistory(dependencies: ServerDependencies, userId: string, { id }: DemoAccount) {
+  if (id === 'large') {
+    await seedGeneratedLedger(dependencies, userId, LARGE_LEDGER);
+    return;
+  }
+  if (id === 'grocer') await seedGrocerLedger(dependencies, userId);
+  await seedPayments(dependencies, userId, id);
+}
+
 /** Creates the account and its history through the product's own code, unless it exists. */
 export async function seedDemoAccount(dependencies: ServerDependencies, account: DemoAccount) {
   const phone = accountPhoneSchema.parse(account.phone);
   if (await findUserByPhone(dependencies.database.executor, phone)) return;
 
   const session = await registerAccount(dependencies, { ...account, phone });
-  if (account.id !== 'large') await seedPayments(dependencies, session.userId, account.id);
+  await seedHistory(dependencies, session.userId, account);
   await markRead(dependencies.database, session);
 }
