@@ -1,5 +1,3 @@
-import { MAX_REQUEST_BODY_BYTES } from '@domain/contracts/common';
-import { bodyLimit } from 'hono/body-limit';
 import { secureHeaders } from 'hono/secure-headers';
 import { accountRoutes } from './accounts/routes';
 import { catalogRoutes } from './catalog/routes';
@@ -8,6 +6,7 @@ import type { ServerDependencies } from './dependencies';
 import { historyRoutes } from './history/routes';
 import { handleError, RequestError, sendError } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
+import { limitBodySize } from './http/limitBodySize';
 import { logRequest } from './http/requestLog';
 import { createRouter } from './http/router';
 import { ledgerRoutes } from './ledger/routes';
@@ -15,13 +14,6 @@ import { notificationRoutes } from './notifications/routes';
 import { payeeRoutes } from './payees/routes';
 import { paymentRoutes } from './payments/routes';
 import { supportRoutes } from './support/routes';
-
-const limitBodySize = bodyLimit({
-  maxSize: MAX_REQUEST_BODY_BYTES,
-  onError: () => {
-    throw new RequestError('payload_too_large', `Body exceeds ${MAX_REQUEST_BODY_BYTES} bytes`);
-  },
-});
 
 export function createApp(dependencies: ServerDependencies) {
   const app = createRouter();

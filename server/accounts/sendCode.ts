@@ -10,13 +10,12 @@ import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
 import { consumeRateLimit } from '../http/rateLimit';
 import { CATALOGUES } from '../notifications/catalogues/catalogue';
-import { callWithTimeout } from '../providers/callWithTimeout';
+import { callProvider } from '../providers/callProvider';
 import { hashCode, lockOpenChallenge, updateChallenge } from './challenges';
 import { generateCode, hashToken } from './secrets';
 import { type ChallengeRow, challenges } from './tables';
 
 const MAX_CODES_PER_NUMBER_PER_HOUR = 10;
-const SMS_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** The sender of a request that has no session. */
 export interface RequestOrigin {
@@ -79,12 +78,11 @@ export async function deliverCode(
 ): Promise<ChallengeResponse> {
   const { sms } = CATALOGUES[challenge.language];
   const text = challenge.purpose === 'passwordReset' ? sms.resetCode(code) : sms.signInCode(code);
-  try {
-    await callWithTimeout(SMS_TIMEOUT_MS, (signal) =>
-      providers.sms.sendCode({ to: challenge.phone, text, code }, signal)
-    );
-  } catch (err) {
-    logger.error({ err }, 'SMS provider failed');
+  const isAccepted = await callProvider(logger, 'send code', async (signal) => {
+    await providers.sms.sendCode({ to: challenge.phone, text, code }, signal);
+    return true;
+  });
+  if (!isAccepted) {
     throw new RequestError('sms_unavailable', 'The SMS provider did not accept the message');
   }
   return {

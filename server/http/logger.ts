@@ -2,6 +2,14 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 
+/** A provider adapter's error can quote a code, a phone number or a meter token. */
+const LONG_NUMBER = /\d{6,}/g;
+
+function getSafeMessage(error: Error): string {
+  if (error instanceof DrizzleQueryError) return `Query failed: ${error.query}`;
+  return error.message.replace(LONG_NUMBER, '[number]');
+}
+
 function getStackFrames({ stack = '', message }: Error): string {
   return stack.slice(stack.indexOf(message) + message.length).trim();
 }
@@ -18,7 +26,7 @@ function serializeError(error: unknown): object {
   }
   return {
     type: error.name,
-    message: error instanceof DrizzleQueryError ? `Query failed: ${error.query}` : error.message,
+    message: getSafeMessage(error),
     stack: getStackFrames(error),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };

@@ -1,16 +1,14 @@
-import { SECOND_MS } from '@domain/duration';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { clearPushToken } from '../accounts/devices';
 import { devices, users } from '../accounts/tables';
 import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
-import { callWithTimeout } from '../providers/callWithTimeout';
+import { callProvider } from '../providers/callProvider';
 import type { PushMessage, PushProvider } from '../providers/push';
 import { renderNotification } from './renderNotification';
 import { notifications } from './tables';
 
 const BATCH_SIZE = 100;
-const PUSH_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Clears the flag before sending, so that no two instances push the same notification. */
 async function claimNotificationIds(executor: QueryExecutor): Promise<string[]> {
@@ -49,20 +47,16 @@ async function buildMessages(executor: QueryExecutor, ids: string[]): Promise<Pu
   );
 }
 
+/** A failure is not retried: the notification is in the app's list either way. */
 async function sendMessage(
   { database, logger }: ServerDependencies,
   provider: PushProvider,
   message: PushMessage
 ): Promise<void> {
-  try {
-    const result = await callWithTimeout(PUSH_TIMEOUT_MS, (signal) =>
-      provider.sendPush(message, signal)
-    );
-    if (result === 'invalidToken') await clearPushToken(database.executor, message.pushToken);
-  } catch (err) {
-    // Not retried: the notification is in the app's list either way.
-    logger.warn({ err }, 'Push provider failed');
-  }
+  const result = await callProvider(logger, 'send push', (signal) =>
+    provider.sendPush(message, signal)
+  );
+  if (result === 'invalidToken') await clearPushToken(database.executor, message.pushToken);
 }
 
 export async function sendPushMessages(dependencies: ServerDependencies, signal?: AbortSignal) {

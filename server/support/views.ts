@@ -12,7 +12,8 @@ export const openDeletionRequests = pgView('open_deletion_requests').as((queryBu
     .select({
       phone: users.phone,
       name: users.name,
-      balance: wallets.balance,
+      // Drizzle resolves unaliased view columns against one table only.
+      balance: sql`${wallets.balance}`.mapWith(wallets.balance).as('balance'),
       requestedAt: sql`${deletionRequests.at}`.mapWith(deletionRequests.at).as('requested_at'),
       deadline: sql`${deletionRequests.at} + ${DEADLINE_INTERVAL}`
         .mapWith(deletionRequests.at)

@@ -3,6 +3,7 @@ import { createApiClient } from '@test/support/apiClient';
 import { countOutcomes, sendInParallel, sendInSequence } from '@test/support/responses';
 import { setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice } from '@test/support/testAccounts';
+import { sendTopup } from '@test/support/testPayments';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   completeReset,
@@ -38,8 +39,7 @@ test('a reset of an account without a PIN holds payments for 24 hours', async ()
   const account = await server.createAccount({ pin: null });
   const { body } = await completeReset(server, await verifyReset(server, account), '1234');
   const api = createApiClient(server.url, body.token);
-  const startTopup = () =>
-    api.post('/wallet/topups', { amount: 10_000 }, { 'Idempotency-Key': crypto.randomUUID() });
+  const startTopup = () => sendTopup({ ...account, api }, 100_00);
 
   server.clock.advance(DAY_MS - MINUTE_MS);
   expect((await startTopup()).body.error).toMatchObject({
