@@ -1,1 +1,34 @@
-export const collect = {};
+export const collect = {
+  title: 'Collect dues',
+  owingCount_one: '{{count}} customer owes you',
+  owingCount_other: '{{count}} customers owe you',
+  card: {
+    title: 'Dues to collect',
+    action: 'Collect',
+    overdue: '{{count}} overdue',
+    today: '{{count}} due today',
+  },
+  filter: 'Show dues',
+  groups: { overdue: 'Overdue', today: 'Due today', unpaid: 'Others' },
+  headings: {
+    overdue: 'Past their promised date',
+    today: 'Promised for today',
+    unpaid: 'Longest without paying',
+  },
+  daysLate_one: '{{count}} day late',
+  daysLate_other: '{{count}} days late',
+  promisedFor: 'Promised {{date}}',
+  lastPaid: 'Last paid {{day}}',
+  unpaidSince: 'Took credit {{day}}',
+  actionFor: '{{action}}: {{name}}',
+  empty: 'Nothing to collect',
+  emptyHint: 'Customers who owe you show here, the most urgent first.',
+  openLedger: 'Open your khata',
+  emptyGroup: {
+    overdue: 'Nobody is past their promised date',
+    today: 'Nobody promised to pay today',
+    unpaid: 'Nobody else owes you',
+  },
+  emptyGroupHint: 'To set a promised pay date, open a customer and edit their details.',
+  showAll: 'Show all dues',
+};

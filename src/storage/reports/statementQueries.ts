@@ -1,0 +1,44 @@
+import { and, eq, gte, lt, lte, sql } from 'drizzle-orm';
+import type { CalendarDate, DateRange } from '@domain/dates';
+import type { LedgerExecutor } from '../ledger/executor';
+import { entries, signedAmount } from '../ledger/tables';
+import { countWhere, getAggregateRow, sumWhere } from './aggregates';
+
+export interface StatementQuery {
+  customerId: string;
+  range: DateRange;
+}
+
+export type StatementSummary = Awaited<ReturnType<typeof getStatementSummary>>;
+
+export async function getStatementSummary(
+  executor: LedgerExecutor,
+  { customerId, range }: StatementQuery
+) {
+  const isInRange = gte(entries.date, range.from);
+  const isNotAfterRange = lte(entries.date, range.to);
+  const rows = await executor
+    .select({
+      openingBalance: sumWhere(signedAmount, lt(entries.date, range.from)),
+      credit: sumWhere(entries.amount, sql`${isInRange} and ${entries.type} = 'credit'`),
+      payment: sumWhere(entries.amount, sql`${isInRange} and ${entries.type} = 'payment'`),
+      closingBalance: sumWhere(signedAmount, isNotAfterRange),
+      entryCount: countWhere(isInRange),
+    })
+    .from(entries)
+    .where(and(eq(entries.customerId, customerId), isNotAfterRange));
+  return getAggregateRow(rows);
+}
+
+export async function findFirstEntryDate(
+  executor: LedgerExecutor,
+  customerId: string
+): Promise<CalendarDate | null> {
+  const [firstEntry] = await executor
+    .select({ date: entries.date })
+    .from(entries)
+    .where(eq(entries.customerId, customerId))
+    .orderBy(entries.date)
+    .limit(1);
+  return firstEntry?.date ?? null;
+}
