@@ -8,19 +8,25 @@ import {
 import { ledgerQueueSlice } from './ledgerQueueSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
+import { unresolvedPaymentsSlice } from './unresolvedPaymentsSlice';
 
 export function createAppStore(backend: KeyValueStorage) {
   const storage = createGuardedStorage(backend);
 
   // Each slice has its own storage key, so that a change to one does not rewrite the others.
-  function persistSlice<State>(slice: { name: string; reducer: Reducer<State> }) {
-    return persistReducer(createPersistConfig(slice.name, storage), slice.reducer);
+  function persistSlice<State>(
+    slice: { name: string; reducer: Reducer<State> },
+    transientFields: (keyof State & string)[] = []
+  ) {
+    const config = { ...createPersistConfig(slice.name, storage), blacklist: transientFields };
+    return persistReducer(config, slice.reducer);
   }
 
   const reducer = {
     ledgerQueue: persistSlice(ledgerQueueSlice),
     session: persistSlice(sessionSlice),
     settings: persistSlice(settingsSlice),
+    unresolvedPayments: persistSlice(unresolvedPaymentsSlice, ['activeKeys']),
   };
 
   const store = configureStore({

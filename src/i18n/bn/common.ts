@@ -62,6 +62,15 @@ export const common: typeof english = {
     amount_below_minimum: 'কমপক্ষে {{minimum}} লিখুন।',
     amount_above_maximum: 'সর্বোচ্চ {{maximum}} লেখা যাবে।',
   },
+  contacts: {
+    deniedTitle: 'কন্টাক্টের অনুমতি নেই',
+    deniedMessage:
+      'কন্টাক্ট থেকে নম্বর নিতে ফোনের সেটিংসে দোয়েল খাতাকে কন্টাক্টের অনুমতি দিন। চাইলে নম্বরটি নিজেও লিখতে পারেন।',
+    typeInstead: 'নিজে লিখি',
+    openSettings: 'সেটিংস খুলুন',
+    chooseNumber: 'কোন নম্বর?',
+    failed: 'কন্টাক্ট খোলা যায়নি। নম্বরটি নিজে লিখুন।',
+  },
   phoneErrors: {
     required: 'মোবাইল নম্বর লিখুন।',
     invalidMobile: '১১ সংখ্যার মোবাইল নম্বর লিখুন, যেমন ০১৭১২-৩৪৫৬৭৮।',

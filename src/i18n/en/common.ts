@@ -60,6 +60,15 @@ export const common = {
     amount_below_minimum: 'Enter at least {{minimum}}.',
     amount_above_maximum: 'Enter at most {{maximum}}.',
   },
+  contacts: {
+    deniedTitle: 'Contacts are not allowed',
+    deniedMessage:
+      'To pick a number from your contacts, allow Contacts for Doel Khata in your phone’s settings. You can still type the number.',
+    typeInstead: 'Type it',
+    openSettings: 'Open settings',
+    chooseNumber: 'Which number?',
+    failed: 'Your contacts could not be opened. Type the number instead.',
+  },
   phoneErrors: {
     required: 'Enter a mobile number.',
     invalidMobile: 'Enter an 11-digit mobile number, such as 01712-345678.',

@@ -1,1 +1,23 @@
-export const payees = {};
+export const payees = {
+  title: 'Saved numbers and bills',
+  homeTitle: 'Pay again',
+  numbers: 'Saved numbers',
+  bills: 'Saved bills',
+  emptyTitle: 'Nothing saved yet',
+  emptyHint:
+    'Save a number or a bill account after you pay it. Next time it takes one tap and your PIN.',
+  addNumber: 'Add a number',
+  rechargeLabel: 'Recharge {{name}}',
+  editLabel: 'Edit {{name}}',
+  saveTitle: { recharge: 'Save this number', bill: 'Save this bill account' },
+  saveHint: 'Pay it from Home next time',
+  editTitle: { recharge: 'Edit saved number', bill: 'Edit saved bill' },
+  nickname: 'Nickname',
+  nicknamePlaceholder: { recharge: 'Such as Amma', bill: 'Such as Home' },
+  nicknameRequired: 'Enter a nickname.',
+  nicknameTooLong: 'Use at most {{maximum}} characters.',
+  saved: 'Saved as {{name}}',
+  remove: 'Remove',
+  removed: '{{name}} removed',
+  status: { pending: 'Payment pending', paid: 'Paid this month', unpaid: 'Not paid this month' },
+};

@@ -2,15 +2,33 @@ import type { Poisha } from '@domain/money';
 
 interface PaymentPrefill {
   amount?: Poisha;
+  /** Suggested for a sale on credit, which stays off until the user turns it on. */
+  customerId?: string;
+  /** Opens the confirm sheet at once if the form is complete. */
   openConfirm?: boolean;
+}
+
+export interface RechargePrefill extends PaymentPrefill {
+  phone?: string;
+  operator?: string;
+}
+
+export interface BillPrefill extends PaymentPrefill {
+  biller: string;
+  account?: string;
+}
+
+export interface ResultParams {
+  transactionId: string;
+  /** Lets the user return to a checkout that they closed without paying. */
+  checkoutUrl?: string;
 }
 
 export type PaymentsStackParams = {
   AddMoney: { amount?: Poisha } | undefined;
-  Recharge:
-    (PaymentPrefill & { phone?: string; operator?: string; customerId?: string }) | undefined;
+  Recharge: RechargePrefill | undefined;
   BillPay: undefined;
-  BillForm: PaymentPrefill & { biller: string; account?: string };
-  Result: { transactionId: string };
+  BillForm: BillPrefill;
+  Result: ResultParams;
   SavedPayees: undefined;
 };

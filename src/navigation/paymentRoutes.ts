@@ -1,0 +1,48 @@
+import type { Payee } from '@domain/contracts/payees';
+import type { Transaction } from '@domain/contracts/transactions';
+import type { PaymentsStackParams } from './params/payments';
+
+export type PaymentRoute =
+  | { name: 'AddMoney'; params: PaymentsStackParams['AddMoney'] }
+  | { name: 'Recharge'; params: PaymentsStackParams['Recharge'] }
+  | { name: 'BillForm'; params: PaymentsStackParams['BillForm'] };
+
+type RepeatedPayment = Pick<
+  Transaction,
+  'kind' | 'target' | 'operatorOrBiller' | 'amount' | 'status' | 'customerId'
+>;
+
+export function isPaymentFormRoute({ name }: { name: string }): boolean {
+  return ['Recharge', 'BillPay', 'BillForm'].includes(name);
+}
+
+export function getRepeatRoute(payment: RepeatedPayment): PaymentRoute {
+  const { kind, target, operatorOrBiller, amount, status, customerId } = payment;
+  if (kind === 'topup' || operatorOrBiller === null)
+    return { name: 'AddMoney', params: { amount } };
+
+  const hasSucceeded = status === 'success';
+  const prefill = {
+    amount,
+    customerId: customerId ?? undefined,
+    // A failed payment may need correcting, and a sale on credit must be chosen again.
+    openConfirm: hasSucceeded && customerId === null,
+  };
+  if (kind === 'bill') {
+    return { name: 'BillForm', params: { ...prefill, biller: operatorOrBiller, account: target } };
+  }
+  // The number may have been ported since, so the form looks up its latest successful operator.
+  const operator = hasSucceeded ? undefined : operatorOrBiller;
+  return { name: 'Recharge', params: { ...prefill, phone: target, operator } };
+}
+
+export function getPayeeRoute(payee: Payee): PaymentRoute {
+  const { kind, target, operatorOrBiller, lastPayment, hasPendingPayment } = payee;
+  const prefill = {
+    amount: lastPayment?.amount,
+    openConfirm: lastPayment !== null && !hasPendingPayment,
+  };
+  return kind === 'bill'
+    ? { name: 'BillForm', params: { ...prefill, biller: operatorOrBiller, account: target } }
+    : { name: 'Recharge', params: { ...prefill, phone: target, operator: operatorOrBiller } };
+}

@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PayeeKind } from '@domain/contracts/payees';
+import type { Poisha } from '@domain/money';
+
+/** A payment that may have reached the server. It holds too little to be sent again. */
+export interface UnresolvedPayment {
+  idempotencyKey: string;
+  accountId: string;
+  kind: PayeeKind;
+  target: string;
+  amount: Poisha;
+}
+
+interface UnresolvedPaymentsState {
+  payments: UnresolvedPayment[];
+  /** Keys that an open confirm sheet may still send. Not persisted, so a restart abandons them. */
+  activeKeys: string[];
+}
+
+const initialState: UnresolvedPaymentsState = { payments: [], activeKeys: [] };
+
+export const unresolvedPaymentsSlice = createSlice({
+  name: 'unresolvedPayments',
+  initialState,
+  reducers: {
+    paymentStarted(state, { payload: payment }: PayloadAction<UnresolvedPayment>) {
+      state.payments.push(payment);
+      state.activeKeys.push(payment.idempotencyKey);
+    },
+    paymentAbandoned(state, { payload: key }: PayloadAction<string>) {
+      state.activeKeys = state.activeKeys.filter((activeKey) => activeKey !== key);
+    },
+    paymentResolved(state, { payload: key }: PayloadAction<string>) {
+      state.payments = state.payments.filter(({ idempotencyKey }) => idempotencyKey !== key);
+      state.activeKeys = state.activeKeys.filter((activeKey) => activeKey !== key);
+    },
+  },
+  selectors: {
+    selectAbandonedPayment: ({ payments, activeKeys }, accountId: string) =>
+      payments.find(
+        (payment) => payment.accountId === accountId && !activeKeys.includes(payment.idempotencyKey)
+      ),
+  },
+});
+
+export const { paymentStarted, paymentAbandoned, paymentResolved } =
+  unresolvedPaymentsSlice.actions;
+export const { selectAbandonedPayment } = unresolvedPaymentsSlice.selectors;
