@@ -1,8 +1,7 @@
 import type { CustomerRecord, EntryRecord } from '@domain/contracts/ledger';
 import { getSignedAmount } from '@domain/ledger/balance';
 import { addPoisha, subtractPoisha, ZERO_POISHA } from '@domain/money';
-import { and, eq, getTableColumns, max, not, sql, type Table } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { and, eq, max, not, sql } from 'drizzle-orm';
 import { publishChange } from '../changes/publishChange';
 import type { QueryExecutor } from '../db/database';
 import { lockCounter } from './counters';
@@ -15,19 +14,12 @@ import {
   ledgerCustomers,
   ledgerEntries,
 } from './tables';
+import { upsertRows } from './upsertRows';
 
 interface RecordSelection {
   customerIds?: string[];
   entryIds?: string[];
   transactionIds?: string[];
-}
-
-/** The `set` clause of an upsert that replaces the whole row. */
-function selectExcludedColumns(table: Table) {
-  const columnKeys = Object.keys(getTableColumns(table));
-  return Object.fromEntries(
-    columnKeys.map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`])
-  );
 }
 
 /**
@@ -126,8 +118,13 @@ export class LedgerWriter {
     if (this.counter.version === this.savedVersion) return;
     const { ownerId, version, customerCount, entryCount } = this.counter;
 
-    await this.upsertModifiedRows(ledgerCustomers, this.customers);
-    await this.upsertModifiedRows(ledgerEntries, this.entries);
+    const isModified = (row: { version: number }) => row.version > this.savedVersion;
+    await upsertRows(
+      this.executor,
+      ledgerCustomers,
+      [...this.customers.values()].filter(isModified)
+    );
+    await upsertRows(this.executor, ledgerEntries, [...this.entries.values()].filter(isModified));
     await this.refreshStaleActivity();
     await this.executor
       .update(ledgerCounters)
@@ -162,18 +159,6 @@ export class LedgerWriter {
   private subtractFromCustomer(entry: EntryRow): void {
     const customer = this.changeEntryCount(entry.customerId, -1);
     customer.balance = subtractPoisha(customer.balance, getSignedAmount(entry));
-  }
-
-  private async upsertModifiedRows(
-    table: typeof ledgerCustomers | typeof ledgerEntries,
-    rows: Map<string, CustomerRow | EntryRow>
-  ): Promise<void> {
-    const modifiedRows = [...rows.values()].filter((row) => row.version > this.savedVersion);
-    if (modifiedRows.length === 0) return;
-    await this.executor
-      .insert(table)
-      .values(modifiedRows)
-      .onConflictDoUpdate({ target: [table.ownerId, table.id], set: selectExcludedColumns(table) });
   }
 
   private async refreshStaleActivity(): Promise<void> {

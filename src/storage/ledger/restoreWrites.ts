@@ -13,14 +13,19 @@ export async function insertPackedEntries(
   packedEntries: string,
   queuedIds: string[]
 ): Promise<void> {
+  // `offset` stops SQLite from inlining the subquery, which would serialise a row for each column.
   await executor.run(sql`
     insert into entries
-    select customer.key, entry.value->>2, entry.value->>3, entry.value->>0,
-      iif(entry.value->>1 > 0, 'credit', 'payment'), abs(entry.value->>1),
-      entry.value->>5, entry.value->>6, (entry.value->>3) + (entry.value->>4)
-    from json_each(${packedEntries}) as customer, json_each(customer.value) as entry
-    where customer.key not in (select id from tombstones)
-      and entry.value->>0 not in (select value from ${toJsonTable(queuedIds)})
+    select customer_id, fields->>2, fields->>3, fields->>0,
+      iif(fields->>1 > 0, 'credit', 'payment'), abs(fields->>1),
+      fields->>5, fields->>6, (fields->>3) + (fields->>4)
+    from (
+      select customer.key as customer_id, entry.value as fields
+      from json_each(${packedEntries}) as customer, json_each(customer.value) as entry
+      where customer.key not in (select id from tombstones)
+      limit -1 offset 0
+    )
+    where fields->>0 not in (select value from ${toJsonTable(queuedIds)})
     on conflict do nothing`);
 }
 
