@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, ListRow } from '@/components/ui';
-import { useLedger } from '@/hooks/ledger/useLedger';
+import { useToday } from '@/hooks/ledger/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { StoredCustomer } from '@/storage/ledger/customerQueries';
 import { toDhakaDate } from '@domain/dates';
@@ -24,7 +24,7 @@ interface PersonRowProps {
 export function PersonRow({ customer, subtitle, trailing, onPress }: PersonRowProps) {
   const { t } = useTranslation();
   const { formatTaka, formatDayHeading } = useFormatters();
-  const { getToday } = useLedger();
+  const today = useToday();
   const status = getBalanceStatus(customer.balance);
   const tone = BALANCE_TONES[status];
 
@@ -37,7 +37,7 @@ export function PersonRow({ customer, subtitle, trailing, onPress }: PersonRowPr
         </View>
       }
       title={customer.name}
-      subtitle={subtitle ?? formatDayHeading(toDhakaDate(customer.lastActivityAt), getToday())}
+      subtitle={subtitle ?? formatDayHeading(toDhakaDate(customer.lastActivityAt), today)}
       value={formatTaka(toAbsolutePoisha(customer.balance))}
       valueColor={status === 'settled' ? 'textSecondary' : 'text'}
       badge={{ label: t(`ledger.balanceStatus.${status}`), tone }}

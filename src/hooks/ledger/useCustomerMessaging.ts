@@ -27,7 +27,7 @@ export function useCustomerMessaging() {
   const { t } = useTranslation();
   const language = useLanguage();
   const sender = useAccount();
-  const { getToday } = useLedger();
+  const { findCustomer, getToday } = useLedger();
   const { textShare, telephony } = useDevice();
   const { showToast } = useToast();
   const setCachedValue = useSetCachedValue();
@@ -62,9 +62,14 @@ export function useCustomerMessaging() {
     }
   }
 
-  async function shareEntry(customer: Recipient, entry: SharedEntry) {
-    const message = buildEntryMessage({ customer, sender, language }, entry);
-    await textShare.shareText(message).catch(() => showFailure('share'));
+  async function shareEntry(entry: SharedEntry & { customerId: string }) {
+    try {
+      const customer = await findCustomer(entry.customerId);
+      if (!customer) return;
+      await textShare.shareText(buildEntryMessage({ customer, sender, language }, entry));
+    } catch {
+      showFailure('share');
+    }
   }
 
   async function callCustomer({ phone }: Recipient) {

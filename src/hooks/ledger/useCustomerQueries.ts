@@ -1,3 +1,5 @@
+import { findDeletedCustomer } from '@/storage/ledger/tombstoneQueries';
+import { splitByKind } from '@/store/ledgerQueueSlice';
 import { useLedgerQuery } from './useLedgerQuery';
 
 export function useLedgerTotals() {
@@ -9,4 +11,17 @@ export function useCustomer(customerId: string | null | undefined) {
   return useLedgerQuery(['customer', customerId], async (ledger) =>
     customerId ? ledger.findCustomer(customerId) : null
   );
+}
+
+/** Also finds a customer that was deleted, or that the server rejected. */
+export function useLastKnownCustomer(customerId: string) {
+  return useLedgerQuery(['lastKnownCustomer', customerId], async (ledger) => {
+    const rejectedCustomers = splitByKind(ledger.getStatus().rejectedChanges).customers;
+    return (
+      (await ledger.findCustomer(customerId)) ??
+      (await ledger.runQuery((executor) => findDeletedCustomer(executor, customerId))) ??
+      rejectedCustomers.find(({ id }) => id === customerId) ??
+      null
+    );
+  });
 }

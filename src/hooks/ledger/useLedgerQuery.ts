@@ -1,4 +1,5 @@
 import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
 import type { Ledger } from '@/services/ledger/openLedger';
 import { useLedger } from './useLedger';
 
@@ -31,12 +32,13 @@ export function useLedgerQuery<Result>(
   });
 }
 
-/** Reads once, so that a sync cannot replace or unmount the form that the result initialises. */
-export function useLedgerSnapshot<Result>(queryKey: QueryKey, readLedger: LedgerRead<Result>) {
+/** Reads once per mount, so that a sync cannot reset or unmount a form that shows the result. */
+export function useLedgerSnapshot<Result>(readLedger: LedgerRead<Result>) {
   const ledger = useLedger();
+  const componentId = useId();
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['ledgerSnapshot', ...queryKey],
+    queryKey: ['ledgerSnapshot', componentId],
     queryFn: () => readLedger(ledger),
   });
 }

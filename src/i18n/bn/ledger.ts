@@ -56,7 +56,6 @@ export const ledger: typeof english = {
     empty: 'এখনো কোনো কাস্টমার নেই',
     emptyHint: 'যারা বাকিতে কেনেন তাদের যোগ করুন। খাতা ইন্টারনেট ছাড়াও চলে।',
     noMatch: 'কোনো কাস্টমার পাওয়া যায়নি',
-    noMatchHint: 'বানান দেখে নিন, অথবা এখনই যোগ করুন।',
     addSearched: '“{{search}}” যোগ করুন',
     emptyFilter: {
       due: 'কারও কাছে বাকি নেই',
@@ -139,8 +138,6 @@ export const ledger: typeof english = {
     quickDates: 'কাছের দিন',
     balanceAfter: 'নতুন ব্যালেন্স',
     saved: { credit: '{{amount}} বাকি দিলাম', payment: '{{amount}} পেলাম' },
-    share: 'এন্ট্রি শেয়ার করুন',
-    delete: 'এন্ট্রি মুছুন',
     deleted: '{{amount}}-এর এন্ট্রি মোছা হয়েছে',
     restored: 'এন্ট্রি ফিরিয়ে আনা হয়েছে',
     soldOnCredit: 'বাকিতে বিক্রি',
@@ -163,5 +160,30 @@ export const ledger: typeof english = {
     discardMessage: 'এটি শুধু এই ফোনেই আছে, পরে আর ফেরানো যাবে না।',
     empty: 'ঠিক করার কিছু নেই',
     emptyHint: 'সব পরিবর্তনের সমাধান হয়েছে।',
+  },
+  messages: {
+    greeting: 'প্রিয় {{name}},',
+    balance: {
+      due: '{{date}} পর্যন্ত আপনার বাকি {{amount}}। সুবিধামতো পরিশোধ করার অনুরোধ রইল।',
+      advance: '{{date}} পর্যন্ত আমাদের কাছে আপনার {{amount}} অগ্রিম জমা আছে।',
+      settled: '{{date}} পর্যন্ত আপনার কোনো বাকি নেই।',
+    },
+    entry: {
+      credit: '{{date}} তারিখে আপনার {{amount}} বাকি লেখা হয়েছে।',
+      payment: '{{date}} তারিখে আপনার {{amount}} জমা হয়েছে।',
+    },
+    note: 'বিবরণ: {{note}}',
+    newBalance: {
+      due: 'এখন মোট বাকি {{amount}}।',
+      advance: 'এখন আপনার {{amount}} অগ্রিম জমা আছে।',
+      settled: 'এখন আপনার কোনো বাকি নেই।',
+    },
+    howToPay: 'যেভাবে টাকা দেবেন: {{instructions}}',
+    thanks: 'ধন্যবাদ,',
+    failed: {
+      share: 'শেয়ার করা যায়নি। আবার চেষ্টা করুন।',
+      sms: 'মেসেজের অ্যাপ খোলা যায়নি।',
+      call: 'কল করার অ্যাপ খোলা যায়নি।',
+    },
   },
 };

@@ -61,7 +61,6 @@ export const ledger = {
     empty: 'No customers yet',
     emptyHint: 'Add the people who buy on credit. Your khata works without internet too.',
     noMatch: 'No customer found',
-    noMatchHint: 'Check the spelling, or add them now.',
     addSearched: 'Add “{{search}}”',
     emptyFilter: {
       due: 'Nobody owes you anything',
@@ -145,8 +144,6 @@ export const ledger = {
     quickDates: 'Recent days',
     balanceAfter: 'Balance after',
     saved: { credit: 'Gave {{amount}} credit', payment: 'Received {{amount}}' },
-    share: 'Share entry',
-    delete: 'Delete entry',
     deleted: 'Entry of {{amount}} deleted',
     restored: 'Entry restored',
     soldOnCredit: 'Sold on credit',
@@ -169,5 +166,30 @@ export const ledger = {
     discardMessage: 'It exists only on this phone and cannot be brought back.',
     empty: 'Nothing needs attention',
     emptyHint: 'Every change has been dealt with.',
+  },
+  messages: {
+    greeting: 'Dear {{name}},',
+    balance: {
+      due: 'A gentle reminder that {{amount}} is due as of {{date}}. Please pay when you can.',
+      advance: 'You have an advance of {{amount}} with us as of {{date}}.',
+      settled: 'Your account is fully settled as of {{date}}.',
+    },
+    entry: {
+      credit: 'You took {{amount}} on credit on {{date}}.',
+      payment: 'We received {{amount}} from you on {{date}}.',
+    },
+    note: 'Details: {{note}}',
+    newBalance: {
+      due: 'Your total due is now {{amount}}.',
+      advance: 'You now have an advance of {{amount}}.',
+      settled: 'Your account is now fully settled.',
+    },
+    howToPay: 'How to pay: {{instructions}}',
+    thanks: 'Thank you,',
+    failed: {
+      share: 'Could not open sharing. Try again.',
+      sms: 'Could not open a messaging app.',
+      call: 'Could not open the dialler.',
+    },
   },
 };

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+import { useLedger } from '@/hooks/ledger/useLedger';
+import { useLedgerForm } from '@/hooks/ledger/useLedgerForm';
+import type { CustomerPrefill } from '@/navigation/params/ledger';
+import type { StoredCustomer } from '@/storage/ledger/customerQueries';
+import { customerFormSchema, toCustomerFormInput } from './customerFormModel';
+import { CustomerIdentityFields } from './CustomerIdentityFields';
+import { DuplicateWarning } from './DuplicateWarning';
+import { SaveErrorBanner } from './SaveErrorBanner';
+
+interface QuickCustomerFormProps {
+  prefill: CustomerPrefill;
+  /** Receives the new customer, or the existing one that the user chose instead. */
+  onSelect: (customer: StoredCustomer) => void;
+  onCancel: () => void;
+}
+
+export function QuickCustomerForm({ prefill, onSelect, onCancel }: QuickCustomerFormProps) {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const [id] = useState(ledger.createId);
+  const { form, submitForm, saveError } = useLedgerForm({
+    schema: customerFormSchema,
+    defaultValues: toCustomerFormInput(prefill),
+    async saveValues({ name, phone }) {
+      await ledger.saveCustomer({ id, name, phone });
+      const customer = await ledger.findCustomer(id);
+      if (customer) onSelect(customer);
+    },
+  });
+
+  return (
+    <>
+      <CustomerIdentityFields form={form} onSubmit={submitForm} />
+      <DuplicateWarning
+        control={form.control}
+        customerId={id}
+        actionLabel={t('ledger.customerForm.chooseDuplicate')}
+        onAction={onSelect}
+      />
+      <SaveErrorBanner message={saveError} />
+      <Button label={t('ledger.customerForm.save')} onPress={submitForm} />
+      <Button variant="neutral" label={t('common.cancel')} onPress={onCancel} />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { RecordFallbackScreen } from '@/components/ledger/RecordFallbackScreen';
+import { useLedger } from '@/hooks/ledger/useLedger';
+import { useLedgerSnapshot } from '@/hooks/ledger/useLedgerQuery';
+import type { StackScreenProps } from '@/navigation/types';
+import { CreditSaleCard } from './CreditSaleCard';
+import { EntryActions } from './EntryActions';
+import { EntryForm } from './EntryForm';
+import { toEntryFormInput } from './entryFormModel';
+
+export function EditEntryScreen({ navigation, route }: StackScreenProps<'EditEntry'>) {
+  const { entryId } = route.params;
+  const { t } = useTranslation();
+  const { saveEntry } = useLedger();
+  const entryQuery = useLedgerSnapshot((ledger) => ledger.findEntry(entryId));
+  const entry = entryQuery.data;
+
+  if (!entry) {
+    return (
+      <RecordFallbackScreen
+        title={t('ledger.entryForm.title')}
+        missingMessage={t('ledger.entryForm.missing')}
+        query={entryQuery}
+      />
+    );
+  }
+
+  const { amount, transactionId } = entry;
+  return (
+    <EntryForm
+      entryId={entryId}
+      defaultValues={toEntryFormInput(entry)}
+      fixedAmount={
+        transactionId !== null && <CreditSaleCard amount={amount} transactionId={transactionId} />
+      }
+      saveEntry={(values) => saveEntry({ ...values, id: entryId })}
+      renderActions={(allowLeaving) => (
+        <EntryActions
+          entry={entry}
+          onDeleted={() => {
+            allowLeaving();
+            navigation.goBack();
+          }}
+        />
+      )}
+    />
+  );
+}

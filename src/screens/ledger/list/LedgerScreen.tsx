@@ -1,0 +1,68 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen, SearchField } from '@/components/ui';
+import { useCachedValue, useSetCachedValue } from '@/hooks/ledger/useCachedValue';
+import { useLedgerTotals } from '@/hooks/ledger/useCustomerQueries';
+import type { TabScreenProps } from '@/navigation/types';
+import { createStyles } from '@/theme/createStyles';
+import type { BalanceStatus } from '@domain/ledger/balance';
+import { CustomerList } from './CustomerList';
+import { LedgerHeader } from './LedgerHeader';
+import { parseCustomerSort } from './ledgerListViewModel';
+import { SortButton } from './SortButton';
+
+const SORT_CACHE_KEY = 'customerSort';
+
+export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [search, setSearch] = useState('');
+  const storedSort = useCachedValue(SORT_CACHE_KEY);
+  const setCachedValue = useSetCachedValue();
+  const isLedgerEmpty = useLedgerTotals().data?.customerCount === 0;
+  const sort = parseCustomerSort(storedSort ?? null);
+  const filter = route.params?.filter;
+  // A search and a filter exclude each other, or a hidden customer would be offered as a new one.
+  if ((filter || isLedgerEmpty) && search !== '') setSearch('');
+
+  const setFilter = useCallback(
+    (status: BalanceStatus | undefined) => navigation.setParams({ filter: status }),
+    [navigation]
+  );
+
+  function changeSearch(text: string) {
+    if (filter) setFilter(undefined);
+    setSearch(text);
+  }
+
+  return (
+    <Screen header={<LedgerHeader />}>
+      {!isLedgerEmpty && (
+        <View style={styles.toolbar}>
+          <SearchField
+            label={t('ledger.list.search')}
+            value={search}
+            onChangeText={changeSearch}
+            style={styles.searchField}
+          />
+          <SortButton sort={sort} onChange={(value) => setCachedValue(SORT_CACHE_KEY, value)} />
+        </View>
+      )}
+      {storedSort !== undefined && (
+        <CustomerList search={search} sort={sort} filter={filter} onFilterChange={setFilter} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  toolbar: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.pageGutter,
+  },
+  searchField: { flex: 1 },
+}));

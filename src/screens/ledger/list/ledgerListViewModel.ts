@@ -1,0 +1,35 @@
+import type { LedgerStatus } from '@/services/ledger/ledgerStatus';
+import type { CustomerSort } from '@/storage/ledger/customerQueries';
+import type { BalanceStatus } from '@domain/ledger/balance';
+
+export const CUSTOMER_SORTS = ['lastActivity', 'balance', 'name'] as const satisfies CustomerSort[];
+
+export function parseCustomerSort(storedSort: string | null): CustomerSort {
+  return CUSTOMER_SORTS.find((sort) => sort === storedSort) ?? 'lastActivity';
+}
+
+type SyncFacts = Pick<
+  LedgerStatus,
+  'pendingCount' | 'isRestoring' | 'syncErrorCode' | 'rejectedChanges'
+>;
+
+/** `idle`: nothing waits to be sent, but the phone cannot claim to match the server. */
+export function getSyncSummary(status: SyncFacts, isOnline: boolean) {
+  if (status.pendingCount > 0) return 'waiting';
+  if (status.isRestoring) return 'restoring';
+  const isUpToDate = isOnline && !status.syncErrorCode && status.rejectedChanges.length === 0;
+  return isUpToDate ? 'synced' : 'idle';
+}
+
+interface EmptyListFacts {
+  search: string;
+  filter: BalanceStatus | undefined;
+  hasDownloadedCustomers: boolean;
+  hasSyncFailed: boolean;
+}
+
+export function getEmptyListCause(facts: EmptyListFacts) {
+  if (!facts.hasDownloadedCustomers) return facts.hasSyncFailed ? 'notDownloaded' : 'downloading';
+  if (facts.search.trim() !== '') return 'noMatch';
+  return facts.filter ?? 'noCustomers';
+}
