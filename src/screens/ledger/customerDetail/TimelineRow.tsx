@@ -40,7 +40,6 @@ export const TimelineRow = memo(function TimelineRow({
     <View>
       {isFirstOfMonth && <ListHeading title={formatMonth(entry.date)} />}
       <Touchable
-        testID="timeline-row"
         onPress={() => navigation.navigate('EditEntry', { entryId: entry.id })}
         style={[styles.row, isFirstOfMonth && styles.firstRow, isLastOfMonth && styles.lastRow]}
       >

@@ -81,7 +81,7 @@ export function CustomerForm({
             size="small"
             icon="people-outline"
             label={t('ledger.customerForm.fromContacts')}
-            onPress={() => void pickContact()}
+            onPress={pickContact}
             style={styles.contactsButton}
           />
         }
