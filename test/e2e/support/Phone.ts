@@ -9,6 +9,8 @@ import type { TestAccount } from '@test/support/testAccounts';
 import { recordConsoleProblems } from './consoleProblems';
 import { getInitialStorage } from './initialStorage';
 
+const EXPOSED_ELEMENT_SELECTOR = ':visible:not([aria-hidden="true"] *)';
+
 interface PhoneEnvironment {
   appUrl: string;
   apiUrl: string;
@@ -75,6 +77,12 @@ export class Phone {
     await this.page.getByRole('main').getByRole('button').first().waitFor();
   }
 
+  /** Waits until the AsyncStorage value under `storageKey` contains `text`. */
+  async waitForSavedText(storageKey: string, text: string) {
+    const readValue = () => this.page.evaluate((key) => localStorage.getItem(key), storageKey);
+    await expect.poll(readValue).toContain(text);
+  }
+
   async setSwitches(changes: Partial<Switches>) {
     await this.page.evaluate((values) => globalThis.devControls.updateSwitches(values), changes);
   }
@@ -103,8 +111,13 @@ export class Phone {
 
   /** Unlike `page.getByText`, skips inactive tabs, covered screens and the page behind a dialog. */
   getText(text: string | RegExp, options?: { exact: boolean }) {
-    const exposedElements = this.page.locator(':visible:not([aria-hidden="true"] *)');
-    return this.page.getByText(text, options).and(exposedElements);
+    return this.page.getByText(text, options).and(this.page.locator(EXPOSED_ELEMENT_SELECTOR));
+  }
+
+  getField(label: string) {
+    return this.page
+      .getByLabel(label, { exact: true })
+      .and(this.page.locator(EXPOSED_ELEMENT_SELECTOR));
   }
 
   async goBack() {

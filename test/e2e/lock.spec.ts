@@ -1,0 +1,105 @@
+import { DAY_MS } from '@domain/duration';
+import { SettingsPage } from './pages/SettingsPage';
+import { SignInPages } from './pages/SignInPages';
+import { UnlockPage } from './pages/UnlockPage';
+import { expect, test } from './support/fixtures';
+
+test('locks after 15 minutes in the background, and not after 14', async ({ account, phone }) => {
+  const unlock = new UnlockPage(phone);
+  await phone.openApp(account);
+
+  await unlock.spendMinutesInBackground(14);
+  await phone.openTab('Settings');
+
+  await unlock.spendMinutesInBackground(15);
+  await expect(unlock.pinHeading).toBeVisible();
+});
+
+test('hides a half-filled form and its dialog, and restores both', async ({
+  account,
+  phone,
+  page,
+}) => {
+  const unlock = new UnlockPage(phone);
+  await phone.openApp(account);
+  await new SettingsPage(phone).openRow('settings.shop.title');
+  await phone.getField('Shop name (optional)').fill('Bismillah Sto');
+  await phone.goBack();
+  await expect(phone.getText('Discard changes?')).toBeVisible();
+
+  await unlock.spendMinutesInBackground(15);
+  await expect(unlock.pinHeading).toBeVisible();
+  await expect(page.locator('input:visible, [role=dialog]:visible')).toHaveCount(0);
+
+  await phone.enterPin(account.pin);
+  await phone.getButton('Keep editing').click();
+  await expect(phone.getField('Shop name (optional)')).toHaveValue('Bismillah Sto');
+});
+
+for (const [title, minuteCount] of [
+  ['counts the 15 minutes across a kill', 15],
+  ['locks when the clock was set back during a kill', -60],
+]) {
+  test(title, async ({ account, phone, page }) => {
+    await phone.openApp(account);
+    await phone.waitForSavedText('session', 'wallMs');
+
+    await page.goto('about:blank');
+    await new UnlockPage(phone).movePhoneClock(minuteCount);
+    await page.goto(phone.environment.appUrl);
+
+    await expect(new UnlockPage(phone).pinHeading).toBeVisible();
+  });
+}
+
+test('the sign-in password opens the lock after a cold start offline', async ({
+  server,
+  account,
+  phone,
+}) => {
+  const signIn = new SignInPages(phone);
+  const unlock = new UnlockPage(phone);
+  await phone.openApp();
+  await signIn.signIn(account);
+  await signIn.enterReceivedCode(server, account.phone);
+  await phone.waitForSavedText('dev.secureStore.offlineCredentials', 'digest');
+
+  await phone.setSwitches({ isOffline: true });
+  await unlock.spendMinutesInBackground(15);
+  await phone.restartApp();
+
+  await phone.enterPin(account.pin);
+  await expect(phone.getText('Your PIN cannot be checked offline yet.')).toBeVisible();
+  await unlock.submitPassword('wrong password 1');
+  await expect(phone.getText('Wrong password. 4 tries left.')).toBeVisible();
+  await unlock.submitPassword(account.password);
+  await expect(phone.getTab('Settings')).toBeVisible();
+});
+
+test('five wrong PINs leave only the password', async ({ account, phone }) => {
+  const unlock = new UnlockPage(phone);
+  await phone.openApp(account);
+  await unlock.spendMinutesInBackground(15);
+
+  for (let attempt = 1; attempt <= 5; attempt++) await phone.enterPin('0000');
+
+  await expect(phone.getText('Your PIN is off after 5 wrong tries.')).toBeVisible();
+  await unlock.submitPassword(account.password);
+  await expect(phone.getTab('Settings')).toBeVisible();
+});
+
+test.describe('after 30 days', () => {
+  test.use({ isServerIsolated: true });
+
+  test('the PIN renews the session', async ({ server, account, phone }) => {
+    await phone.openApp(account);
+    await server.advanceClock(30 * DAY_MS);
+    await phone.restartApp();
+    await expect(phone.getText('We check that it is you every 30 days.')).toBeVisible();
+
+    await phone.enterPin(account.pin);
+
+    await new SettingsPage(phone).openRow('settings.devices.title');
+    await expect(phone.getText('This phone', { exact: true })).toBeVisible();
+  });
+});
