@@ -1,3 +1,37 @@
 import type { receipts as english } from '../en/receipts';
 
-export const receipts: typeof english = {};
+export const receipts: typeof english = {
+  title: 'রসিদ',
+  share: 'রসিদ পাঠান',
+  shareFailed: 'পিডিএফ তৈরি করা যায়নি। ফোনে খালি জায়গা আছে কি না দেখে আবার চেষ্টা করুন।',
+  operator: 'অপারেটর',
+  number: 'মোবাইল নম্বর',
+  biller: 'প্রতিষ্ঠান',
+  account: 'অ্যাকাউন্ট',
+  accountName: 'গ্রাহকের নাম',
+  billNumber: 'বিল নম্বর',
+  billMonth: 'বিলের মাস',
+  date: 'তারিখ',
+  amount: 'পরিমাণ',
+  fee: 'ফি',
+  totals: { paid: 'মোট পরিশোধ', added: 'মোট যোগ', refunded: 'মোট ফেরত', unconfirmed: 'মোট' },
+  serviceCharge: 'দোকানের সার্ভিস চার্জ',
+  soldOnCredit: 'এই লেনদেনে বাকি',
+  reference: 'রেফারেন্স',
+  providerReferences: {
+    recharge: 'অপারেটরের রেফারেন্স',
+    bill: 'প্রতিষ্ঠানের রেফারেন্স',
+    topup: 'পেমেন্টের রেফারেন্স',
+  },
+  notices: {
+    initiated: 'পেমেন্ট এখনো করা হয়নি। কোনো টাকা যোগ হয়নি।',
+    pending: 'পেমেন্টটি এখনো নিশ্চিত হয়নি। আবার পেমেন্ট করবেন না: ব্যর্থ হলে টাকা ওয়ালেটে ফেরত আসবে।',
+    topupPending: 'পেমেন্টটি এখনো নিশ্চিত হয়নি। নিশ্চিত হলেই টাকা যোগ হবে।',
+    failed: 'ওয়ালেটের ব্যালেন্স বদলায়নি।',
+    refunded: 'টাকা ওয়ালেটে ফেরত এসেছে।',
+    withSupport: 'সাপোর্ট পেমেন্টটি যাচাই করছে। কল করলে রেফারেন্সটি জানাবেন।',
+  },
+  meterToken: 'মিটারের টোকেন',
+  meterTokenHint: 'সারিগুলো ক্রম অনুযায়ী মিটারে লিখুন, প্রতিটির পরে এন্টার চাপুন।',
+  footer: 'এই পেমেন্ট নিয়ে কোনো প্রশ্নের জন্য রেফারেন্সটি রেখে দিন। সব সময় বাংলাদেশ সময় অনুযায়ী।',
+};

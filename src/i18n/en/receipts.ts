@@ -1,1 +1,41 @@
-export const receipts = {};
+export const receipts = {
+  title: 'Receipt',
+  share: 'Share receipt',
+  shareFailed: 'The PDF could not be made. Check your phone’s free space and try again.',
+  operator: 'Operator',
+  number: 'Mobile number',
+  biller: 'Biller',
+  account: 'Account',
+  accountName: 'Account holder',
+  billNumber: 'Bill number',
+  billMonth: 'Bill month',
+  date: 'Date',
+  amount: 'Amount',
+  fee: 'Fee',
+  totals: {
+    paid: 'Total paid',
+    added: 'Total added',
+    refunded: 'Total refunded',
+    unconfirmed: 'Total',
+  },
+  serviceCharge: 'Shop’s service charge',
+  soldOnCredit: 'Total on credit',
+  reference: 'Reference',
+  providerReferences: {
+    recharge: 'Operator reference',
+    bill: 'Biller reference',
+    topup: 'Payment reference',
+  },
+  notices: {
+    initiated: 'The checkout has not been paid. No money has been added.',
+    pending:
+      'This payment is not confirmed yet. Please do not pay again: if it fails, the money returns to the wallet.',
+    topupPending: 'This payment is not confirmed yet. The money is added as soon as it is.',
+    failed: 'The wallet balance did not change.',
+    refunded: 'The money is back in the wallet.',
+    withSupport: 'Support is checking this payment. Give them the reference if you call.',
+  },
+  meterToken: 'Meter token',
+  meterTokenHint: 'Type each row into the meter in order, and press Enter after each.',
+  footer: 'Keep the reference for any question about this payment. Times are Bangladesh time.',
+};
