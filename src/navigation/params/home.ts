@@ -1,16 +1,12 @@
-interface HistoryFilterParams {
-  kind?: 'recharge' | 'bill' | 'topup';
-  operatorOrBiller?: string;
-  from?: string;
-  to?: string;
-}
+import type { HistoryFilter } from '@domain/contracts/history';
 
 export type HomeTabParams = {
   Home: undefined;
-  History: { filter?: HistoryFilterParams } | undefined;
+  History: undefined;
 };
 
 export type HomeStackParams = {
+  FilteredHistory: { title: string; filter: HistoryFilter };
   TransactionDetail: { transactionId: string };
   Notifications: undefined;
 };

@@ -1,0 +1,12 @@
+import type { PropsWithChildren } from 'react';
+import { useChangePolling } from '@/hooks/changes/useChangePolling';
+import { usePushChannel } from '@/hooks/notifications/usePushChannel';
+import { useHistoryPrefetch } from '@/hooks/transactions/useHistory';
+
+/** Keeps the signed-in account's server data current, whichever screen is open. */
+export function LiveUpdates({ children }: PropsWithChildren) {
+  useChangePolling();
+  useHistoryPrefetch();
+  usePushChannel();
+  return children;
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { RowGroup, SectionHeading, SettingsRow } from '@/components/ui';
+import { useLedgerTotals } from '@/hooks/ledger/useCustomerQueries';
+import { useToday } from '@/hooks/ledger/useToday';
+import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
+import { useRecentTransactions } from '@/hooks/transactions/useLatestTransactions';
+import { useAccount } from '@/hooks/useAccount';
+import { getSetupSteps } from './homeViewModel';
+
+const STEPS = {
+  wallet: { icon: 'wallet-outline', tone: 'green', routeName: 'AddMoney' },
+  ledger: { icon: 'person-add-outline', tone: 'blue', routeName: 'CustomerForm' },
+  pin: { icon: 'keypad-outline', tone: 'amber', routeName: 'SetPin' },
+} as const;
+
+interface SetupStepsProps {
+  arePaymentsBlocked: boolean;
+}
+
+export function SetupSteps({ arePaymentsBlocked }: SetupStepsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const today = useToday();
+  const recentTransactions = useRecentTransactions().data?.items;
+  const customerCount = useLedgerTotals().data?.customerCount;
+  // On a new phone the ledger is empty until the first sync reply.
+  const isLedgerUnknown = useLedgerStatus(
+    (status) => status.isRestoring && status.restoreProgress === null
+  );
+  if (!recentTransactions || customerCount === undefined || isLedgerUnknown) return null;
+
+  const steps = getSetupSteps({
+    account,
+    recentTransactions,
+    customerCount,
+    arePaymentsBlocked,
+    today,
+  });
+  if (steps.length === 0) return null;
+
+  return (
+    <>
+      {steps.length > 1 && <SectionHeading title={t('home.setup.title')} />}
+      <RowGroup>
+        {steps.map((step) => (
+          <SettingsRow
+            key={step}
+            icon={STEPS[step].icon}
+            tone={STEPS[step].tone}
+            label={t(`home.setup.${step}.label`)}
+            detail={t(`home.setup.${step}.detail`)}
+            onPress={() => navigation.navigate(STEPS[step].routeName)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

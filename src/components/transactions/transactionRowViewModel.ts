@@ -1,0 +1,60 @@
+import type { BadgeProps } from '@/components/ui';
+import { createFormatters } from '@/i18n/formatters';
+import { getTranslator } from '@/i18n/i18n';
+import { STATUS_TONES } from '@/services/transactions/receipt';
+import { createTransactionPresenter } from '@/services/transactions/transactionPresenter';
+import type { ForegroundColor } from '@/theme/foregroundColor';
+import type { Transaction } from '@domain/contracts/transactions';
+import type { Language } from '@domain/language';
+import { type Poisha, toPoisha, ZERO_POISHA } from '@domain/money';
+import { CHARGED_STATUSES, getTotalCharge } from '@domain/payments/transactionRules';
+
+interface TransactionRowModel {
+  title: string;
+  subtitle: string;
+  value: string;
+  valueColor: ForegroundColor;
+  badge: BadgeProps | undefined;
+}
+
+function getWalletChange(transaction: Transaction): Poisha {
+  const { kind, status, amount } = transaction;
+  if (kind === 'topup') return status === 'success' ? amount : ZERO_POISHA;
+  return CHARGED_STATUSES.includes(status) ? toPoisha(-getTotalCharge(transaction)) : ZERO_POISHA;
+}
+
+function getValueColor(walletChange: Poisha): ForegroundColor {
+  if (walletChange === 0) return 'textSecondary';
+  return walletChange > 0 ? 'accent' : 'text';
+}
+
+/** The amount has a sign only if the transaction, as it now stands, has changed the balance. */
+export function buildTransactionRow(
+  transaction: Transaction,
+  language: Language
+): TransactionRowModel {
+  const t = getTranslator(language);
+  const { formatSignedTaka, formatTaka } = createFormatters(language);
+  const presenter = createTransactionPresenter(language);
+  const { kind, status, customerId } = transaction;
+  const walletChange = getWalletChange(transaction);
+  const target = presenter.getTarget(transaction) ?? t('history.toWallet');
+  // A shop's list is mostly recharges, and only the number tells them apart.
+  const isRecharge = kind === 'recharge';
+  const facts = [
+    isRecharge ? presenter.getProviderName(transaction) : target,
+    customerId && t('history.onCredit'),
+  ];
+
+  return {
+    title: isRecharge ? target : presenter.getTitle(transaction),
+    subtitle: facts.filter(Boolean).join(' · '),
+    value:
+      walletChange === 0 ? formatTaka(getTotalCharge(transaction)) : formatSignedTaka(walletChange),
+    valueColor: getValueColor(walletChange),
+    badge:
+      status === 'success'
+        ? undefined
+        : { label: presenter.getStatusLabel(status), tone: STATUS_TONES[status] },
+  };
+}

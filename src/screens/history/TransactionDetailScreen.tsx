@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { MeterTokens } from '@/components/payments/MeterTokens';
+import { SupportRows } from '@/components/settings/SupportRows';
+import { LedgerEntryLink } from '@/components/transactions/LedgerEntryLink';
+import { ReceiptCard } from '@/components/transactions/ReceiptCard';
+import { StatusTimeline } from '@/components/transactions/StatusTimeline';
+import { TransactionActions } from '@/components/transactions/TransactionActions';
+import { Banner, ErrorState, PushedHeader, ScrollScreen, SkeletonRows } from '@/components/ui';
+import { useTransaction } from '@/hooks/transactions/useTransaction';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { StackScreenProps } from '@/navigation/types';
+import { buildReceipt } from '@/services/transactions/receipt';
+
+export function TransactionDetailScreen({ route }: StackScreenProps<'TransactionDetail'>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const getErrorMessage = useErrorMessage();
+  const { data: transaction, error, refetch } = useTransaction(route.params.transactionId);
+
+  if (!transaction) {
+    return (
+      <ScrollScreen header={<PushedHeader title={t('history.detail.title')} />}>
+        {error ? (
+          <ErrorState hint={getErrorMessage(error)} onRetry={() => refetch()} />
+        ) : (
+          <SkeletonRows />
+        )}
+      </ScrollScreen>
+    );
+  }
+
+  const receipt = buildReceipt(transaction, language);
+  const isWithSupport = transaction.sentToSupportAt !== null;
+
+  return (
+    <ScrollScreen
+      header={<PushedHeader title={receipt.title} subtitle={t('history.detail.title')} />}
+      footer={<TransactionActions transaction={transaction} />}
+      offlineMessage={t('history.offline')}
+      onRefresh={() => refetch()}
+    >
+      {receipt.notice !== null && <Banner tone={receipt.status.tone} message={receipt.notice} />}
+      {isWithSupport && <SupportRows />}
+      <MeterTokens tokens={transaction.meterTokens} />
+      {transaction.customerId !== null && <LedgerEntryLink transactionId={transaction.id} />}
+      <ReceiptCard receipt={receipt} status={transaction.status} />
+      <StatusTimeline transaction={transaction} />
+      {!isWithSupport && <SupportRows />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { DuesToCollectCard } from '@/components/collect/DuesToCollectCard';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { PendingPaymentCard } from '@/components/home/PendingPaymentCard';
+import { RecentTransactions } from '@/components/home/RecentTransactions';
+import { SetupSteps } from '@/components/home/SetupSteps';
+import { ShortcutTiles } from '@/components/home/ShortcutTiles';
+import { SavedPayeesSection } from '@/components/payees/SavedPayeesSection';
+import { Banner, ScrollScreen } from '@/components/ui';
+import { useRefreshAll } from '@/hooks/changes/useRefreshAll';
+import { usePaymentBlock } from '@/hooks/usePaymentBlock';
+
+/** There is no role switch: each section renders only if the account has data for it. */
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const refreshAll = useRefreshAll();
+  const paymentBlock = usePaymentBlock();
+  // The offline banner already explains that block.
+  const hasLastingBlock = paymentBlock !== null && paymentBlock.reason !== 'offline';
+
+  return (
+    <ScrollScreen header={<HomeHeader />} offlineMessage={t('home.offline')} onRefresh={refreshAll}>
+      {hasLastingBlock && (
+        <Banner tone="red" icon="lock-closed-outline" message={paymentBlock.message} />
+      )}
+      <ShortcutTiles />
+      <PendingPaymentCard />
+      <DuesToCollectCard />
+      <SetupSteps arePaymentsBlocked={hasLastingBlock} />
+      <SavedPayeesSection />
+      <RecentTransactions />
+    </ScrollScreen>
+  );
+}
