@@ -3,23 +3,18 @@
  * `rhim`. Sounds that spellings confuse share a letter. The sound "a" is dropped after the first
  * letter, because Bangla does not write it. A letter with several readings gives several keys.
  */
-import { BANGLA_SOUND_RULES, LATIN_SOUND_RULES } from './soundRules';
+import { SOUNDS_BY_SPELLING } from './soundRules';
 
 const MAX_KEYS_PER_WORD = 16;
 
-const SOUND_RULES = [...BANGLA_SOUND_RULES, ...LATIN_SOUND_RULES];
-const SPELLING = new RegExp(SOUND_RULES.map(([pattern]) => `(${pattern})`).join('|'), 'g');
+const SPELLINGS_LONGEST_FIRST = [...SOUNDS_BY_SPELLING.keys()].sort(
+  (left, right) => right.length - left.length
+);
+const SPELLING = new RegExp(SPELLINGS_LONGEST_FIRST.join('|'), 'g');
 const WORD = /[a-z\d\u0980-\u09E3]+/g;
 
 /** A consonant with no vowel sign or hasanta after it carries the inherent vowel. */
 const BARE_CONSONANT = /[\u0995-\u09B9]\u09BC?(?![\u09BC-\u09CD])/g;
-
-function listReadings(word: string): string[][] {
-  return Array.from(word.replace(BARE_CONSONANT, '$&অ').matchAll(SPELLING), ([, ...groups]) => {
-    const ruleIndex = groups.findIndex((group) => group !== undefined);
-    return SOUND_RULES[ruleIndex]?.slice(1) ?? [];
-  });
-}
 
 function simplifySounds(sounds: string): string {
   return sounds
@@ -30,8 +25,9 @@ function simplifySounds(sounds: string): string {
 
 function getWordKeys(word: string): string[] {
   let keys = [''];
-  for (const readings of listReadings(word)) {
-    keys = readings.flatMap((sound) => keys.map((key) => key + sound)).slice(0, MAX_KEYS_PER_WORD);
+  for (const spelling of `${word.replace(BARE_CONSONANT, '$&অ')}#`.match(SPELLING) ?? []) {
+    const sounds = SOUNDS_BY_SPELLING.get(spelling) ?? [];
+    keys = sounds.flatMap((sound) => keys.map((key) => key + sound)).slice(0, MAX_KEYS_PER_WORD);
   }
   return [...new Set(keys.map(simplifySounds))].filter((key) => key !== '');
 }

@@ -1,65 +1,67 @@
-/** A spelling, as a regular expression with no capturing group, and the sounds that it can have. */
-type SoundRule = [pattern: string, ...sounds: string[]];
+/** Spellings, separated by spaces, and the sounds that each can have. `#` is the end of a word. */
+type SoundRule = [spellings: string, ...sounds: string[]];
 
 const NUKTA = '\u09BC';
 const HASANTA = '\u09CD';
 
-// In both lists the first matching rule applies, so longer spellings come first.
-export const BANGLA_SOUND_RULES: SoundRule[] = [
-  [`ক${HASANTA}ষ${HASANTA}ম`, 'k', 'ksm'],
-  [`ক${HASANTA}ষ`, 'k', 'ks'],
-  [`জ${HASANTA}ঞ`, 'g'],
-  [`য${NUKTA}`, 'i', 'a'],
-  [`[ডঢ]${NUKTA}`, 'r', 'd'],
-  // As the second consonant of a conjunct these are often silent.
-  [`${HASANTA}য`, '', 'i', 'j'],
-  [`${HASANTA}ব`, 'b', ''],
-  [`${HASANTA}ম`, 'm', ''],
-  ['[কখ]', 'k'],
-  ['[গঘ]', 'g'],
-  ['ঙ|ং', 'ng', 'n'],
+const BANGLA_RULES: SoundRule[] = [
+  ['ক খ', 'k'],
+  ['গ ঘ জ্ঞ', 'g'],
+  ['ঙ ং', 'ng', 'n'],
   ['চ', 'c'],
   ['ছ', 's', 'c'],
-  ['[জঝয]', 'j'],
-  ['[টঠতথৎ]', 't'],
-  ['[ডঢদধ]', 'd'],
-  ['[ঞণন]', 'n'],
+  ['জ ঝ য', 'j'],
+  ['ট ঠ ত থ ৎ', 't'],
+  ['ড ঢ দ ধ', 'd'],
+  ['ঞ ণ ন', 'n'],
   ['প', 'p'],
   ['ফ', 'f'],
-  ['[বভ]', 'b'],
+  ['ব ভ', 'b'],
   ['ম', 'm'],
   ['র', 'r'],
   ['ল', 'l'],
-  ['[শষস]', 's'],
-  [`হ(?:অ|${HASANTA})$`, 'h', ''],
+  ['শ ষ স', 's'],
   ['হ', 'h'],
+  [`হঅ# হ${HASANTA}#`, 'h', ''],
+  [`য${NUKTA}`, 'i', 'a'],
+  [`ড${NUKTA} ঢ${NUKTA}`, 'r', 'd'],
+  ['ক্ষ', 'k', 'ks'],
   ['ঁ', '', 'n'],
-  ['ঋ|ৃ', 'ri'],
-  ['অ|আ|া', 'a'],
-  ['ই|ঈ|ি|ী|এ|ে', 'i'],
-  ['উ|ঊ|ু|ূ', 'u'],
-  ['ও|ো', 'a', 'u'],
-  ['ঐ|ৈ', 'ai'],
-  ['ঔ|ৌ', 'au'],
+  // As the last consonant of a conjunct these are often silent.
+  [`${HASANTA}য`, '', 'i', 'j'],
+  [`${HASANTA}ব`, 'b', ''],
+  [`${HASANTA}ম`, 'm', ''],
+  ['অ আ া', 'a'],
+  ['ই ঈ ি ী এ ে', 'i'],
+  ['উ ঊ ু ূ', 'u'],
+  ['ঋ ৃ', 'ri'],
+  ['ও ো', 'a', 'u'],
+  ['ঐ ৈ', 'ai'],
+  ['ঔ ৌ', 'au'],
 ];
 
-const UNAMBIGUOUS_CHARACTERS = [...'ahilmnpru0123456789'];
-
-export const LATIN_SOUND_RULES: SoundRule[] = [
-  ['ch+', 'c'],
-  ['sh?|c(?=[eiy])', 's'],
-  ['kh?|c|q', 'k'],
+const LATIN_RULES: SoundRule[] = [
+  ['k kh c q', 'k'],
+  ['g gh', 'g'],
+  ['ch chh', 'c'],
+  ['j jh z', 'j'],
+  ['t th', 't'],
+  ['d dh', 'd'],
+  ['f ph', 'f'],
+  ['b bh v vh', 'b'],
+  ['s sh', 's'],
+  ['ce ci cy', 'si', 'sa'],
   ['x', 'ks'],
-  ['gh?', 'g'],
-  ['jh?|z', 'j'],
-  ['th?', 't'],
-  ['dh?', 'd'],
-  ['ph|f', 'f'],
-  ['[bv]h?', 'b'],
-  ['h$', 'h', ''],
+  ['h#', 'h', ''],
   ['ee', 'i'],
   ['oo', 'u'],
-  ['e|y', 'i', 'a'],
-  ['o|w', 'a', 'u'],
-  ...UNAMBIGUOUS_CHARACTERS.map((character): SoundRule => [character, character]),
+  ['e y', 'i', 'a'],
+  ['o w', 'a', 'u'],
+  ...[...'ahilmnpru0123456789'].map((character): SoundRule => [character, character]),
 ];
+
+export const SOUNDS_BY_SPELLING = new Map(
+  [...BANGLA_RULES, ...LATIN_RULES].flatMap(([spellings, ...sounds]) =>
+    spellings.split(' ').map((spelling) => [spelling, sounds] as const)
+  )
+);

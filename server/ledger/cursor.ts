@@ -24,7 +24,7 @@ const positionSchema = z.union([
 ]);
 
 const cursorSchema = z.object({
-  epoch: idSchema,
+  epoch: z.string().regex(/^[0-9a-f]{8}$/),
   /** The last version received or, during a restore, the version that the restore is pinned to. */
   version: integerFieldSchema,
   /** Empty unless restoring: the phase, the number of rows received, and the last row's key. */

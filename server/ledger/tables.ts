@@ -5,6 +5,7 @@ import {
   boolean,
   check,
   date,
+  type ExtraConfigColumn,
   foreignKey,
   index,
   integer,
@@ -23,10 +24,22 @@ const BALANCE_PRECISION = 16;
 /** The value of the account's counter when the row last changed. */
 const versionColumn = () => bigint({ mode: 'number' }).notNull();
 
+/**
+ * The condition holds for every row. It keeps the planner from using this index for a look-up by
+ * id, which scans the whole account, while its statistics say that the account is empty.
+ */
+function defineVersionIndex(name: string, table: Record<'ownerId' | 'version', ExtraConfigColumn>) {
+  return index(name)
+    .on(table.ownerId, table.version)
+    .where(sql`${table.version} > 0`);
+}
+
 /** Every ledger write locks this row, so versions become visible in increasing order. */
 export const ledgerCounters = pgTable('ledger_counters', {
   ownerId: userIdColumn().primaryKey(),
-  epoch: uuid().notNull().defaultRandom(),
+  epoch: text()
+    .notNull()
+    .default(sql`left(gen_random_uuid()::text, 8)`),
   version: versionColumn().default(0),
   customerCount: integer().notNull().default(0),
   entryCount: integer().notNull().default(0),
@@ -57,7 +70,7 @@ export const ledgerCustomers = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id] }),
-    index('ledger_customers_version_index').on(table.ownerId, table.version),
+    defineVersionIndex('ledger_customers_version_index', table),
   ]
 );
 
@@ -85,7 +98,7 @@ export const ledgerEntries = pgTable(
       foreignColumns: [ledgerCustomers.ownerId, ledgerCustomers.id],
     }),
     check('ledger_entries_amount_check', sql`${table.amount} > 0`),
-    index('ledger_entries_version_index').on(table.ownerId, table.version),
+    defineVersionIndex('ledger_entries_version_index', table),
     index('ledger_entries_timeline_index')
       .on(table.ownerId, table.customerId, table.date, table.createdAt, table.id)
       .where(sql`not ${table.deleted}`),

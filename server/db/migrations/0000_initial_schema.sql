@@ -145,7 +145,7 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 CREATE TABLE "ledger_counters" (
 	"owner_id" uuid PRIMARY KEY NOT NULL,
-	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"epoch" text DEFAULT left(gen_random_uuid()::text, 8) NOT NULL,
 	"version" bigint DEFAULT 0 NOT NULL,
 	"customer_count" integer DEFAULT 0 NOT NULL,
 	"entry_count" integer DEFAULT 0 NOT NULL,
@@ -320,8 +320,8 @@ CREATE INDEX "devices_push_token_index" ON "devices" USING btree ("push_token") 
 CREATE INDEX "sessions_device_index" ON "sessions" USING btree ("device_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_phone_index" ON "users" USING btree ("phone") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "change_events_poll_index" ON "change_events" USING btree ("user_id","xid");--> statement-breakpoint
-CREATE INDEX "ledger_customers_version_index" ON "ledger_customers" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE INDEX "ledger_entries_version_index" ON "ledger_entries" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "ledger_customers_version_index" ON "ledger_customers" USING btree ("owner_id","version") WHERE "ledger_customers"."version" > 0;--> statement-breakpoint
+CREATE INDEX "ledger_entries_version_index" ON "ledger_entries" USING btree ("owner_id","version") WHERE "ledger_entries"."version" > 0;--> statement-breakpoint
 CREATE INDEX "ledger_entries_timeline_index" ON "ledger_entries" USING btree ("owner_id","customer_id","date","created_at","id") WHERE not "ledger_entries"."deleted";--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_transaction_index" ON "ledger_entries" USING btree ("transaction_id","owner_id") WHERE "ledger_entries"."transaction_id" is not null and not "ledger_entries"."deleted";--> statement-breakpoint
 CREATE INDEX "notifications_page_index" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint

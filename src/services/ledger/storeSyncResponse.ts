@@ -52,13 +52,13 @@ async function storeRecords(
   const rejectedIds = response.rejected.map(({ id }) => id);
   const serverVersions = listServerVersions(response);
   const affectedIds = new Set([...rejectedIds, ...getRecordIds(serverVersions)]);
-  const newerVersions = unsent.filter(({ record }) => affectedIds.has(record.id));
+  const { packedEntries } = response;
+  // The ids in a packed page are not known here, so it may affect any unsent version.
+  const newerVersions = unsent.filter(({ record }) => packedEntries || affectedIds.has(record.id));
 
+  if (packedEntries) await insertPackedEntries(executor, packedEntries);
   await discardRecords(executor, rejectedIds);
   await storeChanges(executor, [...serverVersions, ...newerVersions]);
-  if (response.packedEntries) {
-    await insertPackedEntries(executor, response.packedEntries, getRecordIds(unsent));
-  }
 }
 
 function getStateUpdate(state: SyncState, exchange: SyncExchange): Partial<SyncState> {

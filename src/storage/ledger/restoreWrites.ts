@@ -5,13 +5,12 @@ import type { LedgerChange } from '@/store/ledgerQueueSlice';
 import { type LedgerExecutor, toJsonTable } from './executor';
 
 /**
- * Appends a page of a restore, except `queuedIds`, whose local versions are newer. SQLite parses
- * the page, off the JavaScript thread, and the strict table checks its types.
+ * Appends a page of a restore. SQLite parses it, off the JavaScript thread, and the strict table
+ * checks its types.
  */
 export async function insertPackedEntries(
   executor: LedgerExecutor,
-  packedEntries: string,
-  queuedIds: string[]
+  packedEntries: string
 ): Promise<void> {
   // `offset` stops SQLite from inlining the subquery, which would serialise a row for each column.
   await executor.run(sql`
@@ -22,11 +21,9 @@ export async function insertPackedEntries(
     from (
       select customer.key as customer_id, entry.value as fields
       from json_each(${packedEntries}) as customer, json_each(customer.value) as entry
-      where customer.key not in (select id from tombstones)
       limit -1 offset 0
     )
-    where fields->>0 not in (select value from ${toJsonTable(queuedIds)})
-    on conflict do nothing`);
+    where true on conflict do nothing`);
 }
 
 export async function storeServerSummaries(executor: LedgerExecutor, records: SyncedCustomer[]) {
