@@ -8,11 +8,11 @@ const MIN_PEPPER_LENGTH = 32;
 const MAX_PORT = 65_535;
 
 /** Its message names each invalid setting and never contains a value. */
-export class ConfigError extends Error {
-  constructor(source: string, { issues }: z.ZodError) {
-    const lines = issues.map(({ path, message }) => `  ${path.join('.') || 'value'}: ${message}`);
-    super([`Invalid ${source}:`, ...lines].join('\n'));
-  }
+export class ConfigError extends Error {}
+
+export function toConfigError(source: string, { issues }: z.ZodError): ConfigError {
+  const lines = issues.map(({ path, message }) => `  ${path.join('.') || 'value'}: ${message}`);
+  return new ConfigError([`Invalid ${source}:`, ...lines].join('\n'));
 }
 
 const requiredTextSchema = z.string('Required');
@@ -54,7 +54,7 @@ function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment:
   // `NAME=` in an env file means that the setting is absent.
   const settings = Object.entries(environment).filter(([, value]) => value !== '');
   const result = schema.safeParse(Object.fromEntries(settings));
-  if (!result.success) throw new ConfigError('configuration', result.error);
+  if (!result.success) throw toConfigError('configuration', result.error);
   return result.data;
 }
 

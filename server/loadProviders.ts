@@ -1,7 +1,7 @@
 import { pathToFileURL } from 'node:url';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { ConfigError } from './config';
+import { toConfigError } from './config';
 import type { Providers } from './dependencies';
 
 const functionSchema = z.custom<(argument: unknown) => unknown>(
@@ -38,11 +38,11 @@ type MembersOf<Provider> = { [Member in keyof Provider]: unknown };
 /** Imports the deployer's adapters. An incomplete one fails here instead of during a payment. */
 export async function loadProviders(modulePath: string, logger: Logger): Promise<Providers> {
   const providersModule = moduleSchema.safeParse(await import(pathToFileURL(modulePath).href));
-  if (!providersModule.success) throw new ConfigError('PROVIDERS_MODULE', providersModule.error);
+  if (!providersModule.success) throw toConfigError('PROVIDERS_MODULE', providersModule.error);
 
   const providers = await providersModule.data.createProviders({ logger });
   const { error } = providersSchema.safeParse(providers);
-  if (error) throw new ConfigError('result of createProviders', error);
+  if (error) throw toConfigError('result of createProviders', error);
   // The originals, because zod's copies would detach a class instance's methods from its state.
   return providers as Providers;
 }

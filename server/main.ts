@@ -1,3 +1,4 @@
+import { assertPepperMatches } from './accounts/assertPepperMatches';
 import { createSecretHasher } from './accounts/secrets';
 import { createApp } from './app';
 import { startChangeListener } from './changes/changeListener';
@@ -16,14 +17,16 @@ async function serveUntilShutdown(): Promise<void> {
   const logger = createLogger(config.logLevel);
   const providers = await loadProviders(config.providersModule, logger);
   const database = connectDatabase(config.databaseUrl, logger);
+  const secretHasher = createSecretHasher(config.secretPepper);
   await migrateDatabase(database);
+  await assertPepperMatches(database.executor, secretHasher);
 
   const dependencies: ServerDependencies = {
     database,
     changeListener: startChangeListener(config.databaseUrl, logger),
     clock: { now: () => new Date() },
     logger,
-    secretHasher: createSecretHasher(config.secretPepper),
+    secretHasher,
     providers,
     settings: config.settings,
   };

@@ -1,15 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { loadEnvironment } from '@server/config';
+import { ConfigError, loadEnvironment } from '@server/config';
 import pg from 'pg';
 
 const DEV_DATABASE_NAME = 'doel_khata_dev';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
 /** Its message is the one line that tells the developer what to set. */
-export class DatabaseSetupError extends Error {
+class DatabaseSetupError extends ConfigError {
   constructor(cause: unknown) {
     const reason = (cause instanceof Error && cause.message) || 'connection refused';
     super(
@@ -37,7 +38,10 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 async function runStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect();
   try {
     await client.query(statement);

@@ -1,9 +1,10 @@
 import { formatPhone } from '@domain/phone';
+import { ConfigError } from '@server/config';
 import { createLogger } from '@server/http/logger';
 import { waitForShutdownSignal } from '@server/shutdown';
 import { program } from 'commander';
 import { DEMO_ACCOUNTS, LARGE_ACCOUNT } from '../demoAccounts';
-import { createTemporaryDatabase, DatabaseSetupError, ensureDevDatabase } from './databases';
+import { createTemporaryDatabase, ensureDevDatabase } from './databases';
 import { seedDemoAccount } from './seedDemoAccount';
 import { createSmsStandIn } from './smsStandIn';
 import { startDevServer } from './startDevServer';
@@ -36,8 +37,9 @@ async function serveUntilShutdown(databaseUrl: string): Promise<void> {
     logger: createLogger('warn'),
     sms: createSmsStandIn(({ to, text }) => console.log(`SMS to ${formatPhone(to)}: ${text}`)),
     schedulesJobs: true,
+    seedDatabase: (dependencies) =>
+      Promise.all(accounts.map((account) => seedDemoAccount(dependencies, account))),
   });
-  await Promise.all(accounts.map((account) => seedDemoAccount(server.dependencies, account)));
 
   console.log(`API ready at ${server.url}`);
   for (const { description, phone, password, pin } of accounts) {
@@ -48,7 +50,7 @@ async function serveUntilShutdown(databaseUrl: string): Promise<void> {
 }
 
 function describeStartupError(error: unknown): unknown {
-  if (error instanceof DatabaseSetupError) return error.message;
+  if (error instanceof ConfigError) return error.message;
   const isPortInUse = error instanceof Error && 'code' in error && error.code === 'EADDRINUSE';
   return isPortInUse ? `Port ${port} is in use: set PORT to a free one.` : error;
 }

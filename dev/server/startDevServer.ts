@@ -1,4 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@domain/duration';
+import { assertPepperMatches } from '@server/accounts/assertPepperMatches';
 import { createSecretHasher } from '@server/accounts/secrets';
 import { createApp } from '@server/app';
 import { startChangeListener } from '@server/changes/changeListener';
@@ -18,7 +19,7 @@ import { createMovableClock, type MovableClock } from './movableClock';
 import { createPaymentStandIns } from './payments/standIns';
 import { createSmsStandIn, type SmsStandIn } from './smsStandIn';
 
-export const DEV_SECRET_PEPPER = 'doel-khata-development-pepper-not-a-secret';
+const DEV_SECRET_PEPPER = 'doel-khata-development-pepper-not-a-secret';
 
 const DEV_SETTINGS: ServerSettings = {
   supportContact: { phone: '09600000000', email: 'support@doelkhata.example' },
@@ -43,6 +44,8 @@ export interface DevServerOptions {
   sms?: SmsStandIn;
   /** Without the scheduler, jobs run only on `POST /dev/clock`. */
   schedulesJobs?: boolean;
+  /** Runs before the server listens and before any job can touch the backdated rows. */
+  seedDatabase?: (dependencies: ServerDependencies) => Promise<unknown>;
   /** Returns the dependencies to use instead of the defaults that it receives. */
   overrideDependencies?: (defaults: ServerDependencies) => Partial<ServerDependencies>;
 }
@@ -56,10 +59,13 @@ export async function startDevServer({
   clock = createMovableClock(),
   sms = createSmsStandIn(),
   schedulesJobs = false,
+  seedDatabase,
   overrideDependencies,
 }: DevServerOptions) {
   const database = connectDatabase(databaseUrl, logger);
+  const secretHasher = createSecretHasher(DEV_SECRET_PEPPER);
   await migrateDatabase(database);
+  await assertPepperMatches(database.executor, secretHasher);
 
   const getServerUrl = (): string => `http://${host}:${httpServer.port}`;
   const paymentStandIns = createPaymentStandIns({ clock, getServerUrl });
@@ -68,11 +74,12 @@ export async function startDevServer({
     changeListener: startChangeListener(databaseUrl, logger),
     clock,
     logger,
-    secretHasher: createSecretHasher(DEV_SECRET_PEPPER),
+    secretHasher,
     providers: { sms, ...paymentStandIns.providers },
     settings: DEV_SETTINGS,
   };
   const dependencies = { ...defaults, ...overrideDependencies?.(defaults) };
+  await seedDatabase?.(dependencies);
 
   const productApp = createApp(dependencies);
   const app = createRouter()

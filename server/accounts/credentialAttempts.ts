@@ -5,13 +5,15 @@ import { definePreparedQuery, type QueryExecutor } from '../db/database';
 import { getFirstRow } from '../db/rows';
 import { attemptScopeEnum, credentialAttempts, type CredentialAttemptsRow, users } from './tables';
 
-/** An attempt with no result after this long is counted as failed: its server has crashed. */
+/** An attempt with no result after this long is released: its server has crashed. */
 const ATTEMPT_TIMEOUT_MS = 10 * SECOND_MS;
 
-export type AttemptScope = CredentialAttemptsRow['scope'];
+const KEY_PLACEHOLDERS = { userId: sql.placeholder('userId'), scope: sql.placeholder('scope') };
+const ZERO_COUNTS = { attemptCount: 0, failureCount: 0 };
+
 export type AttemptKey = Pick<CredentialAttemptsRow, 'userId' | 'scope'>;
 
-function matchKey({ userId, scope }: AttemptKey) {
+function matchKey({ userId, scope }: AttemptKey | typeof KEY_PLACEHOLDERS) {
   return and(eq(credentialAttempts.userId, userId), eq(credentialAttempts.scope, scope));
 }
 
@@ -26,8 +28,7 @@ const getReserveQuery = definePreparedQuery((executor) =>
     .where(
       and(
         eq(users.id, credentialAttempts.userId),
-        eq(credentialAttempts.userId, sql.placeholder('userId')),
-        eq(credentialAttempts.scope, sql.placeholder('scope')),
+        matchKey(KEY_PLACEHOLDERS),
         lt(credentialAttempts.attemptCount, MAX_FAILED_ATTEMPT_COUNT)
       )
     )
@@ -35,17 +36,14 @@ const getReserveQuery = definePreparedQuery((executor) =>
     .prepare('reserve_attempt')
 );
 
-const getResetQuery = definePreparedQuery((executor) =>
+const getSuccessQuery = definePreparedQuery((executor) =>
   executor
     .update(credentialAttempts)
-    .set({ attemptCount: 0, failureCount: 0 })
+    .set(ZERO_COUNTS)
     .where(
-      and(
-        eq(credentialAttempts.userId, sql.placeholder('userId')),
-        eq(credentialAttempts.scope, sql.placeholder('scope'))
-      )
+      and(matchKey(KEY_PLACEHOLDERS), lt(credentialAttempts.failureCount, MAX_FAILED_ATTEMPT_COUNT))
     )
-    .prepare('reset_attempts')
+    .prepare('record_attempt_success')
 );
 
 export async function createAttemptCounters(executor: QueryExecutor, userId: string, now: Date) {
@@ -61,7 +59,13 @@ export async function reserveAttempt(executor: QueryExecutor, key: AttemptKey, n
 }
 
 export async function resetAttempts(executor: QueryExecutor, key: AttemptKey): Promise<void> {
-  await getResetQuery(executor).execute(key);
+  await executor.update(credentialAttempts).set(ZERO_COUNTS).where(matchKey(key));
+}
+
+/** Restarts the count. Returns false if parallel wrong attempts reached the limit first. */
+export async function recordSuccess(executor: QueryExecutor, key: AttemptKey): Promise<boolean> {
+  const { rowCount } = await getSuccessQuery(executor).execute(key);
+  return rowCount === 1;
 }
 
 export async function recordFailure(executor: QueryExecutor, key: AttemptKey) {
@@ -69,7 +73,10 @@ export async function recordFailure(executor: QueryExecutor, key: AttemptKey) {
   const rows = await executor
     .update(credentialAttempts)
     // A correct secret checked in parallel may have reset `attemptCount` since the reservation.
-    .set({ failureCount: sql`least(${failureCount} + 1, ${attemptCount})` })
+    .set({
+      failureCount: sql`${failureCount} + 1`,
+      attemptCount: sql`greatest(${attemptCount}, ${failureCount} + 1)`,
+    })
     .where(matchKey(key))
     .returning();
   return getFirstRow(rows);
@@ -79,25 +86,36 @@ export async function getAttempts(executor: QueryExecutor, key: AttemptKey) {
   return getFirstRow(await executor.select().from(credentialAttempts).where(matchKey(key)));
 }
 
-/** Compares `lastAttemptAt`, so that parallel requests restart the count only once. */
-export async function endLockout(executor: QueryExecutor, attempts: CredentialAttemptsRow) {
+/** Applies only if the row is still as read, so that parallel requests do not free attempts twice. */
+export async function releaseAttempts(
+  executor: QueryExecutor,
+  attempts: CredentialAttemptsRow,
+  keptCount: number
+) {
   await executor
     .update(credentialAttempts)
-    .set({ attemptCount: 0, failureCount: 0 })
-    .where(and(matchKey(attempts), eq(credentialAttempts.lastAttemptAt, attempts.lastAttemptAt)));
+    .set({ attemptCount: keptCount, failureCount: keptCount })
+    .where(
+      and(
+        matchKey(attempts),
+        eq(credentialAttempts.lastAttemptAt, attempts.lastAttemptAt),
+        eq(credentialAttempts.failureCount, attempts.failureCount)
+      )
+    );
 }
 
-/** True when every attempt is used and none of them can still succeed. */
-export function isLockedOut(attempts: CredentialAttemptsRow, now: Date): boolean {
-  if (attempts.attemptCount < MAX_FAILED_ATTEMPT_COUNT) return false;
-  const hasTimedOut = addMilliseconds(attempts.lastAttemptAt, ATTEMPT_TIMEOUT_MS) <= now;
-  return attempts.failureCount >= MAX_FAILED_ATTEMPT_COUNT || hasTimedOut;
+export function isLockedOut({ failureCount }: CredentialAttemptsRow): boolean {
+  return failureCount >= MAX_FAILED_ATTEMPT_COUNT;
+}
+
+export function hasAttemptTimedOut({ lastAttemptAt }: CredentialAttemptsRow, now: Date): boolean {
+  return addMilliseconds(lastAttemptAt, ATTEMPT_TIMEOUT_MS) <= now;
 }
 
 export function getLockoutEnd({ lastAttemptAt }: CredentialAttemptsRow): Date {
   return addMilliseconds(lastAttemptAt, LOCKOUT_DURATION_MS);
 }
 
-export async function isPinDisabled(executor: QueryExecutor, userId: string, now: Date) {
-  return isLockedOut(await getAttempts(executor, { userId, scope: 'pin' }), now);
+export async function isPinDisabled(executor: QueryExecutor, userId: string) {
+  return isLockedOut(await getAttempts(executor, { userId, scope: 'pin' }));
 }

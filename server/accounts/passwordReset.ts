@@ -39,7 +39,7 @@ async function authorizeReset(
   if (user) {
     const isTrusted = await isDeviceTrusted(executor, user.id, deviceKeyHash);
     const isAllowedBySupport = user.resetAllowedUntil !== null && user.resetAllowedUntil > now;
-    if (isAllowedBySupport || (isTrusted && !(await isPinDisabled(executor, user.id, now)))) {
+    if (isAllowedBySupport || (isTrusted && !(await isPinDisabled(executor, user.id)))) {
       return { user, isTrusted, pinRequired: !isAllowedBySupport && user.pinHash !== null };
     }
   }

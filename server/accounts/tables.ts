@@ -171,6 +171,12 @@ export const deletionRequests = pgTable(
   ]
 );
 
+/** Has one row. */
+export const pepperFingerprint = pgTable('pepper_fingerprint', {
+  id: integer().primaryKey().default(1),
+  fingerprint: text().notNull(),
+});
+
 export type UserRow = typeof users.$inferSelect;
 export type DeviceRow = typeof devices.$inferSelect;
 export type ChallengeRow = typeof challenges.$inferSelect;

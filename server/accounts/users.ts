@@ -79,7 +79,7 @@ export async function getUser(executor: QueryExecutor, userId: string, now: Date
     paymentInstructions: user.paymentInstructions,
     passwordSet: user.passwordHash !== '',
     pinSet: user.pinHash !== null,
-    pinDisabled: await isPinDisabled(executor, userId, now),
+    pinDisabled: await isPinDisabled(executor, userId),
     passwordChangedAt: user.passwordChangedAt.toISOString(),
     pinChangedAt: user.pinChangedAt?.toISOString() ?? null,
     walletBalance: await getWalletBalance(executor, userId),

@@ -6,11 +6,13 @@ import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
 import {
   type AttemptKey,
-  endLockout,
   getAttempts,
   getLockoutEnd,
+  hasAttemptTimedOut,
   isLockedOut,
   recordFailure,
+  recordSuccess,
+  releaseAttempts,
   reserveAttempt,
   resetAttempts,
 } from './credentialAttempts';
@@ -29,8 +31,8 @@ function createLockoutError(attempts: CredentialAttemptsRow, now: Date): Request
 }
 
 function createFailureError(attempts: CredentialAttemptsRow, now: Date): RequestError {
+  if (isLockedOut(attempts)) return createLockoutError(attempts, now);
   const attemptsLeft = MAX_FAILED_ATTEMPT_COUNT - attempts.failureCount;
-  if (attemptsLeft === 0) return createLockoutError(attempts, now);
   return attempts.scope === 'pin'
     ? new RequestError('wrong_pin', 'Wrong PIN', { attemptsLeft })
     : new RequestError('wrong_password', 'Wrong password', { attemptsLeft });
@@ -44,12 +46,14 @@ async function acquireAttempt({ database, clock }: ServerDependencies, key: Atte
 
     const attempts = await getAttempts(database.executor, key);
     const now = clock.now();
-    if (!isLockedOut(attempts, now)) {
-      await sleep(RESERVATION_RETRY_DELAY_MS);
-    } else if (key.scope !== 'pin' && getLockoutEnd(attempts) <= now) {
-      await endLockout(database.executor, attempts);
+    if (isLockedOut(attempts)) {
+      const hasLockoutEnded = key.scope !== 'pin' && getLockoutEnd(attempts) <= now;
+      if (!hasLockoutEnded) throw createLockoutError(attempts, now);
+      await releaseAttempts(database.executor, attempts, 0);
+    } else if (hasAttemptTimedOut(attempts, now)) {
+      await releaseAttempts(database.executor, attempts, attempts.failureCount);
     } else {
-      throw createLockoutError(attempts, now);
+      await sleep(RESERVATION_RETRY_DELAY_MS);
     }
   }
 }
@@ -73,8 +77,10 @@ export async function verifyAccountSecret(
   if (!(await secretHasher.verifySecret(secretHash, secret))) {
     throw createFailureError(await recordFailure(database.executor, key), clock.now());
   }
+  if (!(await recordSuccess(database.executor, key))) {
+    throw createLockoutError(await getAttempts(database.executor, key), clock.now());
+  }
 
-  await resetAttempts(database.executor, key);
   // The correct password also re-enables a disabled PIN.
   if (key.scope !== 'pin') await resetAttempts(database.executor, { ...key, scope: 'pin' });
   return secretHash;

@@ -93,13 +93,24 @@ describe('a signed-in device', () => {
     expect(countOutcomes(await sendInSequence(6, sendWrongPin))).toEqual({ pin_not_set: 6 });
   });
 
-  test('an attempt that a crash left unfinished counts as wrong', async () => {
+  test('an attempt that a crash left unfinished is not counted', async () => {
     await sendInSequence(4, sendWrongPin);
     await server.queryRows(
       "update credential_attempts set attempt_count = 5 where user_id = $1 and scope = 'pin'",
       [account.userId]
     );
     server.clock.advance(MINUTE_MS);
+    expect((await sendUnlock({ pin: account.pin })).status).toBe(200);
+  });
+
+  test('an attempt that outlasts its timeout and five wrong ones is refused', async () => {
+    vi.spyOn(server.dependencies.secretHasher, 'verifySecret').mockImplementationOnce(async () => {
+      await sendInSequence(5, () => {
+        server.clock.advance(MINUTE_MS);
+        return sendWrongPin();
+      });
+      return true;
+    });
     expect((await sendUnlock({ pin: account.pin })).errorCode).toBe('pin_disabled');
   });
 });

@@ -20,19 +20,24 @@ const MALFORMED_BODIES = [
 
 const server = setUpRouteTestServer();
 let operations;
+let sharedAccount;
 
 beforeAll(async () => {
   operations = await fetchOperations(server);
+  sharedAccount = await createPopulatedAccount(server);
 });
 
 const isHandled = ({ status, errorCode }) =>
   status === 200 || (status < 500 && errorCode !== undefined);
 
 describe.each(Object.keys(ROUTE_REQUESTS))('%s', (route) => {
+  const isReadOnly = route.startsWith('GET ');
   let account;
 
   beforeAll(async () => {
-    account = await createPopulatedAccount(server);
+    account = isReadOnly
+      ? await server.signIn(sharedAccount)
+      : await createPopulatedAccount(server);
   });
 
   function buildValidRequest() {
@@ -61,7 +66,7 @@ describe.each(Object.keys(ROUTE_REQUESTS))('%s', (route) => {
     expect(unhandledMutations).toEqual([]);
   });
 
-  if (route.startsWith('GET ')) return;
+  if (isReadOnly) return;
 
   test('handles a body that is not a JSON object', async () => {
     const request = await buildValidRequest();

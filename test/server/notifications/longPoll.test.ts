@@ -1,4 +1,5 @@
 import { startDevServer } from '@dev/server/startDevServer';
+import { LONG_POLL_TIMEOUT_MS } from '@domain/contracts/changes';
 import { publishChange } from '@server/changes/publishChange';
 import { createApiClient } from '@test/support/apiClient';
 import { setUpTestServer } from '@test/support/setUpTestServer';
@@ -45,6 +46,15 @@ test('a poll without a cursor returns every topic', async () => {
 test('a poll with an altered cursor returns every topic', async () => {
   cursor = `9${cursor}`;
   expect((await pollChanges()).body.topics).toEqual(ALL_TOPICS);
+});
+
+test('a poll that times out returns no topics', async () => {
+  const startTimer = vi.spyOn(globalThis, 'setTimeout');
+  const { response } = await openPoll();
+  const [onTimeout] = startTimer.mock.calls.find(([, delayMs]) => delayMs === LONG_POLL_TIMEOUT_MS);
+  startTimer.mockRestore();
+  onTimeout();
+  expect(await response).toMatchObject({ status: 200, body: { topics: [] } });
 });
 
 test('a notification wakes a waiting poll', async () => {
