@@ -5,7 +5,7 @@ import { BILL_CATEGORIES, catalogCodeSchema, localizedTextSchema } from './payme
 
 export const PAYEE_KINDS = ['recharge', 'bill'] as const;
 
-const MAX_TARGET_INPUT_LENGTH = 100;
+export const MAX_TARGET_INPUT_LENGTH = 100;
 
 /** A number or bill identifier as typed. The server normalises it. */
 export const targetInputSchema = createTextSchema(MAX_TARGET_INPUT_LENGTH);
