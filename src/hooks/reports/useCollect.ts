@@ -1,9 +1,6 @@
-import {
-  type CollectGroup,
-  getCollectSummary,
-  listCustomersToCollect,
-} from '@/storage/reports/collectQueries';
+import { getCollectSummary, listCustomersToCollect } from '@/storage/reports/collectQueries';
 import type { CalendarDate } from '@domain/dates';
+import type { CollectGroup } from '@domain/ledger/dueGroups';
 import { useReportQuery, useReportRows } from './useReportQuery';
 
 export function useCollectSummary(today: CalendarDate) {

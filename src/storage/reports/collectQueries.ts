@@ -1,15 +1,12 @@
 import { and, desc, gt, type SQL, sql } from 'drizzle-orm';
 import type { CalendarDate } from '@domain/dates';
+import type { CollectGroup } from '@domain/ledger/dueGroups';
 import { ZERO_POISHA } from '@domain/money';
 import { selectCustomers } from '../ledger/customerQueries';
 import type { LedgerExecutor } from '../ledger/executor';
 import { toPage } from '../ledger/page';
 import { customers } from '../ledger/tables';
 import { countWhere, getAggregateRow, sumWhere } from './aggregates';
-
-/** Most urgent first. Every customer with a due is in exactly one group. */
-export const COLLECT_GROUPS = ['overdue', 'today', 'unpaid'] as const;
-export type CollectGroup = (typeof COLLECT_GROUPS)[number];
 
 interface CollectPageQuery {
   today: CalendarDate;

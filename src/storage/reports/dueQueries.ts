@@ -1,14 +1,11 @@
 import { between, desc, eq, gt, gte, lt, min, type SQL, sql } from 'drizzle-orm';
 import { addDays, type CalendarDate } from '@domain/dates';
+import type { DueAge } from '@domain/ledger/dueGroups';
 import { type Poisha, ZERO_POISHA } from '@domain/money';
 import type { LedgerExecutor } from '../ledger/executor';
 import { toPage } from '../ledger/page';
 import { customers, unpaidCredits } from '../ledger/tables';
 import { getAggregateRow, sumWhere } from './aggregates';
-
-/** Days since the unpaid credit was given: 0 to 30, 31 to 60, 61 to 90, and more. */
-export const DUE_AGES = ['upTo30', 'upTo60', 'upTo90', 'over90'] as const;
-export type DueAge = (typeof DUE_AGES)[number];
 
 interface DuePageQuery {
   today: CalendarDate;

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '@/components/ui';
+import { useLedger } from '@/hooks/ledger/useLedger';
+import { useKhataReport } from '@/hooks/reports/useKhataReports';
+import { useFormatters } from '@/i18n/useFormatters';
+import { ENTRY_TYPES } from '@domain/contracts/ledger';
+import type { CalendarDate, DateRange } from '@domain/dates';
+import { type Figure, FigureGrid } from './FigureGrid';
+import { FirstStepsState } from './FirstStepsState';
+import { KhataReportCards } from './KhataReportCards';
+import { ReportPage } from './ReportPage';
+import { ReportSkeleton } from './ReportSkeleton';
+
+interface KhataSectionProps {
+  range: DateRange;
+  today: CalendarDate;
+  periodChips: ReactElement;
+}
+
+export function KhataSection({ range, today, periodChips }: KhataSectionProps) {
+  const { t } = useTranslation();
+  const { formatTaka, formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const { syncNow } = useLedger();
+  const { data: report, isError, refetch } = useKhataReport(range, today);
+
+  const figures: Figure[] = [
+    ...ENTRY_TYPES.map((type) => ({
+      label: t(`reports.khata.${type}`),
+      value: report && formatTaka(report.periodTotals[type]),
+      onPress: () => navigation.navigate('DayBook', { range, type }),
+    })),
+    {
+      label: t('reports.khata.entries'),
+      value: report && formatNumber(report.periodTotals.entryCount),
+      onPress: () => navigation.navigate('DayBook', { range }),
+    },
+    {
+      label: t('reports.khata.receivable'),
+      value: report && formatTaka(report.ledgerTotals.receivable),
+      onPress: () => navigation.navigate('Dues'),
+    },
+  ];
+
+  function renderContent() {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (report?.ledgerTotals.customerCount === 0)
+      return <FirstStepsState title={t('reports.khata.empty')} />;
+    return (
+      <>
+        <FigureGrid figures={figures} />
+        {periodChips}
+        {report ? <KhataReportCards report={report} /> : <ReportSkeleton />}
+      </>
+    );
+  }
+
+  return <ReportPage onRefresh={syncNow}>{renderContent()}</ReportPage>;
+}

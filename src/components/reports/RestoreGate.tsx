@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { RestoreProgress } from '@/components/ledger/RestoreProgress';
+import { EmptyState, useListContentStyle } from '@/components/ui';
+import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
+
+interface RestoreGateProps {
+  children: ReactNode;
+}
+
+/** Replaces a screen's content until every entry is on the phone, since sums would be wrong. */
+export function RestoreGate({ children }: RestoreGateProps) {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle();
+  const isRestoring = useLedgerStatus((status) => status.isRestoring);
+  if (!isRestoring) return children;
+
+  return (
+    <ScrollView contentContainerStyle={contentStyle}>
+      <RestoreProgress />
+      <EmptyState
+        icon="hourglass-outline"
+        tone="blue"
+        title={t('reports.waiting')}
+        hint={t('reports.waitingHint')}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,38 @@
+import { createFormatters } from '@/i18n/formatters';
+import { getTranslator } from '@/i18n/i18n';
+import { getBucketUnit } from '@/services/reports/periods';
+import { type DateRange, getMonth } from '@domain/dates';
+import type { Language } from '@domain/language';
+import { takaToPoisha, toPoisha } from '@domain/money';
+
+const AMOUNT_UNITS = [
+  { name: 'crore', poisha: takaToPoisha(1_00_00_000) },
+  { name: 'lakh', poisha: takaToPoisha(1_00_000) },
+] as const;
+
+export function createChartLabels(language: Language, chartRange: DateRange) {
+  const t = getTranslator(language);
+  const { formatDateRange, formatDigits, formatShortMonth, formatTaka } =
+    createFormatters(language);
+  const bucketUnit = getBucketUnit(chartRange);
+  const formatDay = (date: string) => formatDigits(Number(date.slice(-'DD'.length)));
+
+  function formatBucket({ from, to }: DateRange): string {
+    if (bucketUnit === 'year') return formatDigits(from.slice(0, 'YYYY'.length));
+    if (bucketUnit === 'month') return formatShortMonth(from);
+    if (bucketUnit === 'week' && getMonth(chartRange.from) !== getMonth(chartRange.to)) {
+      return `${formatDay(from)} ${formatShortMonth(from)}`;
+    }
+    return from === to ? formatDay(from) : `${formatDay(from)}–${formatDay(to)}`;
+  }
+
+  /** `poisha` is an axis tick, which need not be an integer. */
+  function formatTick(poisha: number): string {
+    const unit = AMOUNT_UNITS.find((candidate) => poisha >= candidate.poisha);
+    if (!unit) return formatTaka(toPoisha(Math.round(poisha)));
+    return t(`reports.chart.${unit.name}`, { value: Number((poisha / unit.poisha).toFixed(2)) });
+  }
+
+  const caption = t(`reports.chart.${bucketUnit}`, { range: formatDateRange(chartRange) });
+  return { caption, formatBucket, formatTick };
+}

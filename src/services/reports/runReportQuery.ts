@@ -1,0 +1,17 @@
+import type { DatabaseTask } from '@/storage/ledger/LedgerDatabase';
+import { LedgerError } from '@/storage/ledger/LedgerError';
+import type { Ledger } from '../ledger/openLedger';
+
+/**
+ * Runs `query` only on a complete copy. The copy is emptied whenever a read finds it damaged, and
+ * an export that was in progress would otherwise end early without an error.
+ */
+export function runReportQuery<Result>(
+  ledger: Ledger,
+  query: DatabaseTask<Result>
+): Promise<Result> {
+  return ledger.runQuery((executor) => {
+    if (ledger.getStatus().isRestoring) throw new LedgerError('storage_failed');
+    return query(executor);
+  });
+}

@@ -1,0 +1,20 @@
+import { selectCustomers } from '../ledger/customerQueries';
+import { type LedgerExecutor, matchAnyId } from '../ledger/executor';
+import { customers } from '../ledger/tables';
+
+const NAME_ORDER = [customers.nameKey, customers.id];
+
+/** An export fixes its order first, so that a rename while it runs repeats or skips nobody. */
+export async function listCustomerIds(executor: LedgerExecutor): Promise<string[]> {
+  const rows = await executor
+    .select({ id: customers.id })
+    .from(customers)
+    .orderBy(...NAME_ORDER);
+  return rows.map(({ id }) => id);
+}
+
+export async function listCustomersById(executor: LedgerExecutor, ids: string[]) {
+  return selectCustomers(executor)
+    .where(matchAnyId(customers.id, ids))
+    .orderBy(...NAME_ORDER);
+}
