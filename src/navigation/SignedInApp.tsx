@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { LockGate } from '@/components/app/LockGate';
 import { RootedWarning } from '@/components/app/RootedWarning';
+import { PaymentRecoveryDialog } from '@/components/payments/PaymentRecoveryDialog';
 import { UiProvider } from '@/components/ui';
 import { useAccountRefresh } from '@/hooks/session/useAccountRefresh';
 import { useLanguageUpload } from '@/hooks/session/useLanguageUpload';
@@ -28,6 +29,7 @@ export function SignedInApp() {
         <UiProvider isOffline={!isOnline}>
           <MainNavigator />
           <RootedWarning />
+          <PaymentRecoveryDialog />
           {DatePickerHost && <DatePickerHost />}
         </UiProvider>
       </LockGate>

@@ -25,6 +25,7 @@ export const payments: typeof english = {
     title: 'বিল পরিশোধ',
     search: 'প্রতিষ্ঠান খুঁজুন',
     category: 'বিলের ধরন',
+    categories: { electricity: 'বিদ্যুৎ', gas: 'গ্যাস', water: 'পানি', internet: 'ইন্টারনেট' },
     noMatchTitle: 'কোনো প্রতিষ্ঠান পাওয়া যায়নি',
     noMatchHint: 'বানান মিলিয়ে নিন, অথবা পুরো তালিকা দেখুন।',
     showAll: 'সব প্রতিষ্ঠান দেখুন',

@@ -23,6 +23,7 @@ export const payments = {
     title: 'Bill Pay',
     search: 'Search billers',
     category: 'Category',
+    categories: { electricity: 'Electricity', gas: 'Gas', water: 'Water', internet: 'Internet' },
     noMatchTitle: 'No biller found',
     noMatchHint: 'Check the spelling, or look through the whole list.',
     showAll: 'Show all billers',

@@ -1,0 +1,24 @@
+import { usePaymentConfirmation } from '@/hooks/payments/usePaymentConfirmation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import type { PaymentOrder } from '@/services/payments/paymentOrder';
+import { ConfirmSheet } from '../confirm/ConfirmSheet';
+
+/** A payment form's confirm sheet and discard dialog. Render `formOverlays` in the screen. */
+export function useConfirmSheet(hasTypedText: boolean) {
+  const confirmation = usePaymentConfirmation();
+  const { discardDialog, allowLeaving } = useUnsavedChangesGuard(hasTypedText);
+
+  function openConfirmSheet(order: PaymentOrder) {
+    // From here on Result may replace the form, also after the sheet has closed.
+    allowLeaving();
+    confirmation.openSheet(order);
+  }
+
+  const formOverlays = (
+    <>
+      <ConfirmSheet confirmation={confirmation} />
+      {discardDialog}
+    </>
+  );
+  return { openConfirmSheet, formOverlays };
+}

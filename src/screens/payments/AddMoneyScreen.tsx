@@ -1,0 +1,71 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
+import { AmountFields } from '@/components/payments/form/AmountFields';
+import { toAmountFieldText } from '@/components/payments/form/paymentFields';
+import { PaymentScreen } from '@/components/payments/form/PaymentScreen';
+import { Banner, Card } from '@/components/ui';
+import { useNewPaymentBlock } from '@/hooks/payments/useNewPaymentBlock';
+import { useTopup } from '@/hooks/payments/useTopup';
+import { useRequestForm } from '@/hooks/useRequestForm';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { StackScreenProps } from '@/navigation/types';
+import { createAmountFieldSchema } from '@/utils/amountFieldSchema';
+import { TOPUP_RANGE } from '@domain/payments/limits';
+
+const PRESETS_IN_TAKA = [100, 200, 500, 1000, 2000, 5000, 10_000, 25_000];
+
+const topupFormSchema = z.object({ amount: createAmountFieldSchema(TOPUP_RANGE) });
+
+export function AddMoneyScreen({ navigation, route }: StackScreenProps<'AddMoney'>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const block = useNewPaymentBlock();
+  const { createCheckout, openCheckout } = useTopup();
+  const initialAmount = route.params?.amount;
+
+  const { form, submitForm, isPending, requestError } = useRequestForm({
+    schema: topupFormSchema,
+    defaultValues: { amount: toAmountFieldText(initialAmount, language) },
+    async sendRequest({ amount }) {
+      // The keyboard's return key submits even while the button is disabled.
+      if (block) return;
+      Keyboard.dismiss();
+      const checkout = await createCheckout(amount);
+      if (!navigation.isFocused()) return;
+      await openCheckout(checkout);
+      if (navigation.isFocused()) navigation.replace('Result', checkout);
+    },
+  });
+
+  return (
+    <FormProvider {...form}>
+      <PaymentScreen
+        title={t('payments.addMoney.title')}
+        submitAction={{
+          label: t('payments.addMoney.submit'),
+          busy: isPending,
+          onPress: submitForm,
+        }}
+      >
+        <RequestErrorBanner error={requestError} onRetry={block ? undefined : submitForm} />
+        <Card title={t('payments.addMoney.amountTitle')}>
+          <AmountFields
+            range={TOPUP_RANGE}
+            presetsInTaka={PRESETS_IN_TAKA}
+            autoFocus={initialAmount === undefined}
+            onSubmit={submitForm}
+          />
+        </Card>
+        <Banner message={t('payments.addMoney.note')} />
+        <Banner
+          tone="green"
+          icon="shield-checkmark-outline"
+          message={t('payments.addMoney.checkoutNote')}
+        />
+      </PaymentScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, DetailRow, Divider, useAnnouncement } from '@/components/ui';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { Bill } from '@domain/contracts/payments';
+import type { CalendarDate } from '@domain/dates';
+import { subtractPoisha, ZERO_POISHA } from '@domain/money';
+
+interface BillCardProps {
+  bill: Bill;
+  today: CalendarDate;
+}
+
+export function BillCard({ bill, today }: BillCardProps) {
+  const { t } = useTranslation();
+  const { formatTaka, formatDate, formatMonth } = useFormatters();
+  const { name, number, month, dueDate, amount, lateCharge = ZERO_POISHA } = bill;
+  const isOverdue = dueDate !== undefined && dueDate < today;
+  const title = t('payments.bill.title');
+  useAnnouncement(`${title}: ${formatTaka(amount)}`);
+
+  return (
+    <Card
+      title={title}
+      trailing={
+        <Badge
+          tone={isOverdue ? 'red' : 'amber'}
+          label={t(isOverdue ? 'payments.bill.overdue' : 'payments.bill.unpaid')}
+        />
+      }
+    >
+      {name ? <DetailRow label={t('payments.bill.name')} value={name} /> : null}
+      <DetailRow label={t('payments.bill.number')} value={number} />
+      {month ? <DetailRow label={t('payments.bill.month')} value={formatMonth(month)} /> : null}
+      {dueDate ? (
+        <DetailRow
+          label={t('payments.bill.dueDate')}
+          value={formatDate(dueDate)}
+          valueColor={isOverdue ? 'red' : 'text'}
+        />
+      ) : null}
+      <Divider />
+      {lateCharge > 0 && (
+        <>
+          <DetailRow
+            label={t('payments.bill.baseAmount')}
+            value={formatTaka(subtractPoisha(amount, lateCharge))}
+          />
+          <DetailRow
+            label={t('payments.bill.lateCharge')}
+            value={formatTaka(lateCharge)}
+            valueColor="red"
+          />
+        </>
+      )}
+      <DetailRow
+        emphasized
+        label={t('payments.bill.total')}
+        value={formatTaka(amount)}
+        valueColor="accent"
+      />
+    </Card>
+  );
+}

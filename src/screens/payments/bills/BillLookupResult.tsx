@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '@/api/errors/ApiError';
+import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
+import { Banner, SkeletonRows } from '@/components/ui';
+import type { BillLookup } from '@/hooks/payments/useBillLookup';
+import type { CalendarDate } from '@domain/dates';
+import { BillCard } from './BillCard';
+
+const BILLER_ANSWERS = [
+  { code: 'bill_already_paid', tone: 'green' },
+  { code: 'no_bill_due', tone: 'green' },
+  { code: 'bill_pending', tone: 'amber' },
+  { code: 'biller_unavailable', tone: 'amber' },
+  { code: 'unknown_bill_account', tone: 'red' },
+] as const;
+
+interface BillLookupResultProps {
+  lookup: BillLookup;
+  today: CalendarDate;
+}
+
+export function BillLookupResult({ lookup, today }: BillLookupResultProps) {
+  const { t } = useTranslation();
+  const { bill, error, isLoading, submitLookup } = lookup;
+  const answer = BILLER_ANSWERS.find(({ code }) => code === getErrorCode(error));
+
+  if (isLoading) return <SkeletonRows rowCount={3} />;
+  if (bill) return <BillCard bill={bill} today={today} />;
+  if (!answer) return <RequestErrorBanner error={error} onRetry={submitLookup} />;
+  return (
+    <Banner
+      tone={answer.tone}
+      title={t(`payments.bill.lookup.${answer.code}`)}
+      message={t(`errors.codes.${answer.code}`)}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { AmountFields } from '@/components/payments/form/AmountFields';
+import { CreditSaleCard } from '@/components/payments/form/CreditSaleCard';
+import { OperatorGrid } from '@/components/payments/form/OperatorGrid';
+import {
+  createRechargeSchema,
+  NO_CREDIT_SALE,
+  toAmountFieldText,
+  toCreditSale,
+  toPhoneFieldText,
+} from '@/components/payments/form/paymentFields';
+import { PaymentScreen } from '@/components/payments/form/PaymentScreen';
+import { useConfirmSheet } from '@/components/payments/form/useConfirmSheet';
+import { Badge, Card } from '@/components/ui';
+import { useDeferredAction } from '@/hooks/payments/useDeferredAction';
+import { useRecipient } from '@/hooks/payments/useRecipient';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { RechargePrefill } from '@/navigation/params/payments';
+import type { Operator } from '@domain/contracts/paymentCatalog';
+import { type AmountRange, getRechargeRange, RECHARGE_RANGE } from '@domain/payments/limits';
+import { RecipientField } from './RecipientField';
+
+const PRESETS_IN_TAKA = [20, 30, 50, 100, 200, 300, 500, 1000];
+
+interface RechargeFormProps {
+  operators: readonly Operator[];
+  prefill: RechargePrefill;
+}
+
+export function RechargeForm({ operators, prefill }: RechargeFormProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const form = useForm({
+    // Lazy, because the range depends on the operator, which depends on this form's number.
+    resolver: zodResolver(z.lazy(() => createRechargeSchema(range))),
+    defaultValues: {
+      ...NO_CREDIT_SALE,
+      phone: toPhoneFieldText(prefill.phone ?? '', language),
+      amount: toAmountFieldText(prefill.amount, language),
+    },
+  });
+  const { dirtyFields } = form.formState;
+  const phoneInput = useWatch({ control: form.control, name: 'phone' });
+  const recipient = useRecipient(phoneInput, operators, prefill.operator);
+  const { phone, name, operator } = recipient;
+  const range: AmountRange = operator ? getRechargeRange(operator) : RECHARGE_RANGE;
+  const { openConfirmSheet, formOverlays } = useConfirmSheet(dirtyFields.phone === true);
+
+  const submitForm = form.handleSubmit((values) => {
+    // Focusing the number scrolls the operator's error into view.
+    if (!operator) return form.setFocus('phone');
+    openConfirmSheet({
+      kind: 'recharge',
+      target: values.phone,
+      recipientName: name,
+      operatorOrBiller: operator.code,
+      operatorOrBillerName: operator.localizedName,
+      amount: values.amount,
+      fee: operator.fee,
+      creditSale: toCreditSale(values),
+    });
+  });
+  const { requestAction: requestSubmit, isWaiting } = useDeferredAction(submitForm, {
+    isReady: !recipient.isOperatorPending,
+    isRequestedOnMount: prefill.openConfirm,
+  });
+
+  return (
+    <FormProvider {...form}>
+      <PaymentScreen
+        title={t('payments.recharge.title')}
+        submitAction={{ label: t('common.continue'), busy: isWaiting, onPress: requestSubmit }}
+      >
+        <Card
+          title={t('payments.recharge.recipient')}
+          trailing={<Badge tone="blue" label={t('payments.recharge.prepaid')} />}
+        >
+          <RecipientField recipient={recipient} autoFocus={!prefill.phone} />
+          <OperatorGrid
+            operators={operators}
+            value={operator?.code}
+            isRequired={phone !== null && !recipient.isOperatorPending}
+            onChange={recipient.selectOperator}
+          />
+        </Card>
+        <Card>
+          <AmountFields range={range} presetsInTaka={PRESETS_IN_TAKA} onSubmit={requestSubmit} />
+        </Card>
+        <CreditSaleCard
+          suggestedCustomerId={prefill.customerId}
+          recipient={{ name, phone: phone ?? undefined }}
+        />
+        {formOverlays}
+      </PaymentScreen>
+    </FormProvider>
+  );
+}

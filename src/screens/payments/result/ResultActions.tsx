@@ -1,0 +1,88 @@
+import {
+  StackActions,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { type Action, Button, useToast } from '@/components/ui';
+import { useShareReceipt } from '@/hooks/documents/useShareReceipt';
+import { useTopup } from '@/hooks/payments/useTopup';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { getRepeatRoute, isPaymentFormRoute } from '@/navigation/paymentRoutes';
+import type { RootNavigation } from '@/navigation/types';
+import { createStyles } from '@/theme/createStyles';
+import type { Transaction } from '@domain/contracts/transactions';
+import { listResultActions, type ResultAction } from './resultViewModel';
+
+interface ResultActionsProps {
+  transaction: Transaction;
+  checkoutUrl: string | undefined;
+}
+
+function useIsAbovePaymentForm(): boolean {
+  const routeKey = useRoute().key;
+  return useNavigationState(({ routes }) => {
+    const previousRoute = routes[routes.findIndex(({ key }) => key === routeKey) - 1];
+    return previousRoute !== undefined && isPaymentFormRoute(previousRoute);
+  });
+}
+
+export function ResultActions({ transaction, checkoutUrl }: ResultActionsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation<RootNavigation>();
+  const { showToast } = useToast();
+  const getErrorMessage = useErrorMessage();
+  const shareReceipt = useShareReceipt();
+  const { openCheckout } = useTopup();
+  const isAbovePaymentForm = useIsAbovePaymentForm();
+
+  function reopenForm() {
+    const { name, params } = getRepeatRoute(transaction);
+    navigation.dispatch(StackActions.replace(name, params));
+  }
+
+  async function reopenCheckout() {
+    if (!checkoutUrl) return;
+    try {
+      await openCheckout({ transactionId: transaction.id, checkoutUrl });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error), isError: true });
+    }
+  }
+
+  const actions: Record<ResultAction, Omit<Action, 'label'>> = {
+    shareReceipt: { icon: 'share-social-outline', onPress: () => shareReceipt(transaction) },
+    newRecharge: { icon: 'add', onPress: () => navigation.replace('Recharge') },
+    tryAgain: { icon: 'refresh-outline', onPress: reopenForm },
+    reopenCheckout: { icon: 'open-outline', onPress: reopenCheckout },
+  };
+
+  return (
+    <>
+      <View style={styles.row}>
+        {listResultActions(transaction, checkoutUrl !== undefined).map((name) => (
+          <Button
+            key={name}
+            {...actions[name]}
+            variant="outline"
+            label={t(`payments.result.${name}`)}
+            style={styles.action}
+          />
+        ))}
+      </View>
+      <Button
+        label={t(isAbovePaymentForm ? 'payments.result.resumePayment' : 'common.done')}
+        onPress={navigation.goBack}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  // Buttons with long labels or large text stack.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+}));

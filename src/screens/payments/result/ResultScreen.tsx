@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { MeterTokens } from '@/components/payments/MeterTokens';
+import { SupportRows } from '@/components/settings/SupportRows';
+import { Button, ErrorState, ScrollScreen, SkeletonRows } from '@/components/ui';
+import { usePaymentPolling } from '@/hooks/payments/usePaymentPolling';
+import { useTransaction } from '@/hooks/transactions/useTransaction';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { StackScreenProps } from '@/navigation/types';
+import { isUnsettled } from '@domain/payments/transactionRules';
+import { CreditSaleNotice } from './CreditSaleNotice';
+import { ResultActions } from './ResultActions';
+import { ResultDetails } from './ResultDetails';
+import { ResultHeadline } from './ResultHeadline';
+import { SavePayeeOffer } from './SavePayeeOffer';
+
+export function ResultScreen({ navigation, route }: StackScreenProps<'Result'>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { transactionId, checkoutUrl } = route.params;
+  const { data: transaction, error, refetch } = useTransaction(transactionId);
+  const isWaiting = transaction !== undefined && isUnsettled(transaction.status);
+  usePaymentPolling(transactionId, isWaiting);
+
+  if (!transaction) {
+    return (
+      <ScrollScreen footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+        {error ? <ErrorState hint={getErrorMessage(error)} onRetry={refetch} /> : <SkeletonRows />}
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      offlineMessage={isWaiting ? t('payments.result.offline') : null}
+      footer={<ResultActions transaction={transaction} checkoutUrl={checkoutUrl} />}
+    >
+      <ResultHeadline transaction={transaction} />
+      <MeterTokens tokens={transaction.meterTokens} />
+      <CreditSaleNotice transaction={transaction} />
+      <ResultDetails transaction={transaction} />
+      {transaction.sentToSupportAt !== null && <SupportRows />}
+      <SavePayeeOffer transaction={transaction} />
+    </ScrollScreen>
+  );
+}
