@@ -105,7 +105,8 @@ export function CreditSaleCard({ suggestedCustomerId, recipient }: CreditSaleCar
       )}
       <CustomerPickerSheet
         visible={isPickerOpen}
-        newCustomer={recipient}
+        initialName={recipient.name}
+        initialPhone={recipient.phone}
         onSelect={selectCustomer}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -31,7 +31,7 @@ export function describeResult({ kind, status, sentToSupportAt }: ResultSource) 
     titleKey:
       status === 'initiated'
         ? 'payments.result.unpaidTitle'
-        : `payments.result.titles.${kind}.${outcome}`,
+        : (`payments.result.titles.${kind}.${outcome}` as const),
     messageKey: awaitsSupport ? 'payments.result.supportMessage' : MESSAGE_KEYS[status],
   } as const;
 }

@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it, vi } from 'vitest';
+import { ApiError } from '@/api/errors/ApiError';
+import { createPaymentSender } from '@/services/payments/paymentSender';
+import { createAppStore, waitForRehydration } from '@/store/store';
+import { selectAbandonedPayment } from '@/store/unresolvedPaymentsSlice';
+import { ZERO_POISHA } from '@domain/money';
+import { createMemoryStorage } from '@test/support/ledger/memoryStorage';
+import { buildOrder } from '@test/support/paymentBuilders';
+
+const ACCOUNT_ID = 'account';
+const CREDENTIAL = { password: 'planted-password-1' };
+const RESPONSE = { transaction: { id: 'transaction' }, walletBalance: 400_00 };
+const TIMEOUT = new ApiError('timeout');
+const REFUSAL = new ApiError('rate_limited', { status: 429 });
+
+async function setUpSender() {
+  const storedValues = new Map<string, string>();
+  const backend = createMemoryStorage(storedValues);
+  const persistence = createAppStore(backend);
+  await waitForRehydration(persistence);
+  const dependencies = {
+    sendOrder: vi.fn().mockResolvedValue(RESPONSE),
+    resolveKey: vi.fn().mockResolvedValue({ transaction: null, walletBalance: 500_00 }),
+    ensureCustomerSynced: vi.fn().mockResolvedValue(true),
+  };
+  const sender = createPaymentSender({
+    accountId: ACCOUNT_ID,
+    persistence,
+    createKey: randomUUID,
+    ...dependencies,
+  });
+
+  return {
+    ...dependencies,
+    ...persistence,
+    backend,
+    storedValues,
+    abandonPayment: sender.abandonPayment,
+    sendPayment: (order = buildOrder()) => sender.sendPayment(order, CREDENTIAL),
+    getSentKeys: () => dependencies.sendOrder.mock.calls.map(([, , key]) => key),
+    async findPaymentAfterRestart(accountId = ACCOUNT_ID) {
+      const restarted = createAppStore(createMemoryStorage(new Map(storedValues)));
+      await waitForRehydration(restarted);
+      return selectAbandonedPayment(restarted.store.getState(), accountId);
+    },
+  };
+}
+
+it('has the key on disk when the request starts', async () => {
+  const { sendOrder, sendPayment, getSentKeys, findPaymentAfterRestart } = await setUpSender();
+  let savedKey;
+  sendOrder.mockImplementation(async () => {
+    savedKey = (await findPaymentAfterRestart())?.idempotencyKey;
+    return RESPONSE;
+  });
+  await sendPayment();
+
+  expect(getSentKeys()).toEqual([savedKey]);
+});
+
+it('sends nothing if the key cannot be saved', async () => {
+  const { backend, sendOrder, sendPayment } = await setUpSender();
+  vi.spyOn(backend, 'setItem').mockRejectedValue(new Error('database or disk is full'));
+
+  expect(await sendPayment()).toEqual({ status: 'unsent', reason: 'storageFailed' });
+  expect(sendOrder).not.toHaveBeenCalled();
+});
+
+it('sends nothing for a customer that the server does not have', async () => {
+  const { ensureCustomerSynced, sendOrder, sendPayment } = await setUpSender();
+  ensureCustomerSynced.mockResolvedValue(false);
+  const creditSale = { customerId: 'customer', customerName: 'Rahim', serviceCharge: ZERO_POISHA };
+
+  expect(await sendPayment(buildOrder({ creditSale }))).toEqual({
+    status: 'unsent',
+    reason: 'customerNotSynced',
+  });
+  expect(sendOrder).not.toHaveBeenCalled();
+});
+
+it('stores no credential with an unanswered payment', async () => {
+  const { sendOrder, sendPayment, getSentKeys, storedValues } = await setUpSender();
+  sendOrder.mockRejectedValue(TIMEOUT);
+  await sendPayment();
+
+  const storedText = [...storedValues.values()].join();
+  expect(storedText).toContain(getSentKeys()[0]);
+  expect(storedText).not.toContain(CREDENTIAL.password);
+});
+
+it.each([
+  TIMEOUT,
+  new ApiError('network_error'),
+  new ApiError('service_unavailable', { status: 502 }),
+  new ApiError('unknown_error', { status: 408 }),
+])('retries with the same key after $code', async (error) => {
+  const { sendOrder, sendPayment, getSentKeys } = await setUpSender();
+  sendOrder.mockRejectedValueOnce(error);
+
+  expect(await sendPayment()).toEqual({ status: 'unanswered' });
+  expect(await sendPayment()).toMatchObject({ status: 'accepted' });
+  expect(new Set(getSentKeys()).size).toBe(1);
+});
+
+it.each([
+  ['accepted', async () => RESPONSE],
+  ['refused', () => Promise.reject(REFUSAL)],
+])('leaves nothing to resolve once a payment is %s', async (status, sendRequest) => {
+  const { sendOrder, sendPayment, persistor, findPaymentAfterRestart } = await setUpSender();
+  sendOrder.mockImplementation(sendRequest);
+
+  expect(await sendPayment()).toMatchObject({ status });
+  await persistor.flush();
+  expect(await findPaymentAfterRestart()).toBeUndefined();
+});
+
+it.each([
+  ['accepted', 'finds the first request', async () => RESPONSE],
+  ['refused', 'voids it', async () => ({ transaction: null })],
+  ['unanswered', 'fails', () => Promise.reject(TIMEOUT)],
+])('reports a refused retry as %s if resolving the key %s', async (status, _, resolveRequest) => {
+  const { sendOrder, resolveKey, sendPayment } = await setUpSender();
+  sendOrder.mockRejectedValueOnce(TIMEOUT).mockRejectedValueOnce(REFUSAL);
+  resolveKey.mockImplementation(resolveRequest);
+  await sendPayment();
+
+  expect(await sendPayment()).toMatchObject({ status });
+});
+
+it('offers an unanswered payment for resolution only after it is abandoned', async () => {
+  const { sendOrder, sendPayment, abandonPayment, store } = await setUpSender();
+  sendOrder.mockRejectedValue(TIMEOUT);
+  await sendPayment();
+  expect(selectAbandonedPayment(store.getState(), ACCOUNT_ID)).toBeUndefined();
+
+  abandonPayment();
+  expect(selectAbandonedPayment(store.getState(), ACCOUNT_ID)).toMatchObject({ amount: 100_00 });
+});
+
+it('never sends an abandoned payment again', async () => {
+  const { sendOrder, sendPayment, abandonPayment } = await setUpSender();
+  sendOrder.mockRejectedValue(TIMEOUT);
+  await sendPayment();
+  abandonPayment();
+
+  expect(await sendPayment()).toEqual({ status: 'abandoned' });
+  expect(sendOrder).toHaveBeenCalledOnce();
+});
+
+it('hides an unanswered payment from another account', async () => {
+  const { sendOrder, sendPayment, findPaymentAfterRestart } = await setUpSender();
+  sendOrder.mockRejectedValue(TIMEOUT);
+  await sendPayment();
+
+  expect(await findPaymentAfterRestart()).toBeDefined();
+  expect(await findPaymentAfterRestart('another-account')).toBeUndefined();
+});

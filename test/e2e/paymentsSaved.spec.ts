@@ -1,0 +1,84 @@
+import { DUPLICATE_WINDOW_MS } from '@domain/payments/limits';
+import { getSuccessBody } from '@test/support/apiClient';
+import { fundWallet, generateBillAccount } from '@test/support/testPayments';
+import { expect, test } from './support/paymentFixtures';
+
+const AMMA = {
+  kind: 'recharge',
+  nickname: 'Amma',
+  target: '+8801711223344',
+  operatorOrBiller: 'grameenphone',
+};
+
+test('an individual’s month: save a number, repeat it, and pay a saved bill', async ({
+  server,
+  account,
+  phone,
+  page,
+  recharge,
+  bill,
+  confirm,
+  result,
+}) => {
+  await fundWallet(account, 5000_00);
+  await phone.openApp(account);
+
+  await test.step('save a number from Result', async () => {
+    await recharge.startRecharge(AMMA.target, '200');
+    await confirm.enterPin(account.pin);
+    await result.savePayee('recharge', 'Amma');
+    await result.doneButton.click();
+  });
+
+  await test.step('repeat it with one tap and the PIN', async () => {
+    await server.advanceClock(DUPLICATE_WINDOW_MS);
+    await phone.getButton('Recharge Amma').click();
+    await confirm.enterPin(account.pin);
+    await expect(result.balance).toContainText('৳4,600');
+    await result.doneButton.click();
+  });
+
+  await test.step('save a bill account without paying', async () => {
+    await bill.openBiller('DESCO Postpaid');
+    await bill.fetchBill(generateBillAccount());
+    await result.savePayee('bill', 'Flat');
+    await phone.goBack();
+    await bill.searchField.waitFor();
+    await phone.goBack();
+  });
+
+  await test.step('fetch and pay it from Home', async () => {
+    const savedBill = page.getByRole('button', { name: /^Flat/ });
+    await expect(savedBill).toContainText('Not paid this month');
+    await savedBill.click();
+    await bill.payButton.click();
+    await confirm.enterPin(account.pin);
+    await result.doneButton.click();
+    await expect(savedBill).toContainText('Paid this month');
+  });
+});
+
+test.describe('a saved number', () => {
+  test.beforeEach(async ({ account, phone }) => {
+    await getSuccessBody(account.api.post('/payees', AMMA));
+    await phone.openApp(account);
+    await phone.getButton('See all: Pay again').click();
+    await phone.getButton('Edit Amma').click();
+  });
+
+  test('can be edited', async ({ phone, page, recharge }) => {
+    await recharge.getField('Nickname').fill('আম্মা');
+    await recharge.numberField.fill('01811223344');
+    await phone.getButton('Save').click();
+
+    await expect(page.getByRole('button', { name: /^আম্মা/ })).toContainText('01811-223344 · Robi');
+  });
+
+  test('can be removed, and restored with Undo', async ({ phone }) => {
+    await phone.getButton('Remove').click();
+    await expect(phone.getText('Nothing saved yet')).toBeVisible();
+
+    await phone.getButton('Undo').click();
+    await expect(phone.getButton('Edit Amma')).toBeVisible();
+  });
+});
