@@ -15,8 +15,8 @@ const config: ExpoConfig = {
   icon: '../assets/images/icon.png',
   web: { favicon: '../assets/images/favicon.png' },
   ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  plugins: ['expo-contacts'],
+  android: { package: APP_ID, permissions: ['android.permission.POST_NOTIFICATIONS'] },
+  plugins: ['expo-contacts', './plugins/withLocalNotifications'],
 };
 
 export default config;

@@ -2,6 +2,7 @@ export interface DevConfig {
   apiUrl: string;
   sentryDsn: string | undefined;
   isSmsInboxEnabled: boolean;
+  hasPushChannel: boolean;
 }
 
 declare global {
@@ -13,5 +14,6 @@ export const devConfig: DevConfig = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
   sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
   isSmsInboxEnabled: true,
+  hasPushChannel: true,
   ...globalThis.devConfigOverrides,
 };

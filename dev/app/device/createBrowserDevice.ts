@@ -1,6 +1,8 @@
 import { createNativeDevice } from '@/services/device/native/createNativeDevice';
 import type { Device } from '@/services/device/types';
 import { devConfig } from '../config';
+import { browserDisplay } from '../push/browserDisplay';
+import { createPollingPushChannel } from '../push/pollingPushChannel';
 import { switches } from '../switches';
 import { checkoutBrowser } from './checkoutBrowser';
 import { contacts } from './contacts';
@@ -22,5 +24,6 @@ export function createBrowserDevice(): Device {
     checkoutBrowser,
     datePicker,
     telephony,
+    pushChannel: devConfig.hasPushChannel ? createPollingPushChannel(browserDisplay) : undefined,
   };
 }

@@ -23,9 +23,12 @@ export const TransactionRow = memo(function TransactionRow({
 
   return (
     <ListRow
-      {...buildTransactionRow(transaction, language)}
+      {...buildTransactionRow(
+        transaction,
+        dateLabel ?? formatTime(transaction.createdAt),
+        language
+      )}
       leading={<IconTile {...getTransactionAppearance(transaction)} />}
-      valueCaption={dateLabel ?? formatTime(transaction.createdAt)}
       onPress={() => navigation.navigate('TransactionDetail', { transactionId: transaction.id })}
     />
   );

@@ -14,6 +14,7 @@ interface TransactionRowModel {
   subtitle: string;
   value: string;
   valueColor: ForegroundColor;
+  valueCaption: string | undefined;
   badge: BadgeProps | undefined;
 }
 
@@ -31,6 +32,7 @@ function getValueColor(walletChange: Poisha): ForegroundColor {
 /** The amount has a sign only if the transaction, as it now stands, has changed the balance. */
 export function buildTransactionRow(
   transaction: Transaction,
+  timeLabel: string,
   language: Language
 ): TransactionRowModel {
   const t = getTranslator(language);
@@ -41,9 +43,12 @@ export function buildTransactionRow(
   const target = presenter.getTarget(transaction) ?? t('history.toWallet');
   // A shop's list is mostly recharges, and only the number tells them apart.
   const isRecharge = kind === 'recharge';
+  // A badge takes the time's place under the amount.
+  const hasBadge = status !== 'success';
   const facts = [
     isRecharge ? presenter.getProviderName(transaction) : target,
     customerId && t('history.onCredit'),
+    hasBadge && timeLabel,
   ];
 
   return {
@@ -52,9 +57,9 @@ export function buildTransactionRow(
     value:
       walletChange === 0 ? formatTaka(getTotalCharge(transaction)) : formatSignedTaka(walletChange),
     valueColor: getValueColor(walletChange),
-    badge:
-      status === 'success'
-        ? undefined
-        : { label: presenter.getStatusLabel(status), tone: STATUS_TONES[status] },
+    valueCaption: hasBadge ? undefined : timeLabel,
+    badge: hasBadge
+      ? { label: presenter.getStatusLabel(status), tone: STATUS_TONES[status] }
+      : undefined,
   };
 }
