@@ -4,6 +4,7 @@ import { RootedWarning } from '@/components/app/RootedWarning';
 import { PaymentRecoveryDialog } from '@/components/payments/PaymentRecoveryDialog';
 import { UiProvider } from '@/components/ui';
 import { useAccountRefresh } from '@/hooks/session/useAccountRefresh';
+import { useActivityTracking } from '@/hooks/session/useActivityTracking';
 import { useLanguageUpload } from '@/hooks/session/useLanguageUpload';
 import { useDevice } from '@/hooks/useDevice';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -21,6 +22,7 @@ export function SignedInApp() {
   const isOnline = useIsOnline();
   const { Host: DatePickerHost } = useDevice().datePicker;
   useAccountRefresh();
+  useActivityTracking();
   useLanguageUpload();
 
   return (

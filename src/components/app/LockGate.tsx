@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UiProvider } from '@/components/ui';
-import { useActivityTracking } from '@/hooks/session/useActivityTracking';
 import { useIsLocked } from '@/hooks/useIsLocked';
 import { UnlockScreen } from '@/screens/auth/UnlockScreen';
 
@@ -11,7 +10,6 @@ import { UnlockScreen } from '@/screens/auth/UnlockScreen';
  */
 export function LockGate({ children }: PropsWithChildren) {
   const isLocked = useIsLocked();
-  useActivityTracking();
 
   return (
     <>

@@ -1,24 +1,28 @@
-import { useState } from 'react';
-import { EMPTY_QUEUE } from '@/store/ledgerQueueSlice';
-import { useAccount } from '../useAccount';
+import { useRef, useState } from 'react';
+import { useLedger } from '../ledger/useLedger';
 import { useAppRuntime } from '../useAppRuntime';
 
 export function useSignOut() {
-  const { store, sessionManager } = useAppRuntime();
-  const accountId = useAccount().id;
+  const { signOut } = useAppRuntime().sessionManager;
+  const ledger = useLedger();
+  const activeFlushRef = useRef<Promise<number> | null>(null);
   const [unsyncedCount, setUnsyncedCount] = useState(0);
 
   /** Signs out unless changes remain unsynced, in which case it sets `unsyncedCount`. */
   async function syncAndSignOut() {
-    const { pending } = store.getState().ledgerQueue.accounts[accountId] ?? EMPTY_QUEUE;
-    if (pending.length === 0) await sessionManager.signOut();
-    else setUnsyncedCount(pending.length);
+    const flush = ledger.flush();
+    activeFlushRef.current = flush;
+    const remainingCount = await flush;
+    if (activeFlushRef.current !== flush) return;
+
+    if (remainingCount === 0) await signOut();
+    else setUnsyncedCount(remainingCount);
   }
 
-  return {
-    syncAndSignOut,
-    forceSignOut: sessionManager.signOut,
-    cancelSignOut: () => setUnsyncedCount(0),
-    unsyncedCount,
-  };
+  function cancelSignOut() {
+    activeFlushRef.current = null;
+    setUnsyncedCount(0);
+  }
+
+  return { syncAndSignOut, forceSignOut: signOut, cancelSignOut, unsyncedCount };
 }

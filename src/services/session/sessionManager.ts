@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { revokeSession } from '@/api/auth';
 import type { OfflineCredentials } from '@/security/offlineCredentials';
 import type { Device } from '@/services/device/types';
+import { expoSqliteDriver } from '@/storage/ledger/expoSqliteDriver';
+import { deleteLedgerCopy } from '@/storage/ledger/LedgerDatabase';
 import { createSecureValue } from '@/storage/secureValue';
 import { signedIn, signedOut } from '@/store/sessionSlice';
 import type { AppStore } from '@/store/store';
@@ -63,10 +65,15 @@ export function createSessionManager({
   async function restoreSession() {
     const session = await storedSession.read();
     const { account, wasRevoked } = store.getState().session;
-    if (!session || session.accountId !== account?.id) return clearSession({ wasRevoked });
+    if (session && session.accountId === account?.id) {
+      currentToken = session.token;
+      crashReporter.setUserId(session.accountId);
+      return;
+    }
 
-    currentToken = session.token;
-    crashReporter.setUserId(session.accountId);
+    // The ledger provider, which deletes the copy at a normal sign-out, is not mounted yet.
+    if (account) deleteLedgerCopy(expoSqliteDriver, account.id).catch(crashReporter.reportError);
+    await clearSession({ wasRevoked });
   }
 
   async function signOut() {
