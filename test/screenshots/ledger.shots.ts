@@ -22,6 +22,7 @@ test('ledger list', async ({ phone, grocer, captureScreen }) => {
   await captureScreen('ledger-search');
   await ledgerPage.searchField.fill('Babul Driver');
   await captureScreen('ledger-no-match');
+  await ledgerPage.searchField.clear();
   await ledgerPage.chooseFilter('advance');
   await ledgerPage.openSortSheet();
   await captureScreen('ledger-sort');

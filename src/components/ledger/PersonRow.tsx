@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Avatar, ListRow } from '@/components/ui';
 import { useToday } from '@/hooks/ledger/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
-import type { StoredCustomer } from '@/storage/ledger/customerQueries';
+import type { CustomerListItem } from '@/services/ledger/ledgerReads';
 import { toDhakaDate } from '@domain/dates';
 import { getBalanceStatus } from '@domain/ledger/balance';
 import { toAbsolutePoisha } from '@domain/money';
@@ -12,10 +12,9 @@ import { BALANCE_TONES } from './ledgerTones';
 import { UnsyncedMark } from './UnsyncedMark';
 
 interface PersonRowProps {
-  customer: Pick<StoredCustomer, 'id' | 'name' | 'balance' | 'lastActivityAt'> & {
-    isUnsynced?: boolean;
-  };
-  /** Defaults to the day of the last activity. */
+  customer: Pick<CustomerListItem, 'id' | 'name' | 'balance' | 'lastActivityAt'> &
+    Partial<CustomerListItem>;
+  /** Defaults to the last activity, and the note or phone that tells namesakes apart. */
   subtitle?: string;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -23,10 +22,14 @@ interface PersonRowProps {
 
 export function PersonRow({ customer, subtitle, trailing, onPress }: PersonRowProps) {
   const { t } = useTranslation();
-  const { formatTaka, formatDayHeading } = useFormatters();
+  const { formatTaka, formatDayHeading, formatPhone } = useFormatters();
   const today = useToday();
   const status = getBalanceStatus(customer.balance);
   const tone = BALANCE_TONES[status];
+  const facts = [
+    formatDayHeading(toDhakaDate(customer.lastActivityAt), today),
+    customer.note ?? formatPhone(customer.phone ?? ''),
+  ];
 
   return (
     <ListRow
@@ -37,7 +40,8 @@ export function PersonRow({ customer, subtitle, trailing, onPress }: PersonRowPr
         </View>
       }
       title={customer.name}
-      subtitle={subtitle ?? formatDayHeading(toDhakaDate(customer.lastActivityAt), today)}
+      subtitle={subtitle ?? facts.filter(Boolean).join(' · ')}
+      maxSubtitleLines={subtitle ? undefined : 1}
       value={formatTaka(toAbsolutePoisha(customer.balance))}
       valueColor={status === 'settled' ? 'textSecondary' : 'text'}
       badge={{ label: t(`ledger.balanceStatus.${status}`), tone }}

@@ -33,7 +33,7 @@ export function QuickCustomerForm({ prefill, onSelect, onCancel }: QuickCustomer
 
   return (
     <>
-      <CustomerIdentityFields form={form} onSubmit={submitForm} />
+      <CustomerIdentityFields form={form} onPhoneSubmit={submitForm} />
       <DuplicateWarning
         control={form.control}
         customerId={id}

@@ -9,7 +9,7 @@ export function RestoreProgress() {
   const styles = useStyles();
   const isRestoring = useLedgerStatus((status) => status.isRestoring);
   const progress = useLedgerStatus((status) => status.restoreProgress ?? 0);
-  const isPaused = useLedgerStatus((status) => status.syncErrorCode !== null);
+  const isPaused = useLedgerStatus((status) => status.syncErrorCode !== null && !status.isSyncing);
   if (!isRestoring) return null;
 
   return (

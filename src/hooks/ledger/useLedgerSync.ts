@@ -2,6 +2,7 @@ import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-que
 import { useEffect } from 'react';
 import type { Ledger } from '@/services/ledger/openLedger';
 import { useAppSelector } from '@/store/hooks';
+import { useServerChange } from '../changes/useServerChange';
 import { LEDGER_QUERY_KEY } from './useLedgerQuery';
 
 /** Keeps `ledger` in step with the server, and every ledger query in step with `ledger`. */
@@ -27,4 +28,6 @@ export function useLedgerSync(ledger: Ledger | null): void {
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [isSessionExpired, ledger]);
+
+  useServerChange('ledger', () => void ledger?.syncNow());
 }

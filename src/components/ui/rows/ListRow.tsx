@@ -12,6 +12,7 @@ export interface ListRowProps {
   title: string;
   titleColor?: ForegroundColor;
   subtitle?: string;
+  maxSubtitleLines?: number;
   value?: string;
   valueColor?: ForegroundColor;
   valueCaption?: string;
@@ -29,6 +30,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  maxSubtitleLines,
   value,
   valueColor,
   valueCaption,
@@ -49,7 +51,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={maxSubtitleLines}>
             {subtitle}
           </Text>
         ) : null}

@@ -22,7 +22,12 @@ import { ENTRY_TYPES } from '@domain/contracts/ledger';
 import { BalanceAfterRow } from './BalanceAfterRow';
 import { EntryAmountField } from './EntryAmountField';
 import { EntryDateField } from './EntryDateField';
-import { type EntryFormInput, entryFormSchema, type EntryFormValues } from './entryFormModel';
+import {
+  type EntryFormInput,
+  entryFormSchema,
+  type EntryFormValues,
+  needsSeveralLines,
+} from './entryFormModel';
 import { MissingCustomerBanner } from './MissingCustomerBanner';
 import { useEntryCustomer } from './useEntryCustomer';
 
@@ -49,7 +54,7 @@ export function EntryForm({
   const navigation = useNavigation();
   const { showToast } = useToast();
   const { shareEntry } = useCustomerMessaging();
-  const { form, submitForm, saveError } = useLedgerForm({
+  const { form, submitForm, saveError } = useLedgerForm<EntryFormInput, EntryFormValues>({
     schema: entryFormSchema,
     defaultValues,
     saveValues,
@@ -128,7 +133,9 @@ export function EntryForm({
           placeholder={t(`ledger.entryForm.notePlaceholder.${typeField.value}`)}
           errorValues={{ maxLength: MAX_NOTE_LENGTH }}
           autoComplete="off"
-          multiline
+          multiline={needsSeveralLines(defaultValues.note)}
+          returnKeyType="done"
+          onSubmitEditing={submitForm}
         />
         <EntryDateField control={control} />
       </Card>

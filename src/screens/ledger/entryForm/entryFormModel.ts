@@ -6,6 +6,8 @@ import { ENTRY_TYPES, type EntryRecord, type EntryType } from '@domain/contracts
 import { getSignedAmount } from '@domain/ledger/balance';
 import { addPoisha, type Poisha, subtractPoisha } from '@domain/money';
 
+const MAX_SINGLE_LINE_NOTE_LENGTH = 32;
+
 export const entryFormSchema = z.object({
   customerId: z.string(),
   type: z.enum(ENTRY_TYPES),
@@ -28,6 +30,10 @@ export function toEntryFormInput({
   note,
 }: EntryFields): EntryFormInput {
   return { customerId, type, amount: toAmountInput(amount), date, note: note ?? '' };
+}
+
+export function needsSeveralLines(note: string): boolean {
+  return note.length > MAX_SINGLE_LINE_NOTE_LENGTH || note.includes('\n');
 }
 
 /** The customer's balance without `storedEntry`, the version that the form replaces. */

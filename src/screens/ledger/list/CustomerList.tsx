@@ -16,7 +16,9 @@ interface CustomerListProps extends FilterProps {
 }
 
 export function CustomerList({ search, sort, ...filterProps }: CustomerListProps) {
-  const query = { search, sort, filter: filterProps.filter };
+  const isSearching = search.trim() !== '';
+  // A search ignores the filter, or a hidden customer would be offered as a new one.
+  const query = { search, sort, filter: isSearching ? undefined : filterProps.filter };
   const rowWindow = useRowWindow(['customers', query], (ledger, range) =>
     ledger.listCustomers({ ...query, ...range })
   );
@@ -25,7 +27,7 @@ export function CustomerList({ search, sort, ...filterProps }: CustomerListProps
     <WindowedList
       testID="customer-list"
       rowWindow={rowWindow}
-      header={<CustomerListHeader {...filterProps} />}
+      header={<CustomerListHeader isSearching={isSearching} {...filterProps} />}
       emptyState={<EmptyCustomerList search={search} {...filterProps} />}
       renderRow={(customer, { isFirst, isLast }) => (
         <CustomerRow customer={customer} isFirst={isFirst} isLast={isLast} />

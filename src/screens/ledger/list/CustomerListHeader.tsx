@@ -16,10 +16,15 @@ export interface FilterProps {
   onFilterChange: (filter: BalanceStatus | undefined) => void;
 }
 
+interface CustomerListHeaderProps extends FilterProps {
+  isSearching: boolean;
+}
+
 export const CustomerListHeader = memo(function CustomerListHeader({
+  isSearching,
   filter,
   onFilterChange,
-}: FilterProps) {
+}: CustomerListHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: totals } = useLedgerTotals();
@@ -29,6 +34,8 @@ export const CustomerListHeader = memo(function CustomerListHeader({
   function createOption(value: BalanceStatus | 'all', label: string, total: number) {
     return { value, label: t('ledger.list.filterChip', { label, total }) };
   }
+
+  if (isSearching) return <View style={styles.header} />;
 
   return (
     <View style={styles.header}>

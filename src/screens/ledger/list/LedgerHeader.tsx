@@ -13,7 +13,7 @@ const UNKNOWN_FIGURE = '–';
 
 export const LedgerHeader = memo(function LedgerHeader() {
   const { t } = useTranslation();
-  const { formatTaka, formatNumber } = useFormatters();
+  const { formatTaka } = useFormatters();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -58,7 +58,9 @@ export const LedgerHeader = memo(function LedgerHeader() {
             },
             {
               label: t('ledger.list.dueCount'),
-              value: totals ? formatNumber(totals.dueCount) : UNKNOWN_FIGURE,
+              value: totals
+                ? t('ledger.list.personCount', { count: totals.dueCount })
+                : UNKNOWN_FIGURE,
             },
           ]}
         />

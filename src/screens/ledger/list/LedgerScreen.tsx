@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen, SearchField } from '@/components/ui';
@@ -22,35 +22,36 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>) {
   const setCachedValue = useSetCachedValue();
   const isLedgerEmpty = useLedgerTotals().data?.customerCount === 0;
   const sort = parseCustomerSort(storedSort ?? null);
-  const filter = route.params?.filter;
-  // A search and a filter exclude each other, or a hidden customer would be offered as a new one.
-  if ((filter || isLedgerEmpty) && search !== '') setSearch('');
 
   const setFilter = useCallback(
     (status: BalanceStatus | undefined) => navigation.setParams({ filter: status }),
     [navigation]
   );
 
-  function changeSearch(text: string) {
-    if (filter) setFilter(undefined);
-    setSearch(text);
-  }
+  // A filter requested by another screen must not be overridden by an earlier search.
+  useEffect(() => setSearch(''), [route.params]);
 
   return (
     <Screen header={<LedgerHeader />}>
-      {!isLedgerEmpty && (
+      {(!isLedgerEmpty || search !== '') && (
         <View style={styles.toolbar}>
           <SearchField
             label={t('ledger.list.search')}
             value={search}
-            onChangeText={changeSearch}
+            onChangeText={setSearch}
+            selectTextOnFocus
             style={styles.searchField}
           />
           <SortButton sort={sort} onChange={(value) => setCachedValue(SORT_CACHE_KEY, value)} />
         </View>
       )}
       {storedSort !== undefined && (
-        <CustomerList search={search} sort={sort} filter={filter} onFilterChange={setFilter} />
+        <CustomerList
+          search={search}
+          sort={sort}
+          filter={route.params?.filter}
+          onFilterChange={setFilter}
+        />
       )}
     </Screen>
   );

@@ -16,9 +16,9 @@ type SyncFacts = Pick<
 /** `idle`: nothing waits to be sent, but the phone cannot claim to match the server. */
 export function getSyncSummary(status: SyncFacts, isOnline: boolean) {
   if (status.pendingCount > 0) return 'waiting';
-  if (status.isRestoring) return 'restoring';
-  const isUpToDate = isOnline && !status.syncErrorCode && status.rejectedChanges.length === 0;
-  return isUpToDate ? 'synced' : 'idle';
+  if (status.isRestoring) return isOnline ? 'restoring' : 'restorePaused';
+  if (status.rejectedChanges.length > 0) return 'rejected';
+  return isOnline && !status.syncErrorCode ? 'synced' : 'idle';
 }
 
 interface EmptyListFacts {
