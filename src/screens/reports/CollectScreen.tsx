@@ -97,6 +97,7 @@ export function CollectScreen({ navigation }: StackScreenProps<'Collect'>) {
     <Screen header={header}>
       <RestoreGate>
         <WindowedList
+          testID="collect-list"
           rowWindow={rowWindow}
           renderRow={renderRow}
           header={hasDues ? filterChips : undefined}

@@ -67,6 +67,7 @@ export function DayBookScreen({ navigation, route }: StackScreenProps<'DayBook'>
     <Screen header={header}>
       <RestoreGate>
         <WindowedList
+          testID="day-book"
           rowWindow={rowWindow}
           renderRow={renderRow}
           header={

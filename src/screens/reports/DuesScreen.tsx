@@ -47,6 +47,7 @@ export function DuesScreen({ navigation, route }: StackScreenProps<'Dues'>) {
     <Screen header={header}>
       <RestoreGate>
         <WindowedList
+          testID="due-list"
           rowWindow={rowWindow}
           renderRow={(due, { isFirst, isLast }) => (
             <GroupedRow isFirst={isFirst} isLast={isLast}>
