@@ -10,3 +10,14 @@ export function setUpTestServer(options?: TestServerOptions): TestServer {
   });
   return server;
 }
+
+/** Replaces Argon2id with the keyed hash, for tests that do not depend on the hash or its cost. */
+export const FAST_HASHING: TestServerOptions = {
+  overrideDependencies: ({ secretHasher: { computeKeyedHash } }) => ({
+    secretHasher: {
+      computeKeyedHash,
+      hashSecret: async (secret) => computeKeyedHash(secret),
+      verifySecret: async (secretHash, secret) => secretHash === computeKeyedHash(secret),
+    },
+  }),
+};

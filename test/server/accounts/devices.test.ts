@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@domain/duration';
-import { setUpTestServer } from '@test/support/setUpTestServer';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice } from '@test/support/testAccounts';
 import { beforeEach, expect, test } from 'vitest';
 import { listEventTypes, sendLogin, WRONG_PASSWORD } from './accountRequests';
 
-const server = setUpTestServer();
+const server = setUpTestServer(FAST_HASHING);
 let account;
 
 beforeEach(async () => {

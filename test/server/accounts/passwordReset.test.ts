@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@domain/duration';
 import { createApiClient } from '@test/support/apiClient';
 import { countOutcomes, sendInParallel, sendInSequence } from '@test/support/responses';
-import { setUpTestServer } from '@test/support/setUpTestServer';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice } from '@test/support/testAccounts';
 import { sendTopup } from '@test/support/testPayments';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -14,7 +14,7 @@ import {
   WRONG_PIN,
 } from './accountRequests';
 
-const server = setUpTestServer();
+const server = setUpTestServer(FAST_HASHING);
 
 const startReset = ({ phone, device }) =>
   server.api.post('/auth/password-reset', { phone, device });

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@domain/duration';
 import { createApiClient } from '@test/support/apiClient';
-import { setUpTestServer } from '@test/support/setUpTestServer';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice } from '@test/support/testAccounts';
 import { beforeEach, expect, test } from 'vitest';
 import { sendLogin, WRONG_PIN } from './accountRequests';
 
-const server = setUpTestServer();
+const server = setUpTestServer(FAST_HASHING);
 let account;
 
 beforeEach(async () => {

@@ -1,4 +1,4 @@
-import { setUpTestServer } from '@test/support/setUpTestServer';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice } from '@test/support/testAccounts';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import {
@@ -9,7 +9,7 @@ import {
   WRONG_PASSWORD,
 } from './accountRequests';
 
-const server = setUpTestServer();
+const server = setUpTestServer(FAST_HASHING);
 let account;
 
 beforeEach(async () => {

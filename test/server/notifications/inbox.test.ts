@@ -1,8 +1,8 @@
-import { setUpTestServer } from '@test/support/setUpTestServer';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { beforeEach, expect, test } from 'vitest';
 import { notifyRecharge } from './notificationFixtures';
 
-const server = setUpTestServer();
+const server = setUpTestServer(FAST_HASHING);
 let account;
 
 beforeEach(async () => {

@@ -2,7 +2,7 @@ import { startDevServer } from '@dev/server/startDevServer';
 import { LONG_POLL_TIMEOUT_MS } from '@domain/contracts/changes';
 import { publishChange } from '@server/changes/publishChange';
 import { createApiClient } from '@test/support/apiClient';
-import { setUpTestServer } from '@test/support/setUpTestServer';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { notifyRecharge } from './notificationFixtures';
 
@@ -12,7 +12,7 @@ const POLL_OPTIONS = { timeout: 10_000 };
 // Shorter than the poll's own timeout, so that a poll that is never woken fails its test.
 vi.setConfig({ testTimeout: 20_000 });
 
-const server = setUpTestServer();
+const server = setUpTestServer(FAST_HASHING);
 let account;
 let cursor;
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@domain/duration';
 import { formatPhone } from '@domain/phone';
 import { localizeDigits } from '@domain/text';
-import { setUpTestServer } from '@test/support/setUpTestServer';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice, generatePhone } from '@test/support/testAccounts';
 import {
   createRecharge,
@@ -19,7 +19,7 @@ import {
 } from '../accounts/accountRequests';
 import { runSupportCommand } from './runSupportCommand';
 
-const server = setUpTestServer();
+const server = setUpTestServer(FAST_HASHING);
 let account;
 
 beforeEach(async () => {

@@ -2,7 +2,7 @@ import { DAY_MS } from '@domain/duration';
 import { dumpRows } from '@test/support/databaseDump';
 import { createPopulatedAccount, findOccurrences } from '@test/support/populatedAccount';
 import { countOutcomes, sendInParallel } from '@test/support/responses';
-import { setUpTestServer } from '@test/support/setUpTestServer';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice } from '@test/support/testAccounts';
 import {
   createRecharge,
@@ -15,7 +15,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { listEventTypes, sendLogin, WRONG_PIN } from '../accounts/accountRequests';
 import { runSupportCommand } from './runSupportCommand';
 
-const server = setUpTestServer();
+const server = setUpTestServer(FAST_HASHING);
 let account;
 
 beforeEach(async () => {
