@@ -15,6 +15,17 @@ import { payeeRoutes } from './payees/routes';
 import { paymentRoutes } from './payments/routes';
 import { supportRoutes } from './support/routes';
 
+/** The headers left out apply only to pages, plug-ins and downloads, and the API serves only JSON. */
+const setSecurityHeaders = secureHeaders({
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
 export function createApp(dependencies: ServerDependencies) {
   const app = createRouter();
 
@@ -23,7 +34,7 @@ export function createApp(dependencies: ServerDependencies) {
     context.header('Cache-Control', 'no-store');
     return next();
   });
-  app.use(logRequest, secureHeaders(), limitBodySize);
+  app.use(logRequest, setSecurityHeaders, limitBodySize);
 
   app.route('/', healthRoutes);
   app.route('/', accountRoutes);

@@ -16,8 +16,8 @@ export async function uploadLedger(
   records: LedgerRecords
 ): Promise<void> {
   // In time order, as a shop writes them, so that one customer's rows are not adjacent on disk.
-  const timeOrderedEntries = [...records.entries].sort(
-    (left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt)
+  const timeOrderedEntries = [...records.entries].sort((left, right) =>
+    left.createdAt.localeCompare(right.createdAt)
   );
   const rowsByKind = { customers: records.customers, entries: timeOrderedEntries };
 

@@ -41,8 +41,8 @@ function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptio
   const getStatus = () =>
     selectStatus(local.queue.getState(), local.syncState, scheduler.isSyncing, scheduler.errorCode);
 
+  // It syncs even with an empty queue: a restored server may need the copy before it is wiped.
   async function flush(): Promise<number> {
-    if (getStatus().pendingCount === 0) return 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise((resolve) => (timer = setTimeout(resolve, FLUSH_TIMEOUT_MS)));
     await Promise.race([scheduler.syncNow(), timeout]);

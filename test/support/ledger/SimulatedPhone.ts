@@ -6,6 +6,7 @@ import { type SyncRequest, type SyncResponse, syncResponseSchema } from '@domain
 import { ApiError } from '@/api/errors/ApiError';
 import { type Ledger, openLedger } from '@/services/ledger/openLedger';
 import type { SqliteDriver } from '@/storage/ledger/sqliteDriver';
+import type { LedgerChange } from '@/store/ledgerQueueSlice';
 import { createAppStore, waitForRehydration } from '@/store/store';
 import type { ApiClient } from '../apiClient';
 import { createLibsqlDriver } from './libsqlDriver';
@@ -77,6 +78,22 @@ export class SimulatedPhone {
         return this.network(request, (delivered) => this.deliverRequest(delivered));
       },
     });
+  }
+
+  /** Builds a long queue quickly: copies a change on disk, under new ids, and restarts. */
+  async duplicateQueuedChange(recordId: string, copyCount: number): Promise<void> {
+    const persisted = JSON.parse(this.storedValues.get('ledgerQueue') ?? '');
+    const accounts = JSON.parse(persisted.accounts);
+    const { pending } = accounts[this.account.userId];
+    const change = pending.find(({ record }: LedgerChange) => record.id === recordId);
+    for (let index = 0; index < copyCount; index++) {
+      pending.push({ ...change, record: { ...change.record, id: this.createId() } });
+    }
+    this.storedValues.set(
+      'ledgerQueue',
+      JSON.stringify({ ...persisted, accounts: JSON.stringify(accounts) })
+    );
+    await this.restart();
   }
 
   async dispose(): Promise<void> {

@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+import { toSearchKey } from './searchKey';
+import { getSoundKeys } from './soundKey';
+
+const SAME_NAMES = `
+  rahim রহিম, rohim রহিম, karim করিম, jamal জামাল, fatema ফাতেমা, shahin শাহীন, sumon সুমন,
+  abdul আব্দুল, hossain হোসেন, khadija খাদিজা, nazrul নজরুল, rafiq রফিক, abdul আবদুল,
+  mohammad মোহাম্মদ, muhammed মোহাম্মদ, ahmed আহমদ, chowdhury চৌধুরী, anwar আনোয়ার,
+  yusuf ইউসুফ, yasmin ইয়াসমিন, miah মিয়া, biswas বিশ্বাস, swapan স্বপন, lakshmi লক্ষ্মী,
+  tanvir তানভীর, ayesha আয়েশা, syed সৈয়দ, abdullah আব্দুল্লাহ, shankar শংকর, krishna কৃষ্ণ,
+  sattar ছাত্তার, chand চাঁদ, faisal ফয়সাল, wahid ওয়াহিদ, noor নূর, barua বড়ুয়া,
+  mazumder মজুমদার, bhuiyan ভূঁইয়া, jahangir জাহাঙ্গীর, sanjay সঞ্জয়, bidyut বিদ্যুৎ,
+  siddique সিদ্দিক, haque হক, farooq ফারুক, emran ইমরান, omar ওমর, sumaiya সুমাইয়া,
+  mostafa মোস্তফা, delwar দেলোয়ার, rubel রুবেল, jyoti জ্যোতি, akhter আক্তার, sheikh শেখ,
+  mazhar মাজহার, kawsar কাউসার, shoaib শোয়েব, iqbal ইকবাল, rizwan রিজওয়ান, store স্টোর`
+  .split(',')
+  .map((pair) => pair.trim().split(' '));
+
+function shareKey(left: string, right: string): boolean {
+  const rightKeys = getSoundKeys(toSearchKey(right)).flat();
+  return getSoundKeys(toSearchKey(left))
+    .flat()
+    .some((key) => rightKeys.includes(key));
+}
+
+test.each(SAME_NAMES)('%s and %s share a sound key', (latin, bangla) => {
+  expect(shareKey(latin, bangla)).toBe(true);
+});
+
+test.each([
+  ['rahim', 'করিম'],
+  ['rahim', 'রহমান'],
+  ['hasan', 'হোসেন'],
+  ['jamal', 'জামিল'],
+  ['jamal', 'কামাল'],
+  ['mamun', 'মান্নান'],
+])('%s and %s share no sound key', (latin, bangla) => {
+  expect(shareKey(latin, bangla)).toBe(false);
+});
+
+test('a word of many ambiguous letters has a bounded number of keys', () => {
+  expect(getSoundKeys('ko'.repeat(30)).flat()).toHaveLength(16);
+});
