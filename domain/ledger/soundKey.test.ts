@@ -9,7 +9,7 @@ const SAME_NAMES = `
   yusuf ইউসুফ, yasmin ইয়াসমিন, miah মিয়া, biswas বিশ্বাস, swapan স্বপন, lakshmi লক্ষ্মী,
   tanvir তানভীর, ayesha আয়েশা, syed সৈয়দ, abdullah আব্দুল্লাহ, shankar শংকর, krishna কৃষ্ণ,
   sattar ছাত্তার, chand চাঁদ, faisal ফয়সাল, wahid ওয়াহিদ, noor নূর, barua বড়ুয়া,
-  mazumder মজুমদার, bhuiyan ভূঁইয়া, jahangir জাহাঙ্গীর, sanjay সঞ্জয়, bidyut বিদ্যুৎ,
+  mazumder মজুমদার, bhuiya ভূঁইয়া, jahangir জাহাঙ্গীর, sanjay সঞ্জয়, bidyut বিদ্যুৎ,
   siddique সিদ্দিক, haque হক, farooq ফারুক, emran ইমরান, omar ওমর, sumaiya সুমাইয়া,
   mostafa মোস্তফা, delwar দেলোয়ার, rubel রুবেল, jyoti জ্যোতি, akhter আক্তার, sheikh শেখ,
   mazhar মাজহার, kawsar কাউসার, shoaib শোয়েব, iqbal ইকবাল, rizwan রিজওয়ান, store স্টোর`

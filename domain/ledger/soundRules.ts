@@ -41,7 +41,7 @@ const BANGLA_RULES: SoundRule[] = [
 ];
 
 const LATIN_RULES: SoundRule[] = [
-  ['k kh c q', 'k'],
+  ['k kh c q que#', 'k'],
   ['g gh', 'g'],
   ['ch chh', 'c'],
   ['j jh z', 'j'],

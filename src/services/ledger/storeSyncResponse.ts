@@ -74,18 +74,26 @@ function getStateUpdate(state: SyncState, exchange: SyncExchange): Partial<SyncS
   };
 }
 
-/** A restored server answers from incomplete data, so the changes stay queued until it has the copy. */
-function omitAnswers(exchange: SyncExchange): SyncExchange {
-  return {
-    ...exchange,
-    batch: { ...exchange.batch, changes: [] },
-    response: { ...exchange.response, customers: [], entries: [], rejected: [] },
-  };
+/** Leaves out what must wait until a restored server has received the whole copy. */
+function omitDeferredParts(exchange: SyncExchange): SyncExchange {
+  const { batch, response } = exchange;
+  if (response.resendRequired) {
+    // The server answered from incomplete data, so the changes stay in the queue.
+    return {
+      ...exchange,
+      batch: { ...batch, changes: [] },
+      response: { ...response, customers: [], entries: [], rejected: [] },
+    };
+  }
+  if (!batch.resend) return exchange;
+  // A deleted customer would take its unsent entries with it. The next pull brings it again.
+  const customers = response.customers.filter(({ deleted }) => !deleted);
+  return { ...exchange, response: { ...response, customers } };
 }
 
 /** Commits a reply's records and cursor together. Only then do the sent changes leave the queue. */
 export function storeSyncResponse(local: LocalLedger, received: SyncExchange): Promise<void> {
-  const exchange = received.response.resendRequired ? omitAnswers(received) : received;
+  const exchange = omitDeferredParts(received);
   const { batch, response } = exchange;
 
   return local.database.runTask(async (executor) => {
