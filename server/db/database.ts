@@ -5,6 +5,13 @@ import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
+const SESSION_SETTINGS = [
+  // Starting parallel workers takes longer than any one account's query.
+  'set max_parallel_workers_per_gather = 0',
+  // An instance that loses power or its network would otherwise hold a wallet's lock for hours.
+  "set idle_in_transaction_session_timeout = '60s'",
+].join('; ');
+
 const BEGIN_STATEMENTS = {
   readWrite: 'begin',
   readOnlySnapshot: 'begin isolation level repeatable read read only',
@@ -48,6 +55,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   // A lost connection emits `error` on the pool while idle and on the client while checked out.
   // Either event terminates the process if it has no listener.

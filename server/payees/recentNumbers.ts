@@ -1,5 +1,5 @@
 import type { RecentNumber } from '@domain/contracts/payees';
-import { and, desc, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
 import { matchSearch, matchTransactions } from '../history/transactionFilter';
 import { transactions } from '../payments/tables';
@@ -7,7 +7,7 @@ import { transactions } from '../payments/tables';
 const RECENT_NUMBER_COUNT = 20;
 
 /** Bounds the work on a busy account. The limit applies after `search`. */
-const SCANNED_RECHARGE_COUNT = 100;
+const SCANNED_RECHARGE_COUNT = 60;
 
 export async function listRecentNumbers(
   executor: QueryExecutor,
@@ -22,19 +22,15 @@ export async function listRecentNumbers(
       at: transactions.createdAt,
     })
     .from(transactions)
-    .where(
-      and(
-        matchTransactions(userId, { type: ['recharge'], status: ['success'], search }),
-        // The indexed search above also matches references.
-        matchSearch(transactions.target, search)
-      )
-    )
+    .where(matchTransactions(userId, { type: ['recharge'], status: ['success'], search }))
     .orderBy(desc(transactions.createdAt))
     .limit(SCANNED_RECHARGE_COUNT)
     .as('recharges');
   const latestRecharges = executor
     .selectDistinctOn([recharges.phone])
     .from(recharges)
+    // The indexed search also matches references.
+    .where(matchSearch(recharges.phone, search))
     .orderBy(recharges.phone, desc(recharges.at))
     .as('latest_recharges');
 

@@ -6,10 +6,10 @@ import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { refundCreditSale } from '../ledger/creditSales';
 import { createNotification } from '../notifications/createNotification';
-import { appendJournalEntry, lockWallet } from '../wallet/wallets';
+import { appendJournalEntry } from '../wallet/wallets';
 import type { PaymentState } from './serialization';
 import type { TransactionRow } from './tables';
-import { getTransaction, saveSettlement, type TransactionKey } from './transactionStore';
+import { lockTransaction, saveSettlement, type TransactionKey } from './transactionStore';
 import {
   applyOutcome,
   getCreditType,
@@ -61,8 +61,7 @@ export async function settleInTransaction(
   outcome: PaymentOutcome,
   now: Date
 ): Promise<PaymentState> {
-  const wallet = await lockWallet(executor, key.userId);
-  const before = await getTransaction(executor, key);
+  const { wallet, transaction: before } = await lockTransaction(executor, key.id);
   const after = applyOutcome(before, outcome, now);
   const state = { transaction: after, walletBalance: wallet.balance };
   if (after === before) return state;

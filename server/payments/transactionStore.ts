@@ -3,7 +3,9 @@ import { addMilliseconds } from '@domain/duration';
 import { ZERO_POISHA } from '@domain/money';
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../db/database';
+import { getFirstRow } from '../db/rows';
 import { RequestError } from '../http/errors';
+import { wallets } from '../wallet/tables';
 import { FIRST_CHECK_DELAY_MS } from './schedule';
 import { IS_CHARGED_BILL, type TransactionRow, transactions } from './tables';
 
@@ -77,6 +79,16 @@ const getSelectQuery = definePreparedQuery((executor) =>
     .prepare('get_transaction')
 );
 
+const getLockQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ wallet: wallets, transaction: transactions })
+    .from(wallets)
+    .innerJoin(transactions, eq(transactions.userId, wallets.userId))
+    .where(eq(transactions.id, sql.placeholder('id')))
+    .for('no key update')
+    .prepare('lock_transaction')
+);
+
 const getUpdateQuery = definePreparedQuery((executor) =>
   executor
     .update(transactions)
@@ -123,6 +135,11 @@ export async function getTransaction(
   if (row?.userId !== userId)
     throw new RequestError('not_found', `No transaction has the id ${id}`);
   return row;
+}
+
+/** Locks the wallet, then the transaction. Both rows are locked, so both are read as they now are. */
+export async function lockTransaction(executor: QueryExecutor, id: string) {
+  return getFirstRow(await getLockQuery(executor).execute({ id }));
 }
 
 export async function findTransactionByReference(
