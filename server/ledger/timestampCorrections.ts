@@ -17,6 +17,9 @@ export interface TimestampCorrector {
 
 const getCorrectionKey = (recordId: string, sentAt: Date) => `${recordId}/${sentAt.getTime()}`;
 
+/** PostgreSQL can print an earlier instant with a historical zone offset that `Date` cannot parse. */
+const clampToUnixEpoch = (instant: string) => new Date(Math.max(Date.parse(instant), 0));
+
 /** Replaces timestamps that are later than `now`. Call it while the account's counter is locked. */
 export async function loadTimestampCorrector(
   executor: QueryExecutor,
@@ -36,7 +39,7 @@ export async function loadTimestampCorrector(
 
   return {
     correctUpdatedAt(change, stored) {
-      const sentAt = new Date(change.updatedAt);
+      const sentAt = clampToUnixEpoch(change.updatedAt);
       const key = getCorrectionKey(change.id, sentAt);
       if (sentAt > now && !correctedTimes.has(key)) {
         const winningTime = new Date(createTimestamp(now.getTime(), stored));
@@ -49,7 +52,7 @@ export async function loadTimestampCorrector(
     },
 
     correctCreatedAt(createdAt) {
-      if (new Date(createdAt) <= now) return createdAt;
+      if (new Date(createdAt) <= now) return clampToUnixEpoch(createdAt).toISOString();
       // Consecutive values keep the timeline in the order of the request.
       creationTime = addMilliseconds(creationTime, 1);
       return creationTime.toISOString();

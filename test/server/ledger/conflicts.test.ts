@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '@domain/duration';
 import {
@@ -80,6 +81,15 @@ test('no timestamp is stored in the future', async () => {
 
   const timestamps = entries.flatMap(({ createdAt, updatedAt }) => [createdAt, updatedAt]);
   expect(timestamps.filter((timestamp) => timestamp <= serverTime)).toHaveLength(4);
+});
+
+test('a timestamp before 1970 is stored as the start of 1970', async () => {
+  const { pushVersion } = await createShop();
+  const [sentAt, storedAt] = ['1900-01-01T00:00:00+23:00', '1970-01-01T00:00:00.000Z'];
+
+  const entry = await pushVersion({ id: randomUUID(), createdAt: sentAt, updatedAt: sentAt });
+
+  expect(entry).toMatchObject({ createdAt: storedAt, updatedAt: storedAt });
 });
 
 test.each([1, 2 * HOUR_MS])(
