@@ -19,7 +19,7 @@ export const RESET_PAYMENT_HOLD_MS = 24 * HOUR_MS;
 
 export const PASSWORD_RULES = ['length', 'letter', 'digit'] as const;
 
-export type PasswordRule = (typeof PASSWORD_RULES)[number];
+type PasswordRule = (typeof PASSWORD_RULES)[number];
 
 /** Keyboards encode some Bangla letters as one code point and others as two. */
 export function normalizePassword(password: string): string {

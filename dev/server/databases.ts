@@ -76,7 +76,7 @@ export async function ensureDevDatabase(): Promise<string> {
   return url;
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -4,7 +4,7 @@ import type { CodeMessage, SmsProvider } from '@server/providers/sms';
 const MAX_STORED_MESSAGE_COUNT = 1000;
 const MAX_LISTED_MESSAGE_COUNT = 50;
 
-export interface ReceivedSms extends CodeMessage {
+interface ReceivedSms extends CodeMessage {
   id: string;
 }
 

@@ -15,7 +15,7 @@ export const DELETION_DEADLINE_DAYS = 30;
 const MAX_PUSH_TOKEN_LENGTH = 1024;
 
 export const USER_STATUSES = ['active', 'locked', 'deletionRequested'] as const;
-export const PAYMENT_BLOCK_REASONS = ['frozen', 'deletionRequested', 'passwordReset'] as const;
+const PAYMENT_BLOCK_REASONS = ['frozen', 'deletionRequested', 'passwordReset'] as const;
 export const ACTIVITY_EVENT_TYPES = [
   'signIn',
   'newDevice',
@@ -91,7 +91,6 @@ export const pushTokenRequestSchema = z.object({
 export const supportContactSchema = z.object({ phone: z.string(), email: z.string().nullable() });
 
 export type User = z.output<typeof userSchema>;
-export type UserStatus = User['status'];
 export type PaymentBlock = z.output<typeof paymentBlockSchema>;
 export type ActivityEventType = (typeof ACTIVITY_EVENT_TYPES)[number];
 export type ProfileUpdate = z.output<typeof profileUpdateSchema>;
