@@ -114,7 +114,7 @@ test.describe('as time passes', () => {
     const signIn = new SignInPages(phone);
     await phone.openApp();
     await signIn.signIn(account);
-    await expect(phone.getButton(/^Resend in/)).toBeDisabled();
+    await expect(phone.getText('You can ask again in')).toBeVisible();
 
     await advanceClocks(server, phone, 5 * MINUTE_MS);
     await signIn.enterReceivedCode(server, account.phone);

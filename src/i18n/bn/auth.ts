@@ -54,7 +54,7 @@ export const auth: typeof english = {
     expiresIn: 'মেয়াদ আর {{time}}',
     expired: 'কোডের মেয়াদ শেষ',
     resend: 'আবার কোড পাঠান',
-    resendIn: '{{time}} পরে আবার পাঠানো যাবে',
+    resendIn: 'কোড পাননি? {{time}} পরে আবার চাইতে পারবেন।',
     resent: 'নতুন কোড পাঠানো হয়েছে',
     resendsLeft_one: 'আরও {{count}} বার কোড নিতে পারবেন।',
     resendsLeft_other: 'আরও {{count}} বার কোড নিতে পারবেন।',

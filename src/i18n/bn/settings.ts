@@ -8,6 +8,8 @@ export const settings: typeof english = {
   offline: 'ইন্টারনেট সংযোগ নেই। অ্যাকাউন্টের তথ্য বদলাতে সংযোগ চালু করুন।',
   saved: 'সেভ হয়েছে',
   version: 'দোয়েল খাতা {{version}}',
+  memberSince: '{{month}} থেকে সদস্য',
+  accountStatus: { active: 'সক্রিয়', locked: 'স্থগিত', deletionRequested: 'মোছার অপেক্ষায়' },
   groups: { account: 'আমার অ্যাকাউন্ট', security: 'নিরাপত্তা', data: 'আমার তথ্য' },
   savedPayees: { label: 'সেভ করা নম্বর ও বিল', detail: 'এক ট্যাপে আবার পরিশোধ করুন' },
   export: { label: 'এক্সপোর্ট', detail: 'এক্সেলের জন্য খাতা ও লেনদেন' },
@@ -15,7 +17,6 @@ export const settings: typeof english = {
     title: 'প্রোফাইল',
     detail: 'আপনার নাম ও নম্বর',
     phoneHint: 'এই নম্বরই আপনার অ্যাকাউন্টের পরিচয়, তাই এটি বদলানো যায় না।',
-    memberSince: 'অ্যাকাউন্ট খুলেছেন',
   },
   shop: {
     title: 'দোকানের তথ্য',
@@ -49,7 +50,6 @@ export const settings: typeof english = {
     detail: 'যেসব ফোনে কোড ছাড়া সাইন ইন হয়',
     introduction: 'এগুলোতে শুধু পাসওয়ার্ড দিয়েই সাইন ইন করা যায়। হারানো বা অচেনা ডিভাইস সরিয়ে দিন।',
     current: 'এই ফোন',
-    activeNow: 'এখন চালু',
     lastSeen: 'সর্বশেষ ব্যবহার {{time}}',
     remove: 'সরিয়ে দিন',
     removeDevice: '{{label}} সরিয়ে দিন',
@@ -76,7 +76,6 @@ export const settings: typeof english = {
   deletion: {
     title: 'অ্যাকাউন্ট মুছুন',
     detail: 'আপনার তথ্য মুছে ফেলার অনুরোধ',
-    requestedBadge: 'অনুরোধ করা',
     factsTitle: 'যা যা হবে',
     paymentsFact: 'রিচার্জ, বিল পরিশোধ ও টাকা যোগ করা সঙ্গে সঙ্গে বন্ধ হবে।',
     erasureFact: '{{days}} দিনের মধ্যে সাপোর্ট আপনার খাতা, নাম, নম্বর ও ডিভাইসের তথ্য চিরতরে মুছে দেবে।',

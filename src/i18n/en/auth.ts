@@ -53,7 +53,7 @@ export const auth = {
     expiresIn: 'Expires in {{time}}',
     expired: 'The code has expired',
     resend: 'Resend code',
-    resendIn: 'Resend in {{time}}',
+    resendIn: 'No code? You can ask again in {{time}}.',
     resent: 'A new code is on its way',
     resendsLeft_one: 'You can ask for {{count}} more code.',
     resendsLeft_other: 'You can ask for {{count}} more codes.',

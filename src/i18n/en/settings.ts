@@ -12,6 +12,8 @@ export const settings = {
   offline: 'You are offline. Connect to change your account.',
   saved: 'Saved',
   version: 'Doel Khata {{version}}',
+  memberSince: 'Member since {{month}}',
+  accountStatus: { active: 'Active', locked: 'Frozen', deletionRequested: 'Deletion requested' },
   groups: { account: 'My account', security: 'Security', data: 'My data' },
   savedPayees: { label: 'Saved numbers and bills', detail: 'Pay them again in a tap' },
   export: { label: 'Export', detail: 'Your khata and transactions, for Excel' },
@@ -19,7 +21,6 @@ export const settings = {
     title: 'Profile',
     detail: 'Your name and number',
     phoneHint: 'Your number identifies your account and cannot be changed.',
-    memberSince: 'Member since',
   },
   shop: {
     title: 'Shop details',
@@ -54,7 +55,6 @@ export const settings = {
     introduction:
       'These sign in with your password alone. Remove any that you have lost or do not recognise.',
     current: 'This phone',
-    activeNow: 'Active now',
     lastSeen: 'Last seen {{time}}',
     remove: 'Remove',
     removeDevice: 'Remove {{label}}',
@@ -81,7 +81,6 @@ export const settings = {
   deletion: {
     title: 'Delete account',
     detail: 'Ask us to erase your data',
-    requestedBadge: 'Requested',
     factsTitle: 'What will happen',
     paymentsFact: 'Recharge, Bill Pay and Add Money stop at once.',
     erasureFact:

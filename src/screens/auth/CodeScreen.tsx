@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '@/api/errors/ApiError';
 import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
+import { ResendControl } from '@/components/auth/ResendControl';
 import {
-  Button,
   CodeBoxes,
   EmptyState,
   PushedHeader,
@@ -113,24 +113,12 @@ export function CodeScreen({ navigation, route: { params } }: SignInScreenProps<
             onRetry={() => verifyCode(verification.variables ?? enteredCode)}
           />
           <RequestErrorBanner error={resend.error} />
-          {resendsLeft > 0 && (
-            <Button
-              variant="outline"
-              label={
-                resendInMs > 0
-                  ? t('auth.code.resendIn', { time: formatCountdown(resendInMs) })
-                  : t('auth.code.resend')
-              }
-              disabled={resendInMs > 0}
-              busy={resend.isPending}
-              onPress={() => resend.mutate(undefined, { onSuccess: handleCodeResent })}
-            />
-          )}
-          <Text variant="caption" color="textSecondary" align="center">
-            {resendsLeft > 0
-              ? t('auth.code.resendsLeft', { count: resendsLeft })
-              : t('auth.code.lastCode')}
-          </Text>
+          <ResendControl
+            resendsLeft={resendsLeft}
+            resendInMs={resendInMs}
+            busy={resend.isPending}
+            onResend={() => resend.mutate(undefined, { onSuccess: handleCodeResent })}
+          />
         </>
       )}
     </ScrollScreen>

@@ -107,5 +107,5 @@ export function UnlockScreen() {
 
 const useStyles = createStyles(({ spacing }) => ({
   centered: { justifyContent: 'center' },
-  heading: { gap: spacing.xs },
+  heading: { gap: spacing.xs, paddingTop: spacing.md },
 }));

@@ -8,13 +8,12 @@ import { useSettingsForm } from '@/hooks/settings/useSettingsForm';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/i18n/useFormatters';
 import { MAX_NAME_LENGTH } from '@domain/contracts/common';
-import { toDhakaDate } from '@domain/dates';
 
 const profileFormSchema = z.object({ name: nameFieldSchema });
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const { formatDate, formatPhone } = useFormatters();
+  const { formatPhone } = useFormatters();
   const account = useAccount();
   const { form, controls } = useSettingsForm({
     schema: profileFormSchema,
@@ -37,10 +36,6 @@ export function ProfileScreen() {
         />
       </Card>
       <Card>
-        <DetailRow
-          label={t('settings.profile.memberSince')}
-          value={formatDate(toDhakaDate(account.createdAt))}
-        />
         <DetailRow label={t('auth.fields.phone')} value={formatPhone(account.phone)} />
         <Text variant="caption" color="textSecondary">
           {t('settings.profile.phoneHint')}

@@ -57,7 +57,7 @@ export function SetPinScreen({ navigation }: StackScreenProps<'SetPin'>) {
       }
     >
       <View>
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" variant="heading" align={step.name === 'password' ? 'left' : 'center'}>
           {t(`settings.pin.${step.name}Heading`)}
         </Text>
         {step.name !== 'password' && (

@@ -2,16 +2,16 @@ import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguageRow } from '@/components/settings/LanguageRow';
+import { ProfileHeader } from '@/components/settings/ProfileHeader';
 import { SignOutDialog } from '@/components/settings/SignOutDialog';
 import { SupportRows } from '@/components/settings/SupportRows';
-import { Avatar, RowGroup, ScrollScreen, SettingsRow, TabHeader, Text } from '@/components/ui';
+import { RowGroup, ScrollScreen, SettingsRow, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { TabScreenProps } from '@/navigation/types';
 import type { User } from '@domain/contracts/accounts';
 import { toDhakaDate } from '@domain/dates';
 
-const AVATAR_SIZE = 56;
 const PIN_STATUS_TONES = { on: 'green', notSet: 'amber', disabled: 'red' } as const;
 
 function getPinStatus({ pinSet, pinDisabled }: User): keyof typeof PIN_STATUS_TONES {
@@ -21,21 +21,13 @@ function getPinStatus({ pinSet, pinDisabled }: User): keyof typeof PIN_STATUS_TO
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const { formatDigits, formatMediumDate, formatPhone } = useFormatters();
+  const { formatDigits, formatMediumDate } = useFormatters();
   const account = useAccount();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
   const pinStatus = getPinStatus(account);
 
   return (
-    <ScrollScreen
-      header={
-        <TabHeader
-          title={account.name}
-          subtitle={formatPhone(account.phone)}
-          leading={<Avatar name={account.name} size={AVATAR_SIZE} onHeader />}
-        />
-      }
-    >
+    <ScrollScreen header={<ProfileHeader />}>
       <RowGroup title={t('settings.groups.account')}>
         <SettingsRow
           icon="person-outline"
@@ -104,11 +96,6 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
           tone="neutral"
           label={t('settings.deletion.title')}
           detail={t('settings.deletion.detail')}
-          badge={
-            account.deletionDeadline
-              ? { label: t('settings.deletion.requestedBadge'), tone: 'red' }
-              : undefined
-          }
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>

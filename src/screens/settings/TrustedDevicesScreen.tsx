@@ -57,13 +57,8 @@ export function TrustedDevicesScreen() {
                 label={device.label}
                 detail={
                   device.current
-                    ? t('settings.devices.activeNow')
+                    ? t('settings.devices.current')
                     : t('settings.devices.lastSeen', { time: formatDateTime(device.lastSeenAt) })
-                }
-                badge={
-                  device.current
-                    ? { label: t('settings.devices.current'), tone: 'green' }
-                    : undefined
                 }
                 trailing={
                   <IconButton

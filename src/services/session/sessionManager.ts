@@ -1,12 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { revokeSession } from '@/api/auth';
+import { readClocks } from '@/security/lockTimeout';
 import type { OfflineCredentials } from '@/security/offlineCredentials';
 import type { Device } from '@/services/device/types';
 import { expoSqliteDriver } from '@/storage/ledger/expoSqliteDriver';
 import { deleteLedgerCopy } from '@/storage/ledger/LedgerDatabase';
 import { createSecureValue } from '@/storage/secureValue';
-import { signedIn, signedOut } from '@/store/sessionSlice';
+import { activityRecorded, signedIn, signedOut } from '@/store/sessionSlice';
 import type { AppStore } from '@/store/store';
 import type { User } from '@domain/contracts/accounts';
 import type { SessionResponse } from '@domain/contracts/auth';
@@ -43,6 +44,7 @@ export function createSessionManager({
     currentToken = token;
     crashReporter.setUserId(user.id);
     store.dispatch(signedIn(user));
+    store.dispatch(activityRecorded(readClocks()));
     cacheCredential(credential, user);
   }
 

@@ -5,6 +5,7 @@ const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LARGE_VIEWPORT = { width: 412, height: 915 };
 const MAX_CAPTURE_ATTEMPTS = 5;
 const CAPTURE_INTERVAL_MS = 150;
+const SCHEME_CHANGE_TIMEOUT_MS = 3000;
 
 const VARIANTS = [
   { name: 'light-360', colorScheme: 'light', viewport: SMALL_VIEWPORT },
@@ -15,6 +16,22 @@ const VARIANTS = [
 
 /** `VARIANT` is a regular expression, such as `dark-360` or `light`. */
 const SELECTED_VARIANTS = VARIANTS.filter(({ name }) => name.match(process.env.VARIANT ?? ''));
+
+/** Chromium can drop the media query's change event while the page renders, so this retries. */
+async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  let isRetry = false;
+  await expect(async () => {
+    if (isRetry) {
+      await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    isRetry = true;
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('main')).toHaveCSS('color-scheme', colorScheme, {
+      timeout: SCHEME_CHANGE_TIMEOUT_MS,
+    });
+  }).toPass();
+}
 
 /** Captures until two images in a row are equal. A spinner never settles, hence the limit. */
 async function saveStableScreenshot(page: Page, path: string) {
@@ -46,7 +63,7 @@ export async function captureVariants(page: Page, pathPrefix: string) {
   const checkedSchemes = new Set<string>();
 
   for (const { name, colorScheme, viewport } of SELECTED_VARIANTS) {
-    await page.emulateMedia({ colorScheme });
+    await applyColorScheme(page, colorScheme);
     await page.setViewportSize(viewport);
     await saveStableScreenshot(page, `${pathPrefix}-${name}.png`);
 

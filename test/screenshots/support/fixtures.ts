@@ -19,7 +19,7 @@ interface WorkerFixtures {
 
 async function signInToDemoAccount(server: TestServer, demoAccount: DemoAccount) {
   await seedDemoAccount(server.dependencies, demoAccount);
-  const account = await server.addDevice(demoAccount, 'Samsung Galaxy A15');
+  const account = await server.addDevice(demoAccount, 'Xiaomi Redmi 13C');
   const { id, phone } = await getSuccessBody(account.api.get('/account'));
   return { ...account, userId: id, phone };
 }
