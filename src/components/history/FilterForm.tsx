@@ -10,7 +10,6 @@ import {
   type HistorySelection,
   PERIODS,
 } from './historySelection';
-import { TypeChips } from './TypeChips';
 
 const STATUSES = ['all', 'success', 'pending', 'refunded', 'failed', 'initiated'] as const;
 
@@ -42,7 +41,6 @@ export function FilterForm({ initialSelection, today, onApply }: FilterFormProps
           onChange={(customRange) => setDraft({ ...draft, customRange })}
         />
       )}
-      <TypeChips showLabel selection={draft} onChange={setDraft} />
       {draft.type !== 'event' && (
         <ChipGroup
           showLabel

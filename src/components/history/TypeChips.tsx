@@ -8,15 +8,13 @@ const TYPES = ['all', ...HISTORY_TYPES] as const;
 interface TypeChipsProps {
   selection: HistorySelection;
   onChange: (selection: HistorySelection) => void;
-  scrollable?: boolean;
-  showLabel?: boolean;
 }
 
-export function TypeChips({ selection, onChange, ...layout }: TypeChipsProps) {
+export function TypeChips({ selection, onChange }: TypeChipsProps) {
   const { t } = useTranslation();
   return (
     <ChipGroup
-      {...layout}
+      scrollable
       label={t('history.filters.type')}
       options={TYPES.map((value) => ({ value, label: t(`history.filters.types.${value}`) }))}
       value={selection.type}

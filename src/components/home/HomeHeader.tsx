@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { useUnreadCount } from '@/hooks/notifications/useNotifications';
 import { useAccount } from '@/hooks/useAccount';
+import { usePaymentBlock } from '@/hooks/usePaymentBlock';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createStyles } from '@/theme/createStyles';
 import { getTimeOfDay } from './homeViewModel';
@@ -23,6 +24,7 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const { formatTaka } = useFormatters();
   const { name, walletBalance } = useAccount();
+  const paymentBlock = usePaymentBlock();
   const unreadCount = useUnreadCount();
   const bellLabelParts = [
     t('notifications.title'),
@@ -53,7 +55,7 @@ export function HomeHeader() {
         <Button
           variant="onHeader"
           size="small"
-          icon="add"
+          icon={paymentBlock ? 'lock-closed-outline' : 'add'}
           label={t('home.addMoney')}
           onPress={() => navigation.navigate('AddMoney')}
         />

@@ -53,10 +53,10 @@ export const history: typeof english = {
     periods: {
       all: 'শুরু থেকে',
       today: 'আজ',
-      last7Days: '৭ দিন',
+      last7Days: 'গত ৭ দিন',
       thisMonth: 'এই মাস',
       lastMonth: 'গত মাস',
-      custom: 'তারিখ বাছুন',
+      custom: 'নির্দিষ্ট তারিখ',
     },
   },
   offline: 'ইন্টারনেট নেই। সর্বশেষ সেভ করা লেনদেন দেখছেন।',

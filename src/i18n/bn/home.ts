@@ -9,7 +9,7 @@ export const home: typeof english = {
   },
   walletBalance: 'ওয়ালেট ব্যালেন্স',
   addMoney: 'টাকা যোগ করুন',
-  offline: 'ইন্টারনেট নেই। পেমেন্ট বন্ধ, তবে খাতা চলবে।',
+  offline: 'ইন্টারনেট নেই। পেমেন্ট বন্ধ আছে।',
   tiles: { recharge: 'রিচার্জ', billPay: 'বিল পরিশোধ', ledger: 'খাতা', history: 'লেনদেন' },
   pending: {
     status: 'পেমেন্ট প্রক্রিয়াধীন',
@@ -26,7 +26,6 @@ export const home: typeof english = {
   },
   khata: {
     title: 'আপনার খাতা',
-    receivable: 'মোট পাবো',
     creditToday: 'আজ দিলাম',
     paymentToday: 'আজ পেলাম',
   },

@@ -51,10 +51,10 @@ export const history = {
     periods: {
       all: 'All time',
       today: 'Today',
-      last7Days: '7 days',
+      last7Days: 'Last 7 days',
       thisMonth: 'This month',
       lastMonth: 'Last month',
-      custom: 'Choose dates',
+      custom: 'Date range',
     },
   },
   offline: 'You are offline. This is your last saved history.',

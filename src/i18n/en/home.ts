@@ -7,7 +7,7 @@ export const home = {
   },
   walletBalance: 'Wallet balance',
   addMoney: 'Add Money',
-  offline: 'You are offline. Payments are off; your khata still works.',
+  offline: 'You are offline. Payments are off.',
   tiles: { recharge: 'Recharge', billPay: 'Bill Pay', ledger: 'Ledger', history: 'History' },
   pending: {
     status: 'Payment pending',
@@ -24,7 +24,6 @@ export const home = {
   },
   khata: {
     title: 'Your khata',
-    receivable: 'Receivable',
     creditToday: 'Gave today',
     paymentToday: 'Received today',
   },

@@ -35,7 +35,5 @@ export const receipts = {
     refunded: 'The money is back in the wallet.',
     withSupport: 'Support is checking this payment. Give them the reference if you call.',
   },
-  meterToken: 'Meter token',
-  meterTokenHint: 'Type each row into the meter in order, and press Enter after each.',
   footer: 'Keep the reference for any question about this payment. Times are Bangladesh time.',
 };

@@ -23,13 +23,12 @@ import {
 } from '@/components/ui';
 import { useToday } from '@/hooks/ledger/useToday';
 import { useHistory } from '@/hooks/transactions/useHistory';
-import type { TabScreenProps } from '@/navigation/types';
 import { createStyles } from '@/theme/createStyles';
 import { MAX_TARGET_INPUT_LENGTH } from '@domain/contracts/payees';
 
 const SEARCH_DELAY_MS = 250;
 
-export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
+export function HistoryScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
@@ -45,6 +44,10 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
   const totals = selection.type === 'event' ? undefined : history.totals;
   const isSearchOpen = searchText !== null;
   const hasSheetFilter = selection.period !== 'all' || selection.status !== 'all';
+  const subtitleFacts = [
+    t(`history.filters.periods.${selection.period}`),
+    totals && t('history.transactionCount', { count: totals.transactionCount }),
+  ];
 
   function applySelection(nextSelection: HistorySelection) {
     setSelection(nextSelection);
@@ -59,11 +62,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
   const header = (
     <TabHeader
       title={t('history.title')}
-      subtitle={
-        totals?.transactionCount
-          ? t('history.transactionCount', { count: totals.transactionCount })
-          : undefined
-      }
+      subtitle={subtitleFacts.filter(Boolean).join(' · ')}
       actions={
         <>
           <HeaderButton
@@ -84,22 +83,15 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
     </TabHeader>
   );
 
-  const emptyState =
-    Object.keys(filter).length > 0 ? (
-      <EmptyState
-        icon="search-outline"
-        title={t('history.noMatch.title')}
-        hint={t('history.noMatch.hint')}
-        action={{ label: t('history.filters.clear'), onPress: clearFilters }}
-      />
-    ) : (
-      <EmptyState
-        icon="receipt-outline"
-        title={t('history.empty.title')}
-        hint={t('history.empty.hint')}
-        action={{ label: t('home.addMoney'), onPress: () => navigation.navigate('AddMoney') }}
-      />
-    );
+  // The unfiltered feed is never empty: it has at least the first sign-in.
+  const emptyState = (
+    <EmptyState
+      icon="search-outline"
+      title={t('history.noMatch.title')}
+      hint={t('history.noMatch.hint')}
+      action={{ label: t('history.filters.clear'), onPress: clearFilters }}
+    />
+  );
 
   return (
     <Screen header={header} offlineMessage={t('history.offline')}>
@@ -114,7 +106,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
             style={styles.search}
           />
         )}
-        <TypeChips scrollable selection={selection} onChange={setSelection} />
+        <TypeChips selection={selection} onChange={setSelection} />
         {hasSheetFilter && (
           <ActiveFilterChips selection={selection} today={today} onChange={setSelection} />
         )}

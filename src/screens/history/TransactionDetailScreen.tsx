@@ -7,6 +7,7 @@ import { StatusTimeline } from '@/components/transactions/StatusTimeline';
 import { TransactionActions } from '@/components/transactions/TransactionActions';
 import { Banner, ErrorState, PushedHeader, ScrollScreen, SkeletonRows } from '@/components/ui';
 import { useTransaction } from '@/hooks/transactions/useTransaction';
+import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { StackScreenProps } from '@/navigation/types';
@@ -15,6 +16,7 @@ import { buildReceipt } from '@/services/transactions/receipt';
 export function TransactionDetailScreen({ route }: StackScreenProps<'TransactionDetail'>) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { getTitle, getTarget } = useTransactionPresenter();
   const getErrorMessage = useErrorMessage();
   const { data: transaction, error, refetch } = useTransaction(route.params.transactionId);
 
@@ -35,7 +37,12 @@ export function TransactionDetailScreen({ route }: StackScreenProps<'Transaction
 
   return (
     <ScrollScreen
-      header={<PushedHeader title={receipt.title} subtitle={t('history.detail.title')} />}
+      header={
+        <PushedHeader
+          title={getTitle(transaction)}
+          subtitle={getTarget(transaction) ?? t('history.toWallet')}
+        />
+      }
       footer={<TransactionActions transaction={transaction} />}
       offlineMessage={t('history.offline')}
       onRefresh={() => refetch()}

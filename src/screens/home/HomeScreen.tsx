@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { DuesToCollectCard } from '@/components/collect/DuesToCollectCard';
 import { HomeHeader } from '@/components/home/HomeHeader';
+import { KhataSummary } from '@/components/home/KhataSummary';
 import { PendingPaymentCard } from '@/components/home/PendingPaymentCard';
 import { RecentTransactions } from '@/components/home/RecentTransactions';
 import { SetupSteps } from '@/components/home/SetupSteps';
@@ -25,8 +25,8 @@ export function HomeScreen() {
       )}
       <ShortcutTiles />
       <PendingPaymentCard />
-      <DuesToCollectCard />
       <SetupSteps arePaymentsBlocked={hasLastingBlock} />
+      <KhataSummary />
       <SavedPayeesSection />
       <RecentTransactions />
     </ScrollScreen>

@@ -10,6 +10,9 @@ import { html, type Html } from './html';
 
 const { colors } = lightTheme;
 
+/** A token can have 18 rows, which fit on the page only in two columns. */
+const MAX_SINGLE_COLUMN_ROW_COUNT = 6;
+
 // The type is large because a receipt is mostly read on a phone, with the whole page in view.
 const RECEIPT_STYLES = `
 main { padding: 0 16pt; font-size: 14pt; }
@@ -17,7 +20,7 @@ main { padding: 0 16pt; font-size: 14pt; }
 .summary h2 { font-size: 20pt; }
 .summary .pill { flex: none; margin-left: 16pt; }
 .notice { margin: 12pt 0 4pt; padding: 10pt 14pt; border-radius: 10pt; }
-td { padding: 6pt 0; vertical-align: middle; }
+td { padding: 6pt 0 3pt; vertical-align: middle; }
 td:first-child { padding-right: 16pt; color: ${colors.textSecondary}; white-space: nowrap; }
 td:last-child { font-weight: 600; text-align: right; }
 .total td:first-child { color: inherit; font-size: 16pt; font-weight: 600; }
@@ -26,6 +29,7 @@ td:last-child { font-weight: 600; text-align: right; }
 .tokens { margin-top: 14pt; padding: 12pt 16pt; border-radius: 10pt; break-inside: avoid; }
 .tokens p { font-size: 12pt; }
 .tokens ol { margin: 4pt 0 0; padding-left: 32pt; font-size: 18pt; font-weight: 600; }
+.tokens ol.long { columns: 2; column-gap: 36pt; font-size: 15pt; line-height: 1.4; }
 .tokens li::marker { font-size: 12pt; font-weight: 400; }
 footer { margin-top: 14pt; font-size: 11pt; text-align: center; }`;
 
@@ -46,9 +50,9 @@ function renderMeterTokens(tokens: string[], language: Language): Html | null {
 
   return html`
     <section class="tokens green">
-      <strong>${t('receipts.meterToken')}</strong>
-      <p>${t('receipts.meterTokenHint')}</p>
-      <ol>
+      <strong>${t('payments.tokens.title', { count: tokenRows.length })}</strong>
+      <p>${t('payments.tokens.hint', { count: tokenRows.length })}</p>
+      <ol class="${tokenRows.length > MAX_SINGLE_COLUMN_ROW_COUNT && 'long'}">
         ${tokenRows.map((row) => html`<li>${row}</li>`)}
       </ol>
     </section>
