@@ -22,7 +22,11 @@ export function useSetCachedValue() {
   const { reportError } = useDevice().crashReporter;
 
   return function setCachedValue(key: string, value: string) {
-    queryClient.setQueryData(getQueryKey(key), value);
+    const queryKey = getQueryKey(key);
     cache.setItem(key, value).catch(reportError);
+    // A read that is still in flight would overwrite `value` with the older one.
+    void queryClient
+      .cancelQueries({ queryKey })
+      .then(() => queryClient.setQueryData(queryKey, value));
   };
 }
