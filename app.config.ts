@@ -8,6 +8,9 @@ import { darkColors, lightColors } from './src/theme/colors';
 
 const APP_ID = 'app.doelkhata';
 
+/** jail-monkey calls `canOpenURL` for these, which returns false for an undeclared scheme. */
+const JAILBREAK_URL_SCHEMES = ['activator', 'cydia', 'filza', 'sileo', 'undecimus', 'zbra'];
+
 function getNativeStrings({ common, settings }: typeof englishCatalogue) {
   return {
     ios: {
@@ -33,6 +36,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: JAILBREAK_URL_SCHEMES,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
     },
   },
@@ -48,6 +52,10 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      // Declared by androidx.biometric, which expo-secure-store depends on.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
@@ -63,7 +71,10 @@ const config: ExpoConfig = {
         dark: { backgroundColor: darkColors.header },
       },
     ],
+    '@react-native-vector-icons/ionicons',
     '@sentry/react-native/expo',
+    './plugins/withBackupExclusion',
+    './plugins/withCleartextDisabled',
   ],
 };
 

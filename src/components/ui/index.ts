@@ -45,6 +45,7 @@ export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
 export { useFieldBinding } from './fields/useFieldBinding';
 
+export { Concealable } from './layout/Concealable';
 export { FloatingTabBar } from './layout/FloatingTabBar';
 export { HeaderPanel } from './layout/HeaderPanel';
 export { PushedHeader } from './layout/PushedHeader';

@@ -2,6 +2,7 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { createContext, type ReactElement, use, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { IsConcealedContext } from '../layout/Concealable';
 import { useIsScreenFocused } from '../layout/useIsScreenFocused';
 import { RegisterOverlayContext } from './OverlayHost';
 
@@ -23,10 +24,12 @@ export function Overlay({ visible, children }: OverlayProps) {
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const registerOverlay = use(RegisterOverlayContext);
-  const isOpen = useIsScreenFocused() && visible;
+  const isConcealed = use(IsConcealedContext);
   const [content, setContent] = useState<ReactElement | null>(null);
   const [wasOpen, setWasOpen] = useState(false);
   const [openingCount, setOpeningCount] = useState(0);
+  // Opening behind the lock would take Android's Back and the keyboard from the lock screen.
+  const isOpen = useIsScreenFocused() && visible && (wasOpen || !isConcealed);
 
   if (isOpen && content !== children) setContent(children);
   if (isOpen !== wasOpen) {
