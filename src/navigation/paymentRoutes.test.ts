@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildOrder, buildPayee, LAST_PAYMENT } from '@test/support/paymentBuilders';
 import { getPayeeRoute, getRepeatRoute } from './paymentRoutes';
 
-const RECHARGE = { ...buildOrder(), status: 'success', customerId: null } as const;
+const RECHARGE = { ...buildOrder(), status: 'success', customerId: null, billMonth: null } as const;
 
 describe('getRepeatRoute', () => {
   it('opens Confirm for a successful recharge, leaving its operator to be looked up', () => {
@@ -24,6 +24,14 @@ describe('getRepeatRoute', () => {
       customerId: 'customer',
       openConfirm: false,
     });
+  });
+
+  it.each([
+    ['refunded', '2026-07'],
+    ['success', undefined],
+  ] as const)('gives a bill with the status %s the month %s', (status, month) => {
+    const bill = { ...RECHARGE, kind: 'bill', billMonth: '2026-07', status } as const;
+    expect(getRepeatRoute(bill).params).toMatchObject({ month });
   });
 
   it('opens Add Money for a top-up', () => {

@@ -9,7 +9,7 @@ export type PaymentRoute =
 
 type RepeatedPayment = Pick<
   Transaction,
-  'kind' | 'target' | 'operatorOrBiller' | 'amount' | 'status' | 'customerId'
+  'kind' | 'target' | 'operatorOrBiller' | 'amount' | 'status' | 'customerId' | 'billMonth'
 >;
 
 export function isPaymentFormRoute({ name }: { name: string }): boolean {
@@ -17,7 +17,7 @@ export function isPaymentFormRoute({ name }: { name: string }): boolean {
 }
 
 export function getRepeatRoute(payment: RepeatedPayment): PaymentRoute {
-  const { kind, target, operatorOrBiller, amount, status, customerId } = payment;
+  const { kind, target, operatorOrBiller, amount, status, customerId, billMonth } = payment;
   if (kind === 'topup' || operatorOrBiller === null)
     return { name: 'AddMoney', params: { amount } };
 
@@ -29,7 +29,11 @@ export function getRepeatRoute(payment: RepeatedPayment): PaymentRoute {
     openConfirm: hasSucceeded && customerId === null,
   };
   if (kind === 'bill') {
-    return { name: 'BillForm', params: { ...prefill, biller: operatorOrBiller, account: target } };
+    const month = hasSucceeded ? undefined : (billMonth ?? undefined);
+    return {
+      name: 'BillForm',
+      params: { ...prefill, biller: operatorOrBiller, account: target, month },
+    };
   }
   // The number may have been ported since, so the form looks up its latest successful operator.
   const operator = hasSucceeded ? undefined : operatorOrBiller;

@@ -1,6 +1,6 @@
 import { DUPLICATE_WINDOW_MS } from '@domain/payments/limits';
 import { getSuccessBody } from '@test/support/apiClient';
-import { fundWallet, generateBillAccount } from '@test/support/testPayments';
+import { createRecharge, fundWallet, generateBillAccount } from '@test/support/testPayments';
 import { expect, test } from './support/paymentFixtures';
 
 const AMMA = {
@@ -49,13 +49,31 @@ test('an individual’s month: save a number, repeat it, and pay a saved bill', 
 
   await test.step('fetch and pay it from Home', async () => {
     const savedBill = page.getByRole('button', { name: /^Flat/ });
-    await expect(savedBill).toContainText('Not paid this month');
+    await expect(savedBill).toContainText('Not paid');
     await savedBill.click();
     await bill.payButton.click();
     await confirm.enterPin(account.pin);
     await result.doneButton.click();
-    await expect(savedBill).toContainText('Paid this month');
+    await expect(savedBill).toContainText('Paid');
   });
+});
+
+test('an earlier recharge opens Confirm from Home in one tap', async ({
+  account,
+  phone,
+  confirm,
+}) => {
+  await fundWallet(account, 500_00);
+  await createRecharge(account, 'success', {
+    phone: AMMA.target,
+    operator: 'skitto',
+    amount: 79_00,
+  });
+  await phone.openApp(account);
+  await phone.getButton('Recharge 01711-223344').click();
+
+  await expect(confirm.getRow('Amount')).toContainText('৳79');
+  await expect(confirm.getRow('Operator')).toContainText('Skitto');
 });
 
 test.describe('a saved number', () => {

@@ -27,6 +27,9 @@ test('recharge', async ({ account, phone, recharge, confirm, result, captureScre
   await recharge.fillForm('17123', '5');
   await recharge.continueButton.click();
   await captureScreen('recharge-errors');
+  await recharge.fillForm('1112345678', '100');
+  await phone.getText(phone.t('payments.recharge.operatorRequired')).waitFor();
+  await captureScreen('recharge-unknown-operator');
   await recharge.fillForm(NUMBER, '100');
   await captureScreen('recharge-filled');
   await recharge.continueButton.click();
@@ -155,6 +158,8 @@ test('prepaid meter', async ({
 
 test('billers and saved payees', async ({ individual, phone, page, bill, captureScreen }) => {
   await phone.openApp(individual);
+  await phone.getText(phone.t('payees.homeTitle')).waitFor();
+  await captureScreen('payees-on-home');
   await bill.openFromHome();
   await captureScreen('bill-billers');
   await bill.searchField.fill('zzz');

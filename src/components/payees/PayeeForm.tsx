@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
 import { createFieldSchema } from '@/components/auth/formSchemas';
 import { BillAccountField } from '@/components/payments/form/BillAccountField';
-import { OperatorGrid } from '@/components/payments/form/OperatorGrid';
+import { OperatorField } from '@/components/payments/form/OperatorField';
 import {
   createBillAccountFieldSchema,
   mobileNumberFieldSchema,
@@ -69,7 +69,7 @@ export function PayeeForm({ draft, onDone }: PayeeFormProps) {
   }: Pick<Payee, 'nickname' | 'target'>): Promise<void> {
     const operatorOrBiller =
       isNumber && isTargetEditable ? recipient.operator?.code : draft.operatorOrBiller;
-    // The operator grid already shows that a choice is required.
+    // The operator field already shows that a choice is required.
     if (!operatorOrBiller) return;
     await savePayee({ kind: draft.kind, nickname, target, operatorOrBiller }, draft.id);
     onDone();
@@ -98,9 +98,9 @@ export function PayeeForm({ draft, onDone }: PayeeFormProps) {
             label={t('payments.recharge.number')}
             returnKeyType="done"
           />
-          <OperatorGrid
+          <OperatorField
             operators={operators}
-            value={recipient.operator?.code}
+            value={recipient.operator}
             isRequired={recipient.phone !== null}
             onChange={recipient.selectOperator}
           />

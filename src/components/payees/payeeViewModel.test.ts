@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
+import { buildTransaction } from '@test/support/buildTransaction';
 import { buildPayee } from '@test/support/paymentBuilders';
-import { findPayee, getSavedBillStatus, groupPayees } from './payeeViewModel';
+import {
+  findPayee,
+  getSavedBillStatus,
+  groupPayees,
+  listRepeatablePayments,
+} from './payeeViewModel';
 
 const NUMBER = buildPayee();
 const BILL = buildPayee({ kind: 'bill', target: '123456', operatorOrBiller: 'link3' });
@@ -28,4 +34,18 @@ it('finds a saved number on another operator', () => {
 
 it('does not match the same identifier at another biller', () => {
   expect(findPayee([BILL], { ...BILL, operatorOrBiller: 'btcl' })).toBeUndefined();
+});
+
+it('offers to repeat only the latest recharge of a number', () => {
+  const latest = buildTransaction();
+  expect(listRepeatablePayments([latest, buildTransaction()], [])).toEqual([latest]);
+});
+
+it.each([
+  ['a saved number', {}, [NUMBER]],
+  ['a pending recharge', { status: 'pending' }, []],
+  ['a credit sale', { customerId: crypto.randomUUID() }, []],
+  ['a postpaid bill', { kind: 'bill' }, []],
+] as const)('does not offer to repeat %s', (_, fields, payees) => {
+  expect(listRepeatablePayments([buildTransaction(fields)], payees)).toEqual([]);
 });

@@ -20,6 +20,23 @@ export function groupPayees(payees: readonly Payee[]) {
   };
 }
 
+/**
+ * The latest successful recharge of each unsaved number or prepaid meter. A bill is paid once, and
+ * a sale on credit is a customer's, so neither is offered. `transactions` are newest first.
+ */
+export function listRepeatablePayments(
+  transactions: readonly Transaction[],
+  payees: readonly Payee[]
+): Transaction[] {
+  return transactions
+    .filter(({ status, customerId }) => status === 'success' && customerId === null)
+    .filter(({ kind, meterTokens }) => kind === 'recharge' || meterTokens.length > 0)
+    .filter((payment) => !findPayee(payees, payment))
+    .filter(
+      (payment, _, payments) => payments.find(({ target }) => target === payment.target) === payment
+    );
+}
+
 /** A number is the same payee on any operator. A bill identifier is unique only per biller. */
 export function findPayee(
   payees: readonly Payee[],

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchBillers, fetchOperators } from '@/api/payments';
+import { billerListSchema, operatorListSchema } from '@domain/contracts/paymentCatalog';
 import { MINUTE_MS } from '@domain/duration';
+import { useOfflinePersister } from '../useOfflinePersister';
 
 export const CATALOG_QUERY_KEY = ['catalog'];
 
@@ -11,6 +13,7 @@ export function useOperators() {
   return useQuery({
     queryKey: [...CATALOG_QUERY_KEY, 'operators'],
     queryFn: fetchOperators,
+    persister: useOfflinePersister(operatorListSchema.shape.items),
     ...CACHE_OPTIONS,
   });
 }
@@ -19,6 +22,7 @@ export function useBillers() {
   return useQuery({
     queryKey: [...CATALOG_QUERY_KEY, 'billers'],
     queryFn: fetchBillers,
+    persister: useOfflinePersister(billerListSchema.shape.items),
     ...CACHE_OPTIONS,
   });
 }

@@ -1,12 +1,17 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createPayee, deletePayee, fetchPayees, updatePayee } from '@/api/payees';
 import { WALLET_QUERY_KEY } from '@/api/queryKeys';
-import type { Payee, SavePayeeRequest } from '@domain/contracts/payees';
+import { type Payee, payeeListSchema, type SavePayeeRequest } from '@domain/contracts/payees';
+import { useOfflinePersister } from '../useOfflinePersister';
 
 const PAYEES_QUERY_KEY = [...WALLET_QUERY_KEY, 'payees'];
 
 export function usePayees() {
-  return useQuery({ queryKey: PAYEES_QUERY_KEY, queryFn: fetchPayees });
+  return useQuery({
+    queryKey: PAYEES_QUERY_KEY,
+    queryFn: fetchPayees,
+    persister: useOfflinePersister(payeeListSchema.shape.items),
+  });
 }
 
 export function usePayeeChanges() {

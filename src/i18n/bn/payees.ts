@@ -20,5 +20,6 @@ export const payees: typeof english = {
   saved: '{{name}} নামে সেভ হয়েছে',
   remove: 'সরিয়ে দিন',
   removed: '{{name}} সরানো হয়েছে',
-  status: { pending: 'পেমেন্ট প্রক্রিয়াধীন', paid: 'এ মাসে দেওয়া হয়েছে', unpaid: 'এ মাসে দেওয়া হয়নি' },
+  thisMonth: 'এ মাসে',
+  status: { pending: 'প্রক্রিয়াধীন', paid: 'পরিশোধিত', unpaid: 'দেওয়া হয়নি' },
 };

@@ -9,7 +9,6 @@ export const payments: typeof english = {
     'আপনার আগের {{amount}} পেমেন্টটি যাচাই করা হচ্ছে। ফল জানার পর আবার পেমেন্ট করতে পারবেন।',
   recharge: {
     title: 'মোবাইল রিচার্জ',
-    recipient: 'কার জন্য?',
     number: 'মোবাইল নম্বর',
     operator: 'অপারেটর',
     operatorRequired: 'এই নম্বরের অপারেটর বেছে নিন।',
@@ -52,12 +51,28 @@ export const payments: typeof english = {
     overdue: 'সময় পেরিয়েছে',
     prepaidNote: 'পেমেন্টের পরপরই টোকেন দেখতে পাবেন। লেনদেনের তালিকাতেও তা থেকে যাবে।',
     paidThisMonth: 'এই অ্যাকাউন্টে {{date}} তারিখে {{amount}} দিয়েছেন।',
+    paidThisMonthTitle: 'এ মাসে দেওয়া হয়েছে',
     lookup: {
-      bill_already_paid: 'আগেই পরিশোধিত',
-      bill_pending: 'পেমেন্ট প্রক্রিয়াধীন',
-      no_bill_due: 'কোনো বিল বাকি নেই',
-      unknown_bill_account: 'গ্রাহক পাওয়া যায়নি',
-      biller_unavailable: 'সাড়া পাওয়া যাচ্ছে না',
+      bill_already_paid: {
+        title: 'আগেই পরিশোধিত',
+        message: 'প্রতিষ্ঠানটি এই বিলের টাকা পেয়ে গেছে। আর কিছু দিতে হবে না।',
+      },
+      bill_pending: {
+        title: 'পেমেন্ট প্রক্রিয়াধীন',
+        message: 'বিলটি আপনি দিয়েছেন, এখন নিশ্চিত হওয়ার অপেক্ষায় আছে। আবার দেবেন না।',
+      },
+      no_bill_due: {
+        title: 'কোনো বিল বাকি নেই',
+        message: 'এই অ্যাকাউন্টে অপরিশোধিত কোনো বিল পাওয়া যায়নি।',
+      },
+      unknown_bill_account: {
+        title: 'গ্রাহক পাওয়া যায়নি',
+        message: 'বিলের কাগজের সঙ্গে নম্বর ও প্রতিষ্ঠানের নাম মিলিয়ে নিন।',
+      },
+      biller_unavailable: {
+        title: 'সাড়া পাওয়া যাচ্ছে না',
+        message: 'প্রতিষ্ঠানটির সার্ভার এখন উত্তর দিচ্ছে না। কিছুক্ষণ পরে চেষ্টা করুন।',
+      },
     },
   },
   credit: {
@@ -142,7 +157,7 @@ export const payments: typeof english = {
     shareReceipt: 'রসিদ পাঠান',
     newRecharge: 'নতুন রিচার্জ',
     tryAgain: 'আবার চেষ্টা',
-    reopenCheckout: 'পেমেন্টের পাতায় ফিরুন',
+    reopenCheckout: 'টাকা দেওয়ার পাতা আবার খুলুন',
     resumePayment: 'আগের পেমেন্টে ফিরুন',
   },
   tokens: {

@@ -19,5 +19,6 @@ export const payees = {
   saved: 'Saved as {{name}}',
   remove: 'Remove',
   removed: '{{name}} removed',
-  status: { pending: 'Payment pending', paid: 'Paid this month', unpaid: 'Not paid this month' },
+  thisMonth: 'This month',
+  status: { pending: 'Pending', paid: 'Paid', unpaid: 'Not paid' },
 };

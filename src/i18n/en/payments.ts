@@ -7,7 +7,6 @@ export const payments = {
     'Checking your last payment of {{amount}}. You can pay again once it is known.',
   recharge: {
     title: 'Recharge',
-    recipient: 'Who is it for?',
     number: 'Mobile number',
     operator: 'Operator',
     operatorRequired: 'Choose the operator of this number.',
@@ -50,12 +49,28 @@ export const payments = {
     overdue: 'Overdue',
     prepaidNote: 'Your token appears right after you pay, and stays in History.',
     paidThisMonth: 'You paid {{amount}} to this account on {{date}}.',
+    paidThisMonthTitle: 'Paid this month',
     lookup: {
-      bill_already_paid: 'Already paid',
-      bill_pending: 'Payment pending',
-      no_bill_due: 'No bill due',
-      unknown_bill_account: 'Account not found',
-      biller_unavailable: 'Biller unavailable',
+      bill_already_paid: {
+        title: 'Already paid',
+        message: 'The biller has received this bill. There is nothing more to pay.',
+      },
+      bill_pending: {
+        title: 'Payment pending',
+        message: 'You have paid this bill and it is being confirmed. Do not pay it again.',
+      },
+      no_bill_due: {
+        title: 'No bill due',
+        message: 'The biller has no unpaid bill for this account.',
+      },
+      unknown_bill_account: {
+        title: 'Account not found',
+        message: 'Check the number against your bill, and that this is the right biller.',
+      },
+      biller_unavailable: {
+        title: 'Biller unavailable',
+        message: 'The biller is not answering right now. Try again in a while.',
+      },
     },
   },
   credit: {
@@ -147,7 +162,7 @@ export const payments = {
     shareReceipt: 'Share receipt',
     newRecharge: 'New recharge',
     tryAgain: 'Try again',
-    reopenCheckout: 'Back to checkout',
+    reopenCheckout: 'Reopen checkout',
     resumePayment: 'Back to your payment',
   },
   tokens: {

@@ -16,6 +16,7 @@ export interface RechargePrefill extends PaymentPrefill {
 export interface BillPrefill extends PaymentPrefill {
   biller: string;
   account?: string;
+  month?: string;
 }
 
 export interface ResultParams {

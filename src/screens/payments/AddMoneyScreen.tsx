@@ -6,7 +6,7 @@ import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
 import { AmountFields } from '@/components/payments/form/AmountFields';
 import { toAmountFieldText } from '@/components/payments/form/paymentFields';
 import { PaymentScreen } from '@/components/payments/form/PaymentScreen';
-import { Banner, Card } from '@/components/ui';
+import { Banner, Card, Text } from '@/components/ui';
 import { useNewPaymentBlock } from '@/hooks/payments/useNewPaymentBlock';
 import { useTopup } from '@/hooks/payments/useTopup';
 import { useRequestForm } from '@/hooks/useRequestForm';
@@ -15,7 +15,7 @@ import type { StackScreenProps } from '@/navigation/types';
 import { createAmountFieldSchema } from '@/utils/amountFieldSchema';
 import { TOPUP_RANGE } from '@domain/payments/limits';
 
-const PRESETS_IN_TAKA = [100, 200, 500, 1000, 2000, 5000, 10_000, 25_000];
+const PRESETS_IN_TAKA = [100, 500, 1000, 2000, 5000, 10_000];
 
 const topupFormSchema = z.object({ amount: createAmountFieldSchema(TOPUP_RANGE) });
 
@@ -55,16 +55,15 @@ export function AddMoneyScreen({ navigation, route }: StackScreenProps<'AddMoney
           <AmountFields
             range={TOPUP_RANGE}
             presetsInTaka={PRESETS_IN_TAKA}
+            presetColumnCount={3}
             autoFocus={initialAmount === undefined}
             onSubmit={submitForm}
           />
         </Card>
         <Banner message={t('payments.addMoney.note')} />
-        <Banner
-          tone="green"
-          icon="shield-checkmark-outline"
-          message={t('payments.addMoney.checkoutNote')}
-        />
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('payments.addMoney.checkoutNote')}
+        </Text>
       </PaymentScreen>
     </FormProvider>
   );

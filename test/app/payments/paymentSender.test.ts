@@ -61,6 +61,8 @@ it('has the key on disk when the request starts', async () => {
 
 it('sends nothing if the key cannot be saved', async () => {
   const { backend, sendOrder, sendPayment } = await setUpSender();
+  // redux-persist logs each failed write.
+  vi.spyOn(console, 'error').mockReturnValue();
   vi.spyOn(backend, 'setItem').mockRejectedValue(new Error('database or disk is full'));
 
   expect(await sendPayment()).toEqual({ status: 'unsent', reason: 'storageFailed' });

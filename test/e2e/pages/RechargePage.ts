@@ -4,10 +4,12 @@ import { PaymentFormPage } from './PaymentFormPage';
 export class RechargePage extends PaymentFormPage {
   readonly numberField;
   readonly contactsButton;
+  readonly operatorButton;
 
   constructor(phone: Phone) {
     super(phone);
     this.numberField = this.getField(phone.t('payments.recharge.number'));
+    this.operatorButton = phone.getButton(new RegExp(`^${phone.t('payments.recharge.operator')},`));
     this.contactsButton = phone.getButton(phone.t('payments.recharge.pickContact'));
   }
 

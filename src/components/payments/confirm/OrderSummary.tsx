@@ -79,7 +79,8 @@ const useStyles = createStyles(({ tones, spacing, radii }) => ({
   summary: { gap: 2 },
   amountBox: { overflow: 'hidden', marginBottom: spacing.sm, borderRadius: radii.panel },
   amount: {
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.md,
     backgroundColor: tones.green.tint,
   },

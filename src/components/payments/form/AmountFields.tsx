@@ -10,12 +10,20 @@ import { parseOptionalAmount, toAmountFieldText } from './paymentFields';
 interface AmountFieldsProps {
   range: AmountRange;
   presetsInTaka: readonly number[];
+  /** Defaults to a single row. */
+  presetColumnCount?: number;
   autoFocus?: boolean;
   onSubmit: () => unknown;
 }
 
 /** The `amount` field of the surrounding form, with its presets. */
-export function AmountFields({ range, presetsInTaka, autoFocus, onSubmit }: AmountFieldsProps) {
+export function AmountFields({
+  range,
+  presetsInTaka,
+  presetColumnCount = presetsInTaka.length,
+  autoFocus,
+  onSubmit,
+}: AmountFieldsProps) {
   const { t } = useTranslation();
   const { formatTaka } = useFormatters();
   const language = useLanguage();
@@ -48,7 +56,7 @@ export function AmountFields({ range, presetsInTaka, autoFocus, onSubmit }: Amou
       />
       <ChoiceGrid
         label={t('payments.presetAmounts')}
-        columnCount={4}
+        columnCount={presetColumnCount}
         options={presets.map((amount) => ({ value: amount, label: formatTaka(amount) }))}
         value={parseOptionalAmount(amountInput)}
         onChange={selectPreset}

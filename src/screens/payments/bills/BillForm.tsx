@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PayeeDraft } from '@/components/payees/PayeeForm';
 import { PayeeSheet } from '@/components/payees/PayeeSheet';
@@ -35,6 +35,7 @@ export function BillForm({ biller, prefill }: BillFormProps) {
   );
   const { bill } = lookup;
   const needsLookup = biller.fetchSupported && !bill;
+  const isCreditSale = useWatch({ control: form.control, name: 'customer' }) !== null;
   const paymentThisMonth = findPaymentThisMonth(biller, payee);
 
   const submitLabel = bill
@@ -67,7 +68,7 @@ export function BillForm({ biller, prefill }: BillFormProps) {
         {paymentThisMonth && (
           <Banner
             tone="green"
-            title={t('payees.status.paid')}
+            title={t('payments.bill.paidThisMonthTitle')}
             message={t('payments.bill.paidThisMonth', {
               amount: formatTaka(paymentThisMonth.amount),
               date: formatShortDate(toDhakaDate(paymentThisMonth.at)),
@@ -84,7 +85,12 @@ export function BillForm({ biller, prefill }: BillFormProps) {
         {biller.prepaid && (
           <Banner icon="keypad-outline" message={t('payments.bill.prepaidNote')} />
         )}
-        <CreditSaleCard suggestedCustomerId={prefill.customerId} recipient={{ name: bill?.name }} />
+        {(!needsLookup || isCreditSale) && (
+          <CreditSaleCard
+            suggestedCustomerId={prefill.customerId}
+            recipient={{ name: bill?.name }}
+          />
+        )}
         <PayeeSheet draft={payeeDraft} onClose={() => setPayeeDraft(null)} />
         {formOverlays}
       </PaymentScreen>

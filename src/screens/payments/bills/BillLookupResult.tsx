@@ -30,8 +30,8 @@ export function BillLookupResult({ lookup, today }: BillLookupResultProps) {
   return (
     <Banner
       tone={answer.tone}
-      title={t(`payments.bill.lookup.${answer.code}`)}
-      message={t(`errors.codes.${answer.code}`)}
+      title={t(`payments.bill.lookup.${answer.code}.title`)}
+      message={t(`payments.bill.lookup.${answer.code}.message`)}
     />
   );
 }

@@ -28,7 +28,7 @@ export function useBillForm(biller: Biller, prefill: BillPrefill) {
     defaultValues: {
       ...NO_CREDIT_SALE,
       account: prefill.account ?? '',
-      month: getDefaultBillMonth(biller, today),
+      month: prefill.month ?? getDefaultBillMonth(biller, today),
       amount: toAmountFieldText(prefill.amount, language),
     },
   });

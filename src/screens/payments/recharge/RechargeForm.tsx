@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { AmountFields } from '@/components/payments/form/AmountFields';
 import { CreditSaleCard } from '@/components/payments/form/CreditSaleCard';
-import { OperatorGrid } from '@/components/payments/form/OperatorGrid';
+import { OperatorField } from '@/components/payments/form/OperatorField';
 import {
   createRechargeSchema,
   NO_CREDIT_SALE,
@@ -14,7 +15,7 @@ import {
 } from '@/components/payments/form/paymentFields';
 import { PaymentScreen } from '@/components/payments/form/PaymentScreen';
 import { useConfirmSheet } from '@/components/payments/form/useConfirmSheet';
-import { Badge, Card } from '@/components/ui';
+import { Card } from '@/components/ui';
 import { useDeferredAction } from '@/hooks/payments/useDeferredAction';
 import { useRecipient } from '@/hooks/payments/useRecipient';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -23,7 +24,7 @@ import type { Operator } from '@domain/contracts/paymentCatalog';
 import { type AmountRange, getRechargeRange, RECHARGE_RANGE } from '@domain/payments/limits';
 import { RecipientField } from './RecipientField';
 
-const PRESETS_IN_TAKA = [20, 30, 50, 100, 200, 300, 500, 1000];
+const PRESETS_IN_TAKA = [20, 50, 100, 200, 500];
 
 interface RechargeFormProps {
   operators: readonly Operator[];
@@ -50,8 +51,8 @@ export function RechargeForm({ operators, prefill }: RechargeFormProps) {
   const { openConfirmSheet, formOverlays } = useConfirmSheet(dirtyFields.phone === true);
 
   const submitForm = form.handleSubmit((values) => {
-    // Focusing the number scrolls the operator's error into view.
-    if (!operator) return form.setFocus('phone');
+    // The keyboard may be covering the operator options and their error.
+    if (!operator) return Keyboard.dismiss();
     openConfirmSheet({
       kind: 'recharge',
       target: values.phone,
@@ -74,14 +75,11 @@ export function RechargeForm({ operators, prefill }: RechargeFormProps) {
         title={t('payments.recharge.title')}
         submitAction={{ label: t('common.continue'), busy: isWaiting, onPress: requestSubmit }}
       >
-        <Card
-          title={t('payments.recharge.recipient')}
-          trailing={<Badge tone="blue" label={t('payments.recharge.prepaid')} />}
-        >
+        <Card>
           <RecipientField recipient={recipient} autoFocus={!prefill.phone} />
-          <OperatorGrid
+          <OperatorField
             operators={operators}
-            value={operator?.code}
+            value={operator}
             isRequired={phone !== null && !recipient.isOperatorPending}
             onChange={recipient.selectOperator}
           />

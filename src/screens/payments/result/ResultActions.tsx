@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { type Action, Button, useToast } from '@/components/ui';
+import { Button, useToast } from '@/components/ui';
 import { useShareReceipt } from '@/hooks/documents/useShareReceipt';
 import { useTopup } from '@/hooks/payments/useTopup';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -53,11 +53,11 @@ export function ResultActions({ transaction, checkoutUrl }: ResultActionsProps) 
     }
   }
 
-  const actions: Record<ResultAction, Omit<Action, 'label'>> = {
-    shareReceipt: { icon: 'share-social-outline', onPress: () => shareReceipt(transaction) },
-    newRecharge: { icon: 'add', onPress: () => navigation.replace('Recharge') },
-    tryAgain: { icon: 'refresh-outline', onPress: reopenForm },
-    reopenCheckout: { icon: 'open-outline', onPress: reopenCheckout },
+  const pressHandlers: Record<ResultAction, () => unknown> = {
+    shareReceipt: () => shareReceipt(transaction),
+    newRecharge: () => navigation.replace('Recharge'),
+    tryAgain: reopenForm,
+    reopenCheckout,
   };
 
   return (
@@ -66,9 +66,10 @@ export function ResultActions({ transaction, checkoutUrl }: ResultActionsProps) 
         {listResultActions(transaction, checkoutUrl !== undefined).map((name) => (
           <Button
             key={name}
-            {...actions[name]}
+
             variant="outline"
             label={t(`payments.result.${name}`)}
+            onPress={pressHandlers[name]}
             style={styles.action}
           />
         ))}

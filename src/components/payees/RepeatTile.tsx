@@ -1,37 +1,33 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Text, Touchable } from '@/components/ui';
-import { usePayPayee } from '@/hooks/payments/useRepeatPayment';
-import { useFormatters } from '@/i18n/useFormatters';
-import { useLanguage } from '@/i18n/useLanguage';
+import { Text, Touchable } from '@/components/ui';
 import { createStyles } from '@/theme/createStyles';
-import type { Payee } from '@domain/contracts/payees';
 
-interface SavedNumberTileProps {
-  payee: Payee;
+interface RepeatTileProps {
+  leading: ReactNode;
+  name: string;
+  detail: string;
+  onPress: () => void;
 }
 
-export function SavedNumberTile({ payee }: SavedNumberTileProps) {
+export function RepeatTile({ leading, name, detail, onPress }: RepeatTileProps) {
   const { t } = useTranslation();
-  const { formatTaka } = useFormatters();
-  const language = useLanguage();
   const styles = useStyles();
-  const payPayee = usePayPayee();
-  const { id, nickname, lastPayment, operatorOrBillerName } = payee;
 
   return (
     <Touchable
-      aria-label={t('payees.rechargeLabel', { name: nickname })}
-      onPress={() => payPayee(payee)}
+      aria-label={t('payees.rechargeLabel', { name })}
+      onPress={onPress}
       style={styles.tile}
     >
-      <Avatar name={nickname} seed={id} />
+      {leading}
       <View style={styles.description}>
         <Text variant="row" numberOfLines={1}>
-          {nickname}
+          {name}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {lastPayment ? formatTaka(lastPayment.amount) : operatorOrBillerName[language]}
+          {detail}
         </Text>
       </View>
     </Touchable>
@@ -44,7 +40,7 @@ const useStyles = createStyles(({ colors, spacing, radii, borders }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     minWidth: 128,
-    maxWidth: 200,
+    maxWidth: 220,
     paddingVertical: spacing.panelVertical,
     paddingHorizontal: spacing.panelHorizontal,
     borderRadius: radii.card,
