@@ -5,7 +5,7 @@ import { setUpTestServer } from '@test/support/setUpTestServer';
 import { Simulation } from './Simulation';
 
 const STEP_COUNT = 120;
-const DEFAULT_SEED_COUNT = 10;
+const DEFAULT_SEED_COUNT = 12;
 /** Half an hour before midnight in Dhaka, so that most runs cross into the next day. */
 const START_TIME_MS = Date.parse('2026-02-28T17:30:00Z');
 

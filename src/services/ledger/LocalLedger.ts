@@ -29,6 +29,7 @@ export class LocalLedger {
   readonly getDeviceTime: () => number;
   /** Emits after the records or the queue changed. */
   readonly changes = createEmitter();
+  readonly statusChanges = createEmitter();
   /** Emits after a write, and after a damaged copy was replaced. */
   readonly syncRequests = createEmitter();
   private committedState: SyncState | null = null;
@@ -87,8 +88,9 @@ export class LocalLedger {
         const answeredCount =
           pending.map(getChangeKey).indexOf(state.lastAnsweredChangeKey ?? '') + 1;
         await estimateBalances(executor, pending.slice(answeredCount));
+      } else if (this.syncState.isRestoring) {
+        await buildSummaries(executor);
       } else {
-        if (this.syncState.isRestoring) await buildSummaries(executor);
         await refreshStaleDues(executor);
       }
       await writeSyncState(executor, state);

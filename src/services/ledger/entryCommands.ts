@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@domain/dates';
 import { hasSameContent } from '@domain/ledger/conflicts';
 import { isFutureDate, matchesSaleAmount } from '@domain/ledger/entryRules';
 import { MAX_ENTRIES_PER_ACCOUNT } from '@domain/ledger/limits';
@@ -15,6 +16,12 @@ export interface EntryDeletion {
   replacement: StoredEntry;
 }
 
+interface CommitOptions {
+  /** The rejected change that the entry replaces. */
+  resolvedId?: string;
+  previousDate?: CalendarDate;
+}
+
 async function assertCanAddEntry(executor: LedgerExecutor, id: string): Promise<void> {
   if (await isRecordDeleted(executor, id)) throw new LedgerError('record_deleted');
   const { entryCount } = await getTotals(executor);
@@ -28,15 +35,19 @@ async function assertCustomerExists(executor: LedgerExecutor, customerId: string
 }
 
 export function createEntryCommands(local: LocalLedger, createId: () => string) {
-  async function commitEntry(executor: LedgerExecutor, input: EntryInput, resolvedId = input.id) {
+  async function commitEntry(
+    executor: LedgerExecutor,
+    input: EntryInput,
+    { resolvedId = input.id, previousDate }: CommitOptions = {}
+  ) {
     const nowMs = local.getServerTime();
     const stored = await findEntry(executor, input.id);
     const change = buildEntryChange(input, stored, nowMs);
 
     await assertCustomerExists(executor, input.customerId);
     if (!stored) await assertCanAddEntry(executor, input.id);
-    // A slow clock must not block the edit of an entry that already has this date.
-    if (input.date !== stored?.date && isFutureDate(input.date, nowMs)) {
+    // A slow clock must not block the edit or Undo of an entry that already had this date.
+    if (input.date !== (stored?.date ?? previousDate) && isFutureDate(input.date, nowMs)) {
       throw new LedgerError('future_date');
     }
     if (stored?.transactionId && !matchesSaleAmount(input, stored.amount)) {
@@ -66,7 +77,9 @@ export function createEntryCommands(local: LocalLedger, createId: () => string) 
       }),
 
     undoEntryDeletion: ({ replacement }: EntryDeletion) =>
-      local.database.runTask((executor) => commitEntry(executor, replacement)),
+      local.database.runTask((executor) =>
+        commitEntry(executor, replacement, { previousDate: replacement.date })
+      ),
 
     /** Saves a rejected entry again with `corrections`. A new `customerId` moves it. */
     resubmitRejectedEntry: (id: string, corrections: Partial<Omit<EntryInput, 'id'>>) =>
@@ -77,7 +90,7 @@ export function createEntryCommands(local: LocalLedger, createId: () => string) 
         // The server may hold the old id, and its link, under a customer that is deleted.
         const entryId = (await findEntry(executor, id)) ? id : createId();
         const input = { ...rejected, ...corrections, id: entryId, transactionId: null };
-        await commitEntry(executor, input, id);
+        await commitEntry(executor, input, { resolvedId: id });
       }),
   };
 }

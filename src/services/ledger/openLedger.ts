@@ -6,7 +6,6 @@ import type { SyncRequestOptions } from '@/api/ledger';
 import { deleteLedgerCopy } from '@/storage/ledger/LedgerDatabase';
 import { createOfflineCache } from '@/storage/ledger/offlineCache';
 import { getRecordIds } from '@/store/ledgerQueueSlice';
-import { createEmitter } from '@/utils/createEmitter';
 import { createCustomerCommands } from './customerCommands';
 import { createEntryCommands } from './entryCommands';
 import { createLedgerReads } from './ledgerReads';
@@ -24,7 +23,7 @@ export interface LedgerOptions extends LocalLedgerOptions {
 }
 
 function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptions) {
-  const statusChanges = createEmitter();
+  const { statusChanges } = local;
   const scheduler = new SyncScheduler(
     (options) =>
       runSync(local, async (request) => {

@@ -116,7 +116,10 @@ export function storeSyncResponse(local: LocalLedger, received: SyncExchange): P
     } finally {
       const recordCount =
         batch.changes.length + response.customers.length + response.entries.length;
-      if (recordCount > 0 || state.isRestoring) local.changes.emit();
+      const completesRestore = state.isRestoring && !response.hasMore;
+      // Packed pages are announced once, at the end: a read restarted for each would never finish.
+      if (recordCount > 0 || completesRestore) local.changes.emit();
+      else local.statusChanges.emit();
     }
   });
 }

@@ -10,8 +10,8 @@ const CONNECTION_PRAGMAS = [
   'pragma locking_mode = exclusive',
   'pragma journal_size_limit = 0',
   'pragma temp_store = memory',
-  // Negative values are in KiB.
-  'pragma cache_size = -16384',
+  // In KiB. It holds 100,000 entries while their indexes are built; smaller ledgers use less.
+  'pragma cache_size = -32768',
 ];
 
 export type DatabaseTask<Result> = (executor: LedgerExecutor) => Promise<Result>;

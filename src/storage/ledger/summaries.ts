@@ -33,12 +33,15 @@ function buildAdjustment(row: 'new' | 'old'): string {
       entry_count = entry_count + excluded.entry_count;`;
 }
 
-const INDEXES = [
-  'create unique index entries_id_index on entries (id)',
-  'create index entries_date_index on entries (date, created_at, id, type, amount)',
+const PARTIAL_INDEXES = [
   `create index entries_transaction_index on entries (transaction_id)
     where transaction_id is not null`,
   'create index customers_stale_index on customers (id) where has_stale_dues',
+];
+
+const FULL_INDEXES = [
+  'create unique index entries_id_index on entries (id)',
+  'create index entries_date_index on entries (date, created_at, id, type, amount)',
 ];
 
 const TRIGGERS = [
@@ -100,5 +103,13 @@ export function refreshStaleDues(executor: LedgerExecutor): Promise<void> {
 
 /** Runs once, when the restore is complete. */
 export function buildSummaries(executor: LedgerExecutor): Promise<void> {
-  return runStatements(executor, [...INDEXES, SUM_CUSTOMER_ENTRIES, SUM_DAILY_TOTALS, ...TRIGGERS]);
+  // The full indexes come after the other scans, because they push the table out of the page cache.
+  return runStatements(executor, [
+    ...PARTIAL_INDEXES,
+    SUM_CUSTOMER_ENTRIES,
+    ...REFRESH_STALE_DUES,
+    ...FULL_INDEXES,
+    SUM_DAILY_TOTALS,
+    ...TRIGGERS,
+  ]);
 }

@@ -85,6 +85,16 @@ test('Undo restores an entry at its position, once, under a new id', async () =>
   expect(await ledger.findEntry(entry.id)).toBeNull();
 });
 
+test("Undo works when the phone's clock is behind the entry's date", async () => {
+  const { phone, ledger, customer } = await openPhoneWithCustomer();
+  const entry = await addEntry(phone, customer, 100);
+  phone.getDeviceTime = () => Date.parse('2020-01-01');
+
+  await ledger.undoEntryDeletion(await ledger.deleteEntry(entry.id));
+
+  expect(await getBalance(phone, customer)).toBe(100);
+});
+
 test('a deleted entry cannot be saved again', async () => {
   const { phone, ledger, customer } = await openPhoneWithCustomer();
   const entry = await addEntry(phone, customer, 100);

@@ -81,6 +81,19 @@ test('the list is right after the first page', async () => {
   expect((await ledger.getTotals()).receivable).toBe((await readServerTotals()).receivable);
 });
 
+test('each page reports progress, and only the first and the last restart reads', async () => {
+  const { ledger } = await startNewPhone(account);
+  const progressValues = new Set();
+  const onChange = vi.fn();
+  ledger.subscribeToStatus(() => progressValues.add(ledger.getStatus().restoreProgress));
+  ledger.subscribeToChanges(onChange);
+
+  await ledger.syncNow();
+
+  expect(progressValues.size).toBe(5);
+  expect(onChange).toHaveBeenCalledTimes(2);
+});
+
 test('running balances wait for the end of the restore', async () => {
   const phone = await startRestore(2);
 
