@@ -67,6 +67,14 @@ describe('dates', () => {
   it('formats a one-day range as a single date', () => {
     expect(english.formatDateRange({ from: TODAY, to: TODAY }, TODAY)).toBe('10 Aug');
   });
+
+  it.each([
+    ['2026-08-01', '2026-08-09', '1 Aug – 9 Aug'],
+    ['2025-12-01', '2025-12-31', '1 Dec – 31 Dec 2025'],
+    ['2025-12-01', '2026-08-09', '1 Dec 2025 – 9 Aug 2026'],
+  ])('formats the range %s to %s as %s', (from, to, expected) => {
+    expect(english.formatDateRange({ from, to }, TODAY)).toBe(expected);
+  });
 });
 
 describe('numbers', () => {

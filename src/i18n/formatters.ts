@@ -52,7 +52,11 @@ export function createFormatters(language: Language) {
 
   function formatDateRange({ from, to }: DateRange, today = getToday()): string {
     if (from === to) return formatShortDate(from, today);
-    return `${formatShortDate(from, today)} – ${formatShortDate(to, today)}`;
+    if (!moment.utc(from).isSame(moment.utc(to), 'year')) {
+      return `${formatMediumDate(from)} – ${formatMediumDate(to)}`;
+    }
+    // Within one year, only the end carries the year.
+    return `${formatShortDate(from, to)} – ${formatShortDate(to, today)}`;
   }
 
   function formatTime(instant: Instant): string {

@@ -1,7 +1,33 @@
 import type { Locator } from '@playwright/test';
 import { openCollectFromHome } from '@test/e2e/pages/CollectPage';
-import { openReportsTab } from '@test/e2e/pages/ReportsPage';
+import { openReportsTab, ReportsPage } from '@test/e2e/pages/ReportsPage';
+import { openSyncedCustomer, seedCustomer } from '@test/e2e/support/ledgerScenarios';
+import { getDateDaysAgo } from '@test/e2e/support/reportScenarios';
+import { getSuccessBody } from '@test/support/apiClient';
 import { expect, test } from './support/fixtures';
+
+const STATEMENT_TEXTS = {
+  en: {
+    name: 'Lakshmi Rani Das',
+    shopName: 'Bismillah Store',
+    paymentInstructions: 'Mobile wallet 01712-345678',
+    notes: [
+      'Rice 5 kg',
+      null,
+      'Soybean oil 2 litres, lentils 1 kg, a dozen eggs, salt, turmeric and two bars of soap',
+    ],
+  },
+  bn: {
+    name: 'লক্ষ্মী রানী দাস',
+    shopName: 'বিসমিল্লাহ স্টোর',
+    paymentInstructions: 'মোবাইল ওয়ালেট ০১৭১২-৩৪৫৬৭৮',
+    notes: [
+      'চাল ৫ কেজি',
+      null,
+      'সয়াবিন তেল ২ লিটার, মসুর ডাল ১ কেজি, এক ডজন ডিম, লবণ, হলুদের গুঁড়া আর দুটি সাবান',
+    ],
+  },
+};
 
 const scrollToTop = (locator: Locator) => locator.evaluate((element) => element.scrollIntoView());
 
@@ -65,23 +91,60 @@ test('collect and statement', async ({ phone, grocer, captureScreen }) => {
   await captureScreen('reports-statement');
 });
 
-test('statement document', async ({ phone, grocer }, { project }) => {
-  const { page, t } = phone;
-  await phone.openApp(grocer);
-  const reports = await openReportsTab(phone);
-  await reports.getFigure('reports.khata.receivable').click();
-  await page.getByTestId('due-list').getByRole('button').first().click();
+test('statement of several pages', async ({ phone, account }, { project }) => {
+  const { t, environment } = phone;
+  const { name, notes, ...shopDetails } = STATEMENT_TEXTS[environment.language];
+  await getSuccessBody(account.api.patch('/account', shopDetails));
+  const entries = Array.from({ length: 70 }, (_, index) => ({
+    date: getDateDaysAgo(2 * (70 - index)),
+    ...(index % 8 === 7
+      ? { type: 'payment', amount: 3000_00 }
+      : { amount: 120_00 + ((index * 137_50) % 900_00), note: notes[index % notes.length] }),
+  }));
+  await seedCustomer(account, { name, phone: '+8801812345678' }, entries);
+  await openSyncedCustomer(phone, account, name);
+
   await phone.getButton(t('ledger.customer.statement')).click();
-  await reports.choosePeriod('allTime');
+  await new ReportsPage(phone).choosePeriod('allTime');
+  await phone.getText(t('statements.entryCount', { count: entries.length })).waitFor();
   await phone.getButton(t('statements.share')).click();
   const { html } = await phone.takeOutput();
 
-  const printPage = await page.context().newPage();
+  const printPage = await phone.page.context().newPage();
   await printPage.setContent(html);
   await printPage.pdf({
     path: `screenshots/${project.name}/statement.pdf`,
     preferCSSPageSize: true,
   });
+});
+
+test('restore, a long name and large amounts', async ({ phone, account, captureScreen }) => {
+  const name = 'Mohammad Abdur Rahman Chowdhury Al-Mahmud Siddiqui Talukdar';
+  await seedCustomer(
+    account,
+    { name, phone: '+8801812345678', promisedDate: getDateDaysAgo(-40) },
+    [
+      { amount: 1_00_00_000_00, date: getDateDaysAgo(70) },
+      { amount: 1_00_00_000_00 },
+      { amount: 12_34_567_89, type: 'payment' },
+    ]
+  );
+  await phone.openApp(account, { switches: { isOffline: true } });
+  const reports = await openReportsTab(phone);
+  await reports.chooseSection('khata');
+  await captureScreen('reports-restoring');
+
+  await phone.setSwitches({ isOffline: false });
+  await reports.khataChart.waitFor();
+  await phone.setSwitches({ isOffline: true });
+  await captureScreen('reports-large-offline');
+  await scrollToTop(reports.khataChart);
+  await captureScreen('reports-large-chart');
+
+  await phone.getButton(phone.t('collect.title')).click();
+  await captureScreen('reports-large-collect');
+  await reports.chooseOption('collect.groups.overdue');
+  await captureScreen('reports-empty-collect');
 });
 
 test('payments report', async ({ phone, individual, captureScreen }) => {

@@ -10,7 +10,7 @@ import type { Poisha } from '@domain/money';
 import { createChartLabels } from './chartLabels';
 import { ReportCard } from './ReportCard';
 
-export const CHART_HEIGHT = 190;
+export const CHART_HEIGHT = 200;
 
 interface ChartCardProps<Key extends string> {
   title: string;
@@ -70,7 +70,6 @@ export function ChartCard<Key extends string>({
             width={width}
             height={CHART_HEIGHT}
             barRadius={3}
-            yTickCount={4}
             legend={false}
             formatXLabel={(_date, index) => bucketLabels[index] ?? ''}
             formatYLabel={formatTick}

@@ -8,7 +8,7 @@ import type { KhataReport } from '@/services/reports/khataReport';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/useTheme';
 import { ENTRY_TYPES } from '@domain/contracts/ledger';
-import { subtractPoisha, sumPoisha, toAbsolutePoisha } from '@domain/money';
+import { subtractPoisha, toAbsolutePoisha } from '@domain/money';
 import { ChartCard } from './ChartCard';
 
 interface CreditFlowCardProps {
@@ -17,11 +17,11 @@ interface CreditFlowCardProps {
 
 export function CreditFlowCard({ report }: CreditFlowCardProps) {
   const { t } = useTranslation();
-  const { formatTaka } = useFormatters();
+  const { formatTaka, formatDateRange } = useFormatters();
   const { tones } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { chartRange, chartBuckets } = report;
+  const { range, periodTotals, chartRange, chartBuckets } = report;
   if (chartBuckets.every(({ entryCount }) => entryCount === 0)) return null;
 
   const series = ENTRY_TYPES.map((key) => ({
@@ -29,9 +29,9 @@ export function CreditFlowCard({ report }: CreditFlowCardProps) {
     label: t(`reports.khata.${key}`),
     tone: ENTRY_TONES[key],
   }));
-  const netCredit = sumPoisha(
-    chartBuckets.map(({ credit, payment }) => subtractPoisha(credit, payment))
-  );
+  const netCredit = subtractPoisha(periodTotals.credit, periodTotals.payment);
+  const netLabel = t(netCredit > 0 ? 'reports.khata.moreGiven' : 'reports.khata.moreCollected');
+  const isChartLonger = chartRange.from < range.from;
 
   return (
     <ChartCard
@@ -55,7 +55,7 @@ export function CreditFlowCard({ report }: CreditFlowCardProps) {
         <>
           <Divider />
           <DetailRow
-            label={t(netCredit > 0 ? 'reports.khata.moreGiven' : 'reports.khata.moreCollected')}
+            label={isChartLonger ? `${netLabel}, ${formatDateRange(range)}` : netLabel}
             value={formatTaka(toAbsolutePoisha(netCredit))}
             valueColor={ENTRY_TONES[netCredit > 0 ? 'credit' : 'payment']}
           />

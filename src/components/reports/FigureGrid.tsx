@@ -13,7 +13,6 @@ interface FigureGridProps {
   figures: Figure[];
 }
 
-/** Continues the header as the first item of the page, so it scrolls away on a small phone. */
 export function FigureGrid({ figures }: FigureGridProps) {
   const styles = useStyles();
   return (
@@ -51,8 +50,6 @@ const useStyles = createStyles(({ colors, spacing, typography }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    marginTop: -spacing.lg,
-    marginHorizontal: -spacing.pageGutter,
     paddingBottom: spacing.lg,
     paddingHorizontal: spacing.headerGutter,
     backgroundColor: colors.header,

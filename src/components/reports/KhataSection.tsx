@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '@/components/ui';
+import { EmptyState, ErrorState } from '@/components/ui';
 import { useLedger } from '@/hooks/ledger/useLedger';
+import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import { useKhataReport } from '@/hooks/reports/useKhataReports';
 import { useFormatters } from '@/i18n/useFormatters';
 import { ENTRY_TYPES } from '@domain/contracts/ledger';
 import type { CalendarDate, DateRange } from '@domain/dates';
-import { type Figure, FigureGrid } from './FigureGrid';
-import { FirstStepsState } from './FirstStepsState';
+import type { Figure } from './FigureGrid';
 import { KhataReportCards } from './KhataReportCards';
 import { ReportPage } from './ReportPage';
 import { ReportSkeleton } from './ReportSkeleton';
+import { RestoreNotice } from './RestoreGate';
 
 interface KhataSectionProps {
   range: DateRange;
@@ -24,6 +25,7 @@ export function KhataSection({ range, today, periodChips }: KhataSectionProps) {
   const { formatTaka, formatNumber } = useFormatters();
   const navigation = useNavigation();
   const { syncNow } = useLedger();
+  const isRestoring = useLedgerStatus((status) => status.isRestoring);
   const { data: report, isError, refetch } = useKhataReport(range, today);
 
   const figures: Figure[] = [
@@ -44,18 +46,36 @@ export function KhataSection({ range, today, periodChips }: KhataSectionProps) {
     },
   ];
 
+  const isEmpty = report?.ledgerTotals.customerCount === 0;
+  const hasFigures = !isRestoring && !isError && !isEmpty;
+
   function renderContent() {
+    if (isRestoring) return <RestoreNotice />;
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (report?.ledgerTotals.customerCount === 0)
-      return <FirstStepsState title={t('reports.khata.empty')} />;
+    if (isEmpty) {
+      return (
+        <EmptyState
+          icon="book-outline"
+          title={t('reports.khata.empty')}
+          hint={t('reports.khata.emptyHint')}
+          action={{
+            label: t('reports.firstSteps.addCustomer'),
+            onPress: () => navigation.navigate('CustomerForm'),
+          }}
+        />
+      );
+    }
     return (
       <>
-        <FigureGrid figures={figures} />
         {periodChips}
         {report ? <KhataReportCards report={report} /> : <ReportSkeleton />}
       </>
     );
   }
 
-  return <ReportPage onRefresh={syncNow}>{renderContent()}</ReportPage>;
+  return (
+    <ReportPage figures={hasFigures ? figures : null} onRefresh={syncNow}>
+      {renderContent()}
+    </ReportPage>
+  );
 }

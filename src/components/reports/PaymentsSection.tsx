@@ -9,8 +9,8 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { PAYEE_KINDS } from '@domain/contracts/payees';
 import type { DateRange } from '@domain/dates';
 import { ZERO_POISHA } from '@domain/money';
-import { type Figure, FigureGrid } from './FigureGrid';
-import { FirstStepsState } from './FirstStepsState';
+import type { Figure } from './FigureGrid';
+import { NoPaymentsState } from './NoPaymentsState';
 import { PaymentsReportCards } from './PaymentsReportCards';
 import { ReportPage } from './ReportPage';
 import { ReportSkeleton } from './ReportSkeleton';
@@ -55,7 +55,7 @@ export function PaymentsSection({ range, periodChips }: PaymentsSectionProps) {
   const hasFigures = report ? !isEmpty : isOnline && !error;
 
   function renderContent() {
-    if (isEmpty) return <FirstStepsState title={t('reports.payments.empty')} />;
+    if (isEmpty) return <NoPaymentsState />;
     if (report) return <PaymentsReportCards report={report} />;
     if (!isOnline) {
       return (
@@ -75,8 +75,7 @@ export function PaymentsSection({ range, periodChips }: PaymentsSectionProps) {
   }
 
   return (
-    <ReportPage onRefresh={refetch}>
-      {hasFigures && <FigureGrid figures={figures} />}
+    <ReportPage figures={hasFigures ? figures : null} onRefresh={refetch}>
       {periodChips}
       {renderContent()}
     </ReportPage>

@@ -1,24 +1,25 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { useListContentStyle, useRefreshControl } from '@/components/ui';
+import { ScrollView, View } from 'react-native';
+import { OfflineBanner, useListContentStyle, useRefreshControl } from '@/components/ui';
 import { createStyles } from '@/theme/createStyles';
+import { type Figure, FigureGrid } from './FigureGrid';
 
 interface ReportPageProps {
+  figures: Figure[] | null;
   onRefresh: () => unknown;
   children: ReactNode;
 }
 
-/** Each section scrolls and refreshes by itself, under one header that stays mounted. */
-export function ReportPage({ onRefresh, children }: ReportPageProps) {
+/** The figures continue the header but scroll with the page, which leaves a small phone room. */
+export function ReportPage({ figures, onRefresh, children }: ReportPageProps) {
   const styles = useStyles();
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      refreshControl={refreshControl}
-      contentContainerStyle={[contentStyle, styles.content]}
-    >
-      {children}
+    <ScrollView refreshControl={refreshControl}>
+      {figures && <FigureGrid figures={figures} />}
+      <OfflineBanner />
+      <View style={[contentStyle, styles.content]}>{children}</View>
     </ScrollView>
   );
 }

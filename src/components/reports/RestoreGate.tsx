@@ -9,22 +9,31 @@ interface RestoreGateProps {
   children: ReactNode;
 }
 
-/** Replaces a screen's content until every entry is on the phone, since sums would be wrong. */
-export function RestoreGate({ children }: RestoreGateProps) {
+/** Shown until every entry is on the phone, since sums would be wrong before then. */
+export function RestoreNotice() {
   const { t } = useTranslation();
-  const contentStyle = useListContentStyle();
-  const isRestoring = useLedgerStatus((status) => status.isRestoring);
-  if (!isRestoring) return children;
-
   return (
-    <ScrollView contentContainerStyle={contentStyle}>
-      <RestoreProgress />
+    <>
       <EmptyState
         icon="hourglass-outline"
         tone="blue"
         title={t('reports.waiting')}
         hint={t('reports.waitingHint')}
       />
+      <RestoreProgress />
+    </>
+  );
+}
+
+/** Replaces a full-screen list with the notice during a restore. */
+export function RestoreGate({ children }: RestoreGateProps) {
+  const contentStyle = useListContentStyle();
+  const isRestoring = useLedgerStatus((status) => status.isRestoring);
+  if (!isRestoring) return children;
+
+  return (
+    <ScrollView contentContainerStyle={contentStyle}>
+      <RestoreNotice />
     </ScrollView>
   );
 }

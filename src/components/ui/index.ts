@@ -75,6 +75,7 @@ export { useCopyText } from './rows/useCopyText';
 export { Banner } from './states/Banner';
 export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
+export { OfflineBanner } from './states/OfflineBanner';
 export { ProgressBar } from './states/ProgressBar';
 export { Skeleton } from './states/Skeleton';
 export { SkeletonRows } from './states/SkeletonRows';

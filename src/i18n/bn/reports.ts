@@ -31,7 +31,6 @@ export const reports: typeof english = {
     crore: '৳{{value}} কোটি',
   },
   firstSteps: {
-    hint: 'খাতা লিখলে আর পেমেন্ট করলে এখানে রিপোর্ট তৈরি হবে।',
     addCustomer: 'কাস্টমার যোগ করুন',
     addCustomerDetail: 'বাকি ও আদায়ের হিসাব দেখুন',
     recharge: 'মোবাইল রিচার্জ করুন',
@@ -46,10 +45,11 @@ export const reports: typeof english = {
     moreGiven: 'আদায়ের চেয়ে বাকি বেশি',
     moreCollected: 'বাকির চেয়ে আদায় বেশি',
     empty: 'আপনার খাতা এখনো খালি',
+    emptyHint: 'বাকিতে বিক্রি করলে কত দিলেন, কত পেলেন আর কার কাছে পাবেন, তা এখানে দেখাবে।',
   },
   dues: {
     title: 'বাকির তালিকা',
-    subtitle: 'আজ পর্যন্ত, বড় থেকে ছোট',
+    subtitle: 'কত দিনের বাকি, বড় থেকে ছোট',
     largest: 'সবচেয়ে বেশি বাকি',
     byAge: 'বাকি কত দিনের',
     byAgeCaption: 'আজ পর্যন্ত। জমা টাকায় পুরোনো বাকি আগে শোধ হয়।',

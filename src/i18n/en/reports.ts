@@ -29,7 +29,6 @@ export const reports = {
     crore: '৳{{value}} crore',
   },
   firstSteps: {
-    hint: 'Reports fill in as you keep your khata and make payments.',
     addCustomer: 'Add a customer',
     addCustomerDetail: 'See credit, collections and dues',
     recharge: 'Recharge a number',
@@ -44,10 +43,12 @@ export const reports = {
     moreGiven: 'More given than collected',
     moreCollected: 'More collected than given',
     empty: 'Your khata is empty',
+    emptyHint:
+      'If you sell on credit, this shows what you gave, what you collected and who still owes.',
   },
   dues: {
     title: 'Dues',
-    subtitle: 'As of today, largest first',
+    subtitle: 'By age in days, largest first',
     largest: 'Largest dues',
     byAge: 'Dues by age',
     byAgeCaption: 'As of today. Payments clear the oldest credit first.',

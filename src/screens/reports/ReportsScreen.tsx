@@ -4,7 +4,6 @@ import { KhataSection } from '@/components/reports/KhataSection';
 import { PaymentsSection } from '@/components/reports/PaymentsSection';
 import { PeriodChips } from '@/components/reports/PeriodChips';
 import { PeriodSheet } from '@/components/reports/PeriodSheet';
-import { RestoreGate } from '@/components/reports/RestoreGate';
 import { HeaderButton, Screen, SegmentedControl, TabHeader } from '@/components/ui';
 import { useLedgerTotals } from '@/hooks/ledger/useCustomerQueries';
 import { useToday } from '@/hooks/ledger/useToday';
@@ -66,11 +65,10 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>) {
   );
 
   return (
-    <Screen header={header}>
+    // Each section shows the offline banner below its figures.
+    <Screen header={header} offlineMessage={null}>
       {section === 'khata' ? (
-        <RestoreGate>
-          <KhataSection range={range} today={today} periodChips={periodChips} />
-        </RestoreGate>
+        <KhataSection range={range} today={today} periodChips={periodChips} />
       ) : (
         <PaymentsSection range={range} periodChips={periodChips} />
       )}

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeriodFields } from '@/components/reports/PeriodFields';
-import { ReportPage } from '@/components/reports/ReportPage';
-import { RestoreGate } from '@/components/reports/RestoreGate';
+import { RestoreNotice } from '@/components/reports/RestoreGate';
 import { StatementSummaryCard } from '@/components/reports/StatementSummaryCard';
 import {
   Banner,
@@ -12,10 +11,10 @@ import {
   ErrorState,
   ProgressBar,
   PushedHeader,
-  Screen,
+  ScrollScreen,
   SkeletonRows,
 } from '@/components/ui';
-import { useLedger } from '@/hooks/ledger/useLedger';
+import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import { useToday } from '@/hooks/ledger/useToday';
 import {
   type StatementPeriod,
@@ -30,18 +29,18 @@ const PRESETS: Extract<StatementPeriod, string>[] = ['thisMonth', 'lastMonth', '
 export function StatementScreen({ route }: StackScreenProps<'Statement'>) {
   const { t } = useTranslation();
   const today = useToday();
-  const { syncNow } = useLedger();
+  const isRestoring = useLedgerStatus((status) => status.isRestoring);
   const [period, setPeriod] = useState<StatementPeriod>('thisMonth');
   const {
     data: preview,
     isError,
-    isPlaceholderData,
     refetch,
   } = useStatementPreview(route.params.customerId, period, today);
   const { shareStatement, progress } = useShareStatement();
   const isTooLong = (preview?.summary.entryCount ?? 0) > MAX_STATEMENT_ENTRY_COUNT;
 
   function renderContent() {
+    if (isRestoring) return <RestoreNotice />;
     if (isError) return <ErrorState onRetry={refetch} />;
     if (preview === undefined) return <SkeletonRows rowCount={4} />;
     if (preview === null)
@@ -68,26 +67,24 @@ export function StatementScreen({ route }: StackScreenProps<'Statement'>) {
     );
   }
 
-  const footer = preview && (
+  const footer = preview && !isRestoring && (
     <>
       {progress !== null && <ProgressBar label={t('statements.preparing')} progress={progress} />}
       <Button
         icon="share-social-outline"
         label={t('statements.share')}
-        disabled={isTooLong || isPlaceholderData}
+        disabled={isTooLong}
         onPress={() => shareStatement(preview)}
       />
     </>
   );
 
   return (
-    <Screen
+    <ScrollScreen
       header={<PushedHeader title={t('statements.title')} subtitle={preview?.customer.name} />}
       footer={footer}
     >
-      <RestoreGate>
-        <ReportPage onRefresh={syncNow}>{renderContent()}</ReportPage>
-      </RestoreGate>
-    </Screen>
+      {renderContent()}
+    </ScrollScreen>
   );
 }

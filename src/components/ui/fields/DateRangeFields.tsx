@@ -4,6 +4,9 @@ import { createStyles } from '@/theme/createStyles';
 import type { CalendarDate, DateRange } from '@domain/dates';
 import { DateField } from './DateField';
 
+/** The earliest date that the server accepts. */
+const MINIMUM_DATE = '1900-01-01';
+
 interface DateRangeFieldsProps {
   value: DateRange;
   onChange: (range: DateRange) => void;
@@ -19,6 +22,7 @@ export function DateRangeFields({ value, onChange, maximumDate }: DateRangeField
       <DateField
         label={t('common.fields.fromDate')}
         value={value.from}
+        minimumDate={MINIMUM_DATE}
         maximumDate={maximumDate}
         onChange={(from) => onChange({ from, to: from > value.to ? from : value.to })}
         style={styles.field}
@@ -26,6 +30,7 @@ export function DateRangeFields({ value, onChange, maximumDate }: DateRangeField
       <DateField
         label={t('common.fields.toDate')}
         value={value.to}
+        minimumDate={MINIMUM_DATE}
         maximumDate={maximumDate}
         onChange={(to) => onChange({ from: to < value.from ? to : value.from, to })}
         style={styles.field}
