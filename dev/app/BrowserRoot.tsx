@@ -7,7 +7,7 @@ import { deviceOutputs } from './device/outputs';
 import { BrowserFrame } from './frame/BrowserFrame';
 import { InactiveTabNotice } from './frame/InactiveTabNotice';
 import { connectOfflineSwitch } from './offlineSwitch';
-import { pollSmsInbox } from './smsInbox';
+import { startSmsInbox } from './smsInbox';
 import { restoreSwitches, updateSwitches } from './switches';
 import { acquireTabOwnership, isInactiveTab } from './tabOwnership';
 
@@ -16,7 +16,7 @@ async function setUpBrowser(): Promise<Device> {
   connectOfflineSwitch();
   // The browser tests drive the stand-ins through this global.
   Object.assign(globalThis, { devControls: { updateSwitches, deviceOutputs } });
-  if (devConfig.isSmsInboxEnabled) void pollSmsInbox();
+  if (devConfig.isSmsInboxEnabled) startSmsInbox();
   await acquireTabOwnership();
   return createBrowserDevice();
 }

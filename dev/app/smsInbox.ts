@@ -1,8 +1,9 @@
 import axios from 'axios';
+import { normalizeDigitSecret } from '@domain/credentials';
 import { SECOND_MS } from '@domain/duration';
 import { formatPhone } from '@domain/phone';
 import { devConfig } from './config';
-import { showSystemBanner } from './frame/SystemBanner';
+import { hideSystemBanner, showSystemBanner } from './frame/SystemBanner';
 import { createObservable } from './observable';
 
 const POLL_INTERVAL_MS = SECOND_MS;
@@ -32,8 +33,19 @@ async function refreshSmsInbox(): Promise<void> {
   }
 }
 
-export async function pollSmsInbox(): Promise<void> {
+async function pollSmsInbox(): Promise<void> {
   // The dev server may be restarting; the next poll catches up.
   await refreshSmsInbox().catch(() => undefined);
   setTimeout(pollSmsInbox, POLL_INTERVAL_MS);
+}
+
+/** Once its code is entered, the banner would only cover the next screen's header. */
+function hideBannerOnCodeEntry({ target }: Event): void {
+  if (!(target instanceof HTMLInputElement)) return;
+  if (normalizeDigitSecret(target.value) === smsInbox.getValue()?.[0]?.code) hideSystemBanner();
+}
+
+export function startSmsInbox(): void {
+  document.addEventListener('input', hideBannerOnCodeEntry, { capture: true });
+  void pollSmsInbox();
 }

@@ -1,6 +1,8 @@
 const LOCK_NAME = 'doel-khata-active-tab';
 const INACTIVE_QUERY = '?inactive';
 
+let ownership: Promise<void> | undefined;
+
 export function isInactiveTab(): boolean {
   return location.search === INACTIVE_QUERY;
 }
@@ -10,6 +12,12 @@ export function isInactiveTab(): boolean {
  * previous owner navigates away, which closes its database worker and releases the lock.
  */
 export function acquireTabOwnership(): Promise<void> {
+  // Fast Refresh calls this again, and the tab must not take over from itself.
+  ownership ??= requestOwnership();
+  return ownership;
+}
+
+function requestOwnership(): Promise<void> {
   const channel = new BroadcastChannel(LOCK_NAME);
   channel.onmessage = () => location.replace(INACTIVE_QUERY);
   channel.postMessage('release');

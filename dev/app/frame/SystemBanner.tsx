@@ -19,20 +19,24 @@ export function showSystemBanner(content: BannerContent): void {
   activeBanner.setValue(content);
 }
 
+export function hideSystemBanner(): void {
+  activeBanner.setValue(null);
+}
+
 export function SystemBanner() {
   const banner = useObservable(activeBanner);
 
   useEffect(() => {
     if (!banner) return;
     const durationMs = banner.onPress ? NOTIFICATION_DURATION_MS : SMS_DURATION_MS;
-    const timer = setTimeout(() => activeBanner.setValue(null), durationMs);
+    const timer = setTimeout(hideSystemBanner, durationMs);
     return () => clearTimeout(timer);
   }, [banner]);
 
   if (!banner) return null;
 
   function handlePress() {
-    activeBanner.setValue(null);
+    hideSystemBanner();
     banner?.onPress?.();
   }
 

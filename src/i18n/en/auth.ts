@@ -48,8 +48,7 @@ export const auth = {
     title: 'Verify your number',
     heading: 'Enter the code',
     sent: 'We sent a 6-digit code to {{phone}}.',
-    sentToNewDevice:
-      'This is a new device for your account, so we sent a 6-digit code to {{phone}}.',
+    sentToNewDevice: 'This is a new device for your account, so we sent a code to {{phone}}.',
     expiresIn: 'Expires in {{time}}',
     expired: 'The code has expired',
     resend: 'Resend code',
