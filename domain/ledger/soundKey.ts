@@ -23,11 +23,20 @@ function simplifySounds(sounds: string): string {
     .replace(/([iu])\1+/g, '$1');
 }
 
+function appendSounds(keys: string[], sounds: string[]): string[] {
+  const longerKeys: string[] = [];
+  for (const sound of sounds) {
+    for (const key of keys) {
+      if (longerKeys.length < MAX_KEYS_PER_WORD) longerKeys.push(key + sound);
+    }
+  }
+  return longerKeys;
+}
+
 function getWordKeys(word: string): string[] {
   let keys = [''];
   for (const spelling of `${word.replace(BARE_CONSONANT, '$&অ')}#`.match(SPELLING) ?? []) {
-    const sounds = SOUNDS_BY_SPELLING.get(spelling) ?? [];
-    keys = sounds.flatMap((sound) => keys.map((key) => key + sound)).slice(0, MAX_KEYS_PER_WORD);
+    keys = appendSounds(keys, SOUNDS_BY_SPELLING.get(spelling) ?? []);
   }
   return [...new Set(keys.map(simplifySounds))].filter((key) => key !== '');
 }
