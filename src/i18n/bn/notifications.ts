@@ -2,11 +2,11 @@ import type { notifications as english } from '../en/notifications';
 
 export const notifications: typeof english = {
   title: 'নোটিফিকেশন',
-  unread: 'পড়া হয়নি',
-  unreadCount: '{{unreadCount}}টি পড়া হয়নি',
-  manyUnread: '{{unreadCount}}+ পড়া হয়নি',
+  unread: 'অপঠিত',
+  unreadCount: '{{unreadCount}}টি অপঠিত',
+  manyUnread: '{{unreadCount}}+ অপঠিত',
   allRead: 'নতুন কিছু নেই',
-  markAllRead: 'সব পড়া হয়েছে',
+  markAllRead: 'সব পঠিত করুন',
   addCustomerBack: 'কাস্টমারকে আবার যোগ করুন',
   offline: 'ইন্টারনেট নেই। নতুন নোটিফিকেশন পরে আসবে।',
   empty: {

@@ -30,6 +30,8 @@ td:last-child { font-weight: 600; text-align: right; }
 .tokens p { font-size: 12pt; }
 .tokens ol { margin: 4pt 0 0; padding-left: 32pt; font-size: 18pt; font-weight: 600; }
 .tokens ol.long { columns: 2; column-gap: 36pt; font-size: 15pt; line-height: 1.4; }
+.tokens ol:lang(bn) { list-style-type: bengali; }
+.tokens li { padding-left: 4pt; }
 .tokens li::marker { font-size: 12pt; font-weight: 400; }
 footer { margin-top: 14pt; font-size: 11pt; text-align: center; }`;
 
