@@ -33,12 +33,21 @@ function appendSounds(keys: string[], sounds: string[]): string[] {
   return longerKeys;
 }
 
-function getWordKeys(word: string): string[] {
+function computeWordKeys(word: string): string[] {
   let keys = [''];
   for (const spelling of `${word.replace(BARE_CONSONANT, '$&অ')}#`.match(SPELLING) ?? []) {
     keys = appendSounds(keys, SOUNDS_BY_SPELLING.get(spelling) ?? []);
   }
   return [...new Set(keys.map(simplifySounds))].filter((key) => key !== '');
+}
+
+/** A restore indexes thousands of names at once, and most of their words repeat. */
+const keysByWord = new Map<string, string[]>();
+
+function getWordKeys(word: string): string[] {
+  const keys = keysByWord.get(word) ?? computeWordKeys(word);
+  keysByWord.set(word, keys);
+  return keys;
 }
 
 /** The sound keys of each word of `searchKey`, which is the output of `toSearchKey`. */
