@@ -114,7 +114,7 @@ test('fetched bill', async ({ account, phone, bill, captureScreen }) => {
   await bill.openBiller('(Dhaka WASA|ঢাকা)');
   await captureScreen('bill-empty');
   await bill.fetchBill(generateBillAccount('1111'));
-  await phone.getText(phone.t('errors.codes.bill_already_paid')).waitFor();
+  await phone.getText(phone.t('payments.bill.lookup.bill_already_paid.title')).waitFor();
   await captureScreen('bill-already-paid');
   await bill.fetchBill(generateBillAccount('3333'));
   await bill.payButton.waitFor();
