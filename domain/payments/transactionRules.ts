@@ -14,3 +14,10 @@ export function isUnsettled(status: TransactionStatus): boolean {
 export function getTotalCharge({ amount, fee }: Pick<Transaction, 'amount' | 'fee'>): Poisha {
   return addPoisha(amount, fee);
 }
+
+/** What a sale on credit adds to the customer's balance. */
+export function getCreditSaleAmount(
+  payment: Pick<Transaction, 'amount' | 'fee' | 'serviceCharge'>
+): Poisha {
+  return addPoisha(getTotalCharge(payment), payment.serviceCharge);
+}

@@ -40,13 +40,20 @@ export function usePaymentSender() {
     void queryClient.invalidateQueries({ queryKey: BILL_QUERY_KEY });
   }
 
+  async function sendOrder(order: PaymentOrder, credential: Credential, idempotencyKey: string) {
+    const response = await sendPaymentOrder(order, credential, idempotencyKey);
+    // Keeps a salted hash, so that a PIN set on another phone also opens the lock offline here.
+    runtime.sessionManager.cacheCredential(credential, account);
+    return response;
+  }
+
   async function sendPayment(order: PaymentOrder, credential: Credential) {
     senderRef.current ??= createPaymentSender({
       accountId: account.id,
       persistence: runtime,
       createKey: randomUUID,
       ensureCustomerSynced,
-      sendOrder: sendPaymentOrder,
+      sendOrder,
       resolveKey: resolvePaymentKey,
     });
     const outcome = await senderRef.current.sendPayment(order, credential);

@@ -146,13 +146,6 @@ export const payments: typeof english = {
     refundedMessage: '{{amount}} ওয়ালেটে ফেরত এসেছে।',
     unchangedMessage: 'ওয়ালেটের ব্যালেন্স বদলায়নি।',
     offline: 'আপনি অফলাইনে আছেন। ইন্টারনেট এলে এটি হালনাগাদ হবে।',
-    reference: 'রেফারেন্স',
-    providerReference: {
-      recharge: 'অপারেটরের রেফারেন্স',
-      bill: 'প্রতিষ্ঠানের রেফারেন্স',
-      topup: 'সেবাদাতার রেফারেন্স',
-    },
-    time: 'সময়',
     balance: 'ওয়ালেট ব্যালেন্স',
     shareReceipt: 'রসিদ পাঠান',
     newRecharge: 'নতুন রিচার্জ',

@@ -151,13 +151,6 @@ export const payments = {
     refundedMessage: '{{amount}} is back in your wallet.',
     unchangedMessage: 'Your wallet balance has not changed.',
     offline: 'You are offline. This updates when you reconnect.',
-    reference: 'Reference',
-    providerReference: {
-      recharge: 'Operator reference',
-      bill: 'Biller reference',
-      topup: 'Provider reference',
-    },
-    time: 'Time',
     balance: 'Wallet balance',
     shareReceipt: 'Share receipt',
     newRecharge: 'New recharge',

@@ -8,7 +8,7 @@ export class ResultPage {
 
   constructor(private readonly phone: Phone) {
     const { t } = phone;
-    this.reference = this.getRow(t('payments.result.reference'));
+    this.reference = this.getRow(t('receipts.reference'));
     this.balance = this.getRow(t('payments.result.balance'));
     this.doneButton = phone.getButton(t('common.done'));
     this.newRechargeButton = phone.getButton(t('payments.result.newRecharge'));

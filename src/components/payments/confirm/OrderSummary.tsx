@@ -6,8 +6,8 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { PaymentOrder } from '@/services/payments/paymentOrder';
 import { createStyles } from '@/theme/createStyles';
-import { addPoisha, type Poisha, subtractPoisha } from '@domain/money';
-import { getTotalCharge } from '@domain/payments/transactionRules';
+import { type Poisha, subtractPoisha } from '@domain/money';
+import { getCreditSaleAmount, getTotalCharge } from '@domain/payments/transactionRules';
 
 interface OrderSummaryProps {
   order: PaymentOrder;
@@ -45,7 +45,7 @@ export function OrderSummary({ order, balanceBefore }: OrderSummaryProps) {
           <Text variant="label" color="amber" align="center" style={styles.creditSale}>
             {t('payments.credit.summary', {
               name: creditSale.customerName,
-              amount: formatTaka(addPoisha(totalCharge, creditSale.serviceCharge)),
+              amount: formatTaka(getCreditSaleAmount({ ...order, ...creditSale })),
             })}
           </Text>
         )}

@@ -4,8 +4,7 @@ import { Avatar, Card, ListRow } from '@/components/ui';
 import { useCustomer } from '@/hooks/ledger/useCustomerQueries';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Transaction } from '@domain/contracts/transactions';
-import { addPoisha } from '@domain/money';
-import { getTotalCharge } from '@domain/payments/transactionRules';
+import { getCreditSaleAmount } from '@domain/payments/transactionRules';
 
 interface CreditSaleNoticeProps {
   transaction: Transaction;
@@ -18,7 +17,7 @@ export function CreditSaleNotice({ transaction }: CreditSaleNoticeProps) {
   const { data: customer } = useCustomer(transaction.customerId);
   if (!customer) return null;
 
-  const amount = formatTaka(addPoisha(getTotalCharge(transaction), transaction.serviceCharge));
+  const amount = formatTaka(getCreditSaleAmount(transaction));
   return (
     <Card flush>
       <ListRow

@@ -16,16 +16,16 @@ export function ResultDetails({ transaction }: ResultDetailsProps) {
 
   return (
     <Card>
-      <DetailRow label={t('payments.result.reference')} value={reference} copyValue={reference} />
+      <DetailRow label={t('receipts.reference')} value={reference} copyValue={reference} />
       {providerRef !== null && (
         <DetailRow
-          label={t(`payments.result.providerReference.${kind}`)}
+          label={t(`receipts.providerReferences.${kind}`)}
           value={providerRef}
           copyValue={providerRef}
         />
       )}
-      <DetailRow label={t('payments.result.time')} value={formatDateTime(createdAt)} />
-      {fee > 0 && <DetailRow label={t('payments.confirm.fee')} value={formatTaka(fee)} />}
+      <DetailRow label={t('receipts.date')} value={formatDateTime(createdAt)} />
+      {fee > 0 && <DetailRow label={t('receipts.fee')} value={formatTaka(fee)} />}
       <DetailRow label={t('payments.result.balance')} value={formatTaka(walletBalance)} />
     </Card>
   );
