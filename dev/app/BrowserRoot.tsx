@@ -1,3 +1,5 @@
+import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { App } from '@/App';
 import type { Device } from '@/services/device/types';
@@ -17,7 +19,8 @@ async function setUpBrowser(): Promise<Device> {
   // The browser tests drive the stand-ins through this global.
   Object.assign(globalThis, { devControls: { updateSwitches, deviceOutputs } });
   if (devConfig.isSmsInboxEnabled) startSmsInbox();
-  await acquireTabOwnership();
+  // Phone builds link the icon font natively.
+  await Promise.all([loadAsync({ Ionicons: iconFont }), acquireTabOwnership()]);
   return createBrowserDevice();
 }
 

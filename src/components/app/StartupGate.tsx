@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type PropsWithChildren, useEffect, useState, useSyncExternalStore } from 'react';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { watchConnectivity } from '@/services/connectivity/watchConnectivity';
-import { fontAssets } from '@/theme/fonts';
+import { textFontAssets } from '@/theme/fonts';
 import { RecoveryScreen } from './RecoveryScreen';
 
 void SplashScreen.preventAutoHideAsync();
@@ -11,7 +11,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Holds the splash screen until the fonts and the saved state are loaded. */
 export function StartupGate({ children }: PropsWithChildren) {
   const { storage, savedStateLoaded } = useAppRuntime();
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts(textFontAssets);
   const [isStateLoaded, setIsStateLoaded] = useState(false);
   const hasFailedRead = useSyncExternalStore(storage.subscribe, storage.hasFailedRead);
   // After a font error the app still works, in the system font.
