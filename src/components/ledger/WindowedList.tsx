@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ErrorState, SkeletonRows, useListContentStyle, useRefreshControl } from '@/components/ui';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import type { RowWindow } from '@/hooks/ledger/useRowWindow';
@@ -41,7 +42,7 @@ export function WindowedList<Item extends { id: string }>({
   }, [loadedListKey]);
 
   function renderItem({ item, index }: ListRenderItemInfo<Item | null>) {
-    if (!item) return <SkeletonRows rowCount={1} />;
+    if (!item) return <View style={styles.unloadedRow} />;
     return renderRow(item, {
       previousItem: data[index - 1] ?? null,
       nextItem: data[index + 1] ?? null,
@@ -72,3 +73,5 @@ export function WindowedList<Item extends { id: string }>({
     />
   );
 }
+
+const styles = StyleSheet.create({ unloadedRow: { height: 64 } });

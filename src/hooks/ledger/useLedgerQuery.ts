@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { use, useId } from 'react';
 import type { Ledger } from '@/services/ledger/openLedger';
 import { useLedger } from './useLedger';
 
@@ -16,18 +17,23 @@ interface LedgerQueryOptions {
   keepsPreviousData?: boolean;
 }
 
-/** Reads the phone's copy of the ledger, and reads it again after every change. */
+/**
+ * Reads the phone's copy of the ledger, and reads it again after every change. A covered screen
+ * waits until it is focused, so that a save costs only the queries that are on screen.
+ */
 export function useLedgerQuery<Result>(
   queryKey: QueryKey,
   readLedger: LedgerRead<Result>,
   { enabled = true, keepsPreviousData = false }: LedgerQueryOptions = {}
 ) {
   const ledger = useLedger();
+  const screenNavigation = use(NavigationContext);
   return useQuery<Result>({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: [...LEDGER_QUERY_KEY, ...queryKey],
     queryFn: () => readLedger(ledger),
-    enabled,
+    enabled: ({ state }) =>
+      enabled && (state.data === undefined || (screenNavigation?.isFocused() ?? true)),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

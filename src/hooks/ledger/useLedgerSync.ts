@@ -1,23 +1,12 @@
-import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Ledger } from '@/services/ledger/openLedger';
 import { useAppSelector } from '@/store/hooks';
 import { useServerChange } from '../changes/useServerChange';
-import { LEDGER_QUERY_KEY } from './useLedgerQuery';
 
-/** Keeps `ledger` in step with the server, and every ledger query in step with `ledger`. */
+/** Syncs after each write, and on renewal, reconnection, foreground and a remote change. */
 export function useLedgerSync(ledger: Ledger | null): void {
-  const queryClient = useQueryClient();
   const isSessionExpired = useAppSelector((state) => state.session.lockReason === 'expiry');
-
-  useEffect(() => {
-    async function refetchQueries() {
-      // Invalidation alone does not restart a first fetch, which may have read the older state.
-      await queryClient.cancelQueries({ queryKey: LEDGER_QUERY_KEY });
-      await queryClient.invalidateQueries({ queryKey: LEDGER_QUERY_KEY });
-    }
-    return ledger?.subscribeToChanges(refetchQueries);
-  }, [ledger, queryClient]);
 
   useEffect(() => {
     if (!ledger || isSessionExpired) return;
