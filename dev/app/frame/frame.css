@@ -86,3 +86,12 @@
   padding: 24px;
   text-align: center;
 }
+
+/*
+ * On a phone a covered screen keeps its layout. The web navigator sets `display: none` instead,
+ * where a virtualised list measures every row as 0 high, renders them all and loses its position.
+ */
+.phone-screen > main [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ErrorState, SkeletonRows, useListContentStyle, useRefreshControl } from '@/components/ui';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import type { RowWindow } from '@/hooks/ledger/useRowWindow';
@@ -42,7 +42,8 @@ export function WindowedList<Item extends { id: string }>({
   }, [loadedListKey]);
 
   function renderItem({ item, index }: ListRenderItemInfo<Item | null>) {
-    if (!item) return <View style={styles.unloadedRow} />;
+    // An unloaded row keeps its measured height, so that the rows below it do not move.
+    if (!item) return <View style={{ height: listRef.current?.getLayout(index)?.height }} />;
     return renderRow(item, {
       previousItem: data[index - 1] ?? null,
       nextItem: data[index + 1] ?? null,
@@ -73,5 +74,3 @@ export function WindowedList<Item extends { id: string }>({
     />
   );
 }
-
-const styles = StyleSheet.create({ unloadedRow: { height: 64 } });

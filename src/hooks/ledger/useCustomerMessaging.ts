@@ -65,7 +65,7 @@ export function useCustomerMessaging() {
   async function shareEntry(entry: SharedEntry & { customerId: string }) {
     try {
       const customer = await findCustomer(entry.customerId);
-      if (!customer) return;
+      if (!customer) return showToast({ message: t('ledger.customer.missing'), isError: true });
       await textShare.shareText(buildEntryMessage({ customer, sender, language }, entry));
     } catch {
       showFailure('share');
