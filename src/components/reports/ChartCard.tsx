@@ -7,6 +7,7 @@ import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/useTheme';
 import type { DateRange } from '@domain/dates';
 import type { Poisha } from '@domain/money';
+import { getAmountAxis } from './amountAxis';
 import { createChartLabels } from './chartLabels';
 import { ReportCard } from './ReportCard';
 
@@ -32,10 +33,14 @@ export function ChartCard<Key extends string>({
 }: ChartCardProps<Key>) {
   const { colors, tones, typography } = useTheme();
   const { formatDateRange, formatTaka } = useFormatters();
-  const { caption, formatBucket, formatTick } = createChartLabels(useLanguage(), range);
+  const { caption, showsEveryLabel, formatBucket, formatTick } = createChartLabels(
+    useLanguage(),
+    range
+  );
   const [width, setWidth] = useState(0);
   const [pressCount, setPressCount] = useState(0);
 
+  const axis = getAmountAxis(buckets.flatMap((bucket) => series.map(({ key }) => bucket[key])));
   const bucketLabels = buckets.map(formatBucket);
   const bucketDescriptions = buckets.map((bucket) => {
     const amounts = series.map(({ key, label }) => `${label} ${formatTaka(bucket[key])}`);
@@ -70,6 +75,9 @@ export function ChartCard<Key extends string>({
             width={width}
             height={CHART_HEIGHT}
             barRadius={3}
+            yDomain={[0, axis.maximum]}
+            yTickCount={axis.stepCount}
+            labelStrategy={showsEveryLabel ? 'show' : 'auto'}
             legend={false}
             formatXLabel={(_date, index) => bucketLabels[index] ?? ''}
             formatYLabel={formatTick}

@@ -1,9 +1,11 @@
 import { createFormatters } from '@/i18n/formatters';
 import { getTranslator } from '@/i18n/i18n';
-import { getBucketUnit } from '@/services/reports/periods';
+import { getBucketUnit, splitIntoBuckets } from '@/services/reports/periods';
 import { type DateRange, getMonth } from '@domain/dates';
 import type { Language } from '@domain/language';
 import { takaToPoisha, toPoisha } from '@domain/money';
+
+const MAX_FITTING_MONTH_COUNT = 6;
 
 const AMOUNT_UNITS = [
   { name: 'crore', poisha: takaToPoisha(1_00_00_000) },
@@ -34,5 +36,8 @@ export function createChartLabels(language: Language, chartRange: DateRange) {
   }
 
   const caption = t(`reports.chart.${bucketUnit}`, { range: formatDateRange(chartRange) });
-  return { caption, formatBucket, formatTick };
+  // The chart estimates widths from code units, so it would skip Bangla month names that fit.
+  const showsEveryLabel =
+    bucketUnit === 'month' && splitIntoBuckets(chartRange).length <= MAX_FITTING_MONTH_COUNT;
+  return { caption, showsEveryLabel, formatBucket, formatTick };
 }

@@ -18,11 +18,11 @@ export const statements: typeof english = {
     credit: 'বাকি',
     payment: 'জমা',
     balance: 'জের',
-    totals: { credit: 'মোট বাকি', payment: 'মোট জমা' },
+    totals: { credit: 'বাকিতে নিয়েছেন', payment: 'জমা দিয়েছেন' },
     defaultNotes: { credit: 'বাকিতে নেওয়া', payment: 'টাকা জমা' },
     total: 'মোট',
     howToPay: 'যেভাবে টাকা দেবেন',
-    issued: '{{date}} তারিখে তৈরি। কোনো ভুল চোখে পড়লে আমাদের জানাবেন।',
+    issued: 'তৈরির তারিখ',
   },
   export: {
     title: 'এক্সপোর্ট',

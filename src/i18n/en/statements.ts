@@ -20,7 +20,7 @@ export const statements = {
     defaultNotes: { credit: 'On credit', payment: 'Payment' },
     total: 'Total',
     howToPay: 'How to pay',
-    issued: 'Issued on {{date}}. Please tell us if anything looks wrong.',
+    issued: 'Issued on',
   },
   export: {
     title: 'Export',

@@ -50,10 +50,10 @@ export function createStatementMarkup({
     </tr>`;
   }
 
-  function renderParty(label: string, name: string, detail: string | null): Html {
+  function renderField(label: string, value: string, detail?: string | null): Html {
     return html`<div>
       <p class="label muted">${label}</p>
-      <strong>${name}</strong>${detail}
+      <strong>${value}</strong>${detail}
     </div>`;
   }
 
@@ -74,9 +74,10 @@ export function createStatementMarkup({
     const closingText = t(`ledger.balance.${status}`, {
       amount: formatExactTaka(toAbsolutePoisha(closingBalance)),
     });
-    return html`<section class="parties">
-        ${renderParty(t('statements.document.from'), sender.shopName ?? sender.name, formatPhone(sender.phone))}
-        ${renderParty(t('statements.document.to'), customer.name, customer.phone && formatPhone(customer.phone))}
+    return html`<section class="fields">
+        ${renderField(t('statements.document.from'), sender.shopName ?? sender.name, formatPhone(sender.phone))}
+        ${renderField(t('statements.document.to'), customer.name, customer.phone && formatPhone(customer.phone))}
+        ${renderField(t('statements.document.issued'), formatDate(today))}
       </section>
       <section class="figures">
         ${renderFigure(t('statements.openingBalance'), formatBalance(openingBalance))}
@@ -84,6 +85,12 @@ export function createStatementMarkup({
         ${renderFigure(t('statements.document.totals.payment'), formatExactTaka(payment))}
         ${renderFigure(t('statements.closingBalance'), closingText, CLOSING_TONES[status])}
       </section>`;
+  }
+
+  function renderInstructions(instructions: string): Html {
+    return html`<p class="instructions green">
+      <strong>${t('statements.document.howToPay')}:</strong> ${instructions}
+    </p>`;
   }
 
   // The totals are a second tbody, because a tfoot would repeat on every page.
@@ -134,9 +141,8 @@ export function createStatementMarkup({
 
   function renderBody(summary: StatementSummary, rows: Html[]): Html {
     const instructions = summary.closingBalance > 0 && sender.paymentInstructions;
-    return html`${renderHeading(summary)} ${renderTable(summary, rows)}
-      ${instructions && html`<p class="instructions green"><strong>${t('statements.document.howToPay')}:</strong> ${instructions}</p>`}
-      <p class="issued muted">${t('statements.document.issued', { date: formatDate(today) })}</p>`;
+    return html`${renderHeading(summary)} ${instructions && renderInstructions(instructions)}
+    ${renderTable(summary, rows)}`;
   }
 
   return { renderRow, renderBody };

@@ -13,9 +13,10 @@ export function getStatementStyles(language: Language): string {
   content: counter(page, ${counterStyle}) " / " counter(pages, ${counterStyle});
   font: 8.5pt DocumentFont; color: ${colors.textSecondary};
 } }
-.parties { display: flex; margin: 0 -8pt 14pt; }
-.parties div { flex: 1; padding: 0 8pt; }
-.parties strong, .figures strong { display: block; font-size: 12pt; }
+.fields { display: flex; margin: 0 -8pt 14pt; }
+.fields div { flex: 1; padding: 0 8pt; }
+.fields div:last-child { flex: none; text-align: right; }
+.fields strong, .figures strong { display: block; font-size: 12pt; }
 .label { font-size: 9pt; }
 .figures { display: flex; margin: 0 -4pt 12pt; }
 .figures div { flex: 1 1 auto; margin: 0 4pt; padding: 8pt 10pt; border-radius: 8pt; }
@@ -29,6 +30,5 @@ thead td { padding-left: 0; border: 0; font-size: 9pt; }
 .payment { color: ${tones.green.text}; }
 .summary { break-inside: avoid; break-before: avoid; }
 .summary td, .opening td { background: ${colors.page}; font-weight: 600; }
-.instructions { margin-top: 14pt; padding: 8pt 10pt; border-radius: 8pt; break-inside: avoid; }
-.issued { margin-top: 12pt; font-size: 9pt; }`;
+.instructions { margin-bottom: 12pt; padding: 8pt 10pt; border-radius: 8pt; }`;
 }
