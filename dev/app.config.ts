@@ -16,7 +16,11 @@ const config: ExpoConfig = {
   web: { favicon: '../assets/images/favicon.png' },
   ios: { bundleIdentifier: APP_ID },
   android: { package: APP_ID, permissions: ['android.permission.POST_NOTIFICATIONS'] },
-  plugins: ['expo-contacts', './plugins/withLocalNotifications'],
+  plugins: [
+    'expo-contacts',
+    '@react-native-vector-icons/ionicons',
+    './plugins/withLocalNotifications',
+  ],
 };
 
 export default config;

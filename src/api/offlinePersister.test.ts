@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { createOfflinePersister } from './offlinePersister';
-import { createSavedPagesSchema, CURSOR_PAGING } from './pagedQuery';
+import { createPagedQueryOptions, createSavedPagesSchema } from './pagedQuery';
 
 const queryKey = ['balance'];
 const failRequest = () => Promise.reject(new Error('network error'));
@@ -46,15 +46,9 @@ test('a failed write does not fail the query', async () => {
 
 test('an infinite query saves its first three pages', async () => {
   const storage = createStorage(null);
-  await new QueryClient().prefetchInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey,
-    pages: 5,
-    queryFn: ({ pageParam }) => ({ nextCursor: String(Number(pageParam) + 1) }),
-    persister: createOfflinePersister(
-      storage,
-      createSavedPagesSchema(z.object({ nextCursor: z.string() }))
-    ),
-  });
+  const persister = createOfflinePersister(storage, createSavedPagesSchema(z.unknown()));
+  const fetchPage = async (cursor) => ({ nextCursor: String(Number(cursor) + 1) });
+  const options = createPagedQueryOptions(queryKey, fetchPage, persister);
+  await new QueryClient().prefetchInfiniteQuery({ ...options, pages: 5 });
   expect(JSON.parse(storage.setItem.mock.lastCall[1]).pageParams).toEqual([null, '1', '2']);
 });

@@ -2,6 +2,8 @@ import type { Query } from '@tanstack/react-query';
 import type { ZodType } from 'zod';
 import type { KeyValueStorage } from '@/storage/guardedStorage';
 
+export type OfflinePersister = ReturnType<typeof createOfflinePersister>;
+
 /**
  * A react-query `persister`. A query without data shows its saved value while it fetches, and
  * keeps that value if the fetch fails. Values pass through `schema` in both directions.

@@ -1,20 +1,25 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import { type InfiniteData, infiniteQueryOptions, type QueryKey } from '@tanstack/react-query';
 import { z, type ZodType } from 'zod';
+import type { OfflinePersister } from './offlinePersister';
 
 const MAX_SAVED_PAGE_COUNT = 3;
 
 type PageCursor = string | null;
 
-interface CursorPaging {
-  initialPageParam: PageCursor;
-  getNextPageParam: (lastPage: { nextCursor: PageCursor }) => PageCursor;
+/** An infinite query over one of the server's cursor-paged lists. */
+export function createPagedQueryOptions<Page extends { nextCursor: PageCursor }>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: PageCursor, signal: AbortSignal) => Promise<Page>,
+  persister?: OfflinePersister
+) {
+  return infiniteQueryOptions<Page, Error, InfiniteData<Page>, QueryKey, PageCursor>({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    persister,
+    initialPageParam: null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  });
 }
-
-/** The paging options of an infinite query over one of the server's lists. */
-export const CURSOR_PAGING: CursorPaging = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage) => lastPage.nextCursor,
-};
 
 export function takeFirstPages<Page, PageParam>(
   { pages, pageParams }: InfiniteData<Page, PageParam>,

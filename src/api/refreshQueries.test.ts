@@ -1,6 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { expect, test, vi } from 'vitest';
-import { CURSOR_PAGING } from './pagedQuery';
+import { createPagedQueryOptions } from './pagedQuery';
 import { refreshQueries } from './refreshQueries';
 
 const queryKey = ['wallet'];
@@ -19,12 +19,8 @@ test('a first fetch that began before the change is replaced', async () => {
 
 test('a list that is not on screen keeps one page', async () => {
   const queryClient = new QueryClient();
-  await queryClient.prefetchInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey,
-    pages: 4,
-    queryFn: () => ({ nextCursor: 'next' }),
-  });
+  const options = createPagedQueryOptions(queryKey, async () => ({ nextCursor: 'next' }));
+  await queryClient.prefetchInfiniteQuery({ ...options, pages: 4 });
 
   await refreshQueries(queryClient, queryKey);
 

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { fetchNotificationPage, fetchUnreadCount } from '@/api/notifications';
-import { createSavedPagesSchema, CURSOR_PAGING } from '@/api/pagedQuery';
+import { createPagedQueryOptions, createSavedPagesSchema } from '@/api/pagedQuery';
 import { NOTIFICATION_LIST_QUERY_KEY, UNREAD_COUNT_QUERY_KEY } from '@/api/queryKeys';
 import { useLanguage } from '@/i18n/useLanguage';
 import { notificationPageSchema, unreadCountSchema } from '@domain/contracts/notifications';
@@ -10,13 +10,9 @@ const savedPagesSchema = createSavedPagesSchema(notificationPageSchema);
 
 export function useNotificationList() {
   // The server words each notification in the request's language.
-  const language = useLanguage();
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey: [...NOTIFICATION_LIST_QUERY_KEY, language],
-    queryFn: ({ pageParam, signal }) => fetchNotificationPage(pageParam, signal),
-    persister: useOfflinePersister(savedPagesSchema),
-  });
+  const queryKey = [...NOTIFICATION_LIST_QUERY_KEY, useLanguage()];
+  const persister = useOfflinePersister(savedPagesSchema);
+  return useInfiniteQuery(createPagedQueryOptions(queryKey, fetchNotificationPage, persister));
 }
 
 export function useUnreadCount(): number {

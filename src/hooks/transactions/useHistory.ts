@@ -1,13 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  infiniteQueryOptions,
-  queryOptions,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDebouncedCallback } from 'use-debounce';
-import { createSavedPagesSchema, CURSOR_PAGING } from '@/api/pagedQuery';
+import { createPagedQueryOptions, createSavedPagesSchema } from '@/api/pagedQuery';
 import { HISTORY_FEED_QUERY_KEY, WALLET_QUERY_KEY } from '@/api/queryKeys';
 import { refreshQueries } from '@/api/refreshQueries';
 import { fetchHistoryPage, fetchHistoryTotals } from '@/api/transactions';
@@ -33,14 +27,14 @@ function useHistoryQueryOptions(filter: HistoryFilter) {
   // Filters and searches are unbounded in number, so only the whole feed is saved.
   const isUnfiltered = Object.values(filter).every((value) => value === undefined);
 
+  const feedOptions = createPagedQueryOptions(
+    [...HISTORY_FEED_QUERY_KEY, filter],
+    (cursor, signal) => fetchHistoryPage(filter, { cursor, signal }),
+    isUnfiltered ? feedPersister : undefined
+  );
+
   return {
-    feedOptions: infiniteQueryOptions({
-      ...CURSOR_PAGING,
-      queryKey: [...HISTORY_FEED_QUERY_KEY, filter],
-      queryFn: ({ pageParam, signal }) => fetchHistoryPage(filter, { cursor: pageParam, signal }),
-      persister: isUnfiltered ? feedPersister : undefined,
-      staleTime: STALE_TIME_MS,
-    }),
+    feedOptions: { ...feedOptions, staleTime: STALE_TIME_MS },
     totalsOptions: queryOptions({
       queryKey: [...WALLET_QUERY_KEY, 'historyTotals', filter],
       queryFn: ({ signal }) => fetchHistoryTotals(filter, signal),
