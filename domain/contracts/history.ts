@@ -101,7 +101,6 @@ export const spendingReportSchema = z.object({
 
 export type HistoryType = (typeof HISTORY_TYPES)[number];
 export type HistoryFilter = z.output<typeof historyFilterSchema>;
-export type HistoryQuery = z.output<typeof historyQuerySchema>;
 export type ActivityEvent = z.output<typeof activityEventSchema>;
 export type HistoryItem = z.output<typeof historyItemSchema>;
 export type HistoryPage = z.output<typeof historyPageSchema>;

@@ -1,7 +1,7 @@
 import type { PaymentRequest } from '@domain/contracts/payments';
 import type { Language } from '@domain/language';
-import { addPoisha, ZERO_POISHA } from '@domain/money';
-import { getTotalCharge } from '@domain/payments/transactionRules';
+import { ZERO_POISHA } from '@domain/money';
+import { getCreditSaleAmount, getTotalCharge } from '@domain/payments/transactionRules';
 import { publishChange } from '../changes/publishChange';
 import type { QueryExecutor } from '../db/database';
 import type { Clock, ServerDependencies } from '../dependencies';
@@ -25,7 +25,7 @@ export interface PaymentContext extends PaymentKey {
 }
 
 /** The fields that the server decides. */
-export type PaymentTerms = Pick<TransactionRow, 'fee' | 'operatorOrBillerName'> &
+type PaymentTerms = Pick<TransactionRow, 'fee' | 'operatorOrBillerName'> &
   Partial<Pick<TransactionRow, 'billCategory' | 'billNumber' | 'billAccountName'>>;
 
 /** What differs between a recharge and a bill payment. */
@@ -73,7 +73,7 @@ async function debitWallet(
       ownerId: key.userId,
       customerId: transaction.customerId,
       transactionId: transaction.id,
-      amount: addPoisha(totalCharge, transaction.serviceCharge),
+      amount: getCreditSaleAmount(transaction),
       note: formatCreditSaleNote(transaction, language),
       now,
     });

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@domain/duration';
 import type { Logger } from 'pino';
 
 /** A bill payment makes two calls in sequence, and the app waits 15 s for the reply. */
-export const PROVIDER_TIMEOUT_MS = 5 * SECOND_MS;
+const PROVIDER_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Returns null if `call` throws or times out, even if it ignores its signal. */
 export async function callProvider<Result>(

@@ -15,13 +15,13 @@ export interface CheckoutOrder {
   callbackPath: string;
 }
 
-export interface CheckoutSession {
+interface CheckoutSession {
   /** The gateway's own id. A gateway that has none can repeat our reference. */
   sessionId: string;
   checkoutUrl: string;
 }
 
-export interface CheckoutQuery {
+interface CheckoutQuery {
   reference: string;
   sessionId: string;
 }

@@ -10,7 +10,7 @@ export type DeliveryResult =
   | { status: 'pending' }
   | { status: 'failed'; reason: 'declined' | 'invalid_target' | 'provider_unavailable' };
 
-export type DeliveryQueryResult = DeliveryResult | { status: 'not_found' };
+type DeliveryQueryResult = DeliveryResult | { status: 'not_found' };
 
 /** What airtime and bill providers have in common. */
 export interface DeliveryProvider<Order> extends CallbackVerifier {

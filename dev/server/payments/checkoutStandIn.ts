@@ -5,7 +5,7 @@ import { deriveDigits } from './derivedValues';
 
 export const CHECKOUT_OUTCOMES = ['success', 'failed', 'pending', 'cancelled'] as const;
 
-export type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
+type CheckoutOutcome = (typeof CHECKOUT_OUTCOMES)[number];
 
 export interface CheckoutStandIn extends CheckoutProvider {
   findOrder(reference: string): CheckoutOrder | undefined;
