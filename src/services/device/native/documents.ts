@@ -6,11 +6,11 @@ import { shareAsync } from 'expo-sharing';
 import { PDF_MARGIN_PT, PDF_PAGE_SIZE_PT, sanitizeFileName } from '../documentFormat';
 import type { Documents } from '../types';
 
-const PDF_MARGINS = {
-  top: PDF_MARGIN_PT,
-  right: PDF_MARGIN_PT,
-  bottom: PDF_MARGIN_PT,
-  left: PDF_MARGIN_PT,
+const PRINT_OPTIONS = {
+  ...PDF_PAGE_SIZE_PT,
+  margins: { top: PDF_MARGIN_PT, right: PDF_MARGIN_PT, bottom: PDF_MARGIN_PT, left: PDF_MARGIN_PT },
+  // A percentage. Android's WebView would otherwise apply the system font scale to the page.
+  textZoom: 100,
 };
 
 // A file must outlive `shareAsync`: on Android the receiving app may read it much later.
@@ -26,7 +26,7 @@ function getOutputFile(fileName: string): File {
 
 export const documents: Documents = {
   async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html, ...PDF_PAGE_SIZE_PT, margins: PDF_MARGINS });
+    const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
     // expo-print picks a random name, which the recipient would see.
     const outputFile = getOutputFile(fileName);
     await new File(uri).move(outputFile, { overwrite: true });
