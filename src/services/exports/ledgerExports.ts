@@ -1,7 +1,7 @@
-import { findCustomer, type StoredCustomer } from '@/storage/ledger/customerQueries';
+import type { StoredCustomer } from '@/storage/ledger/customerQueries';
 import type { LedgerExecutor } from '@/storage/ledger/executor';
 import { mapEntryBatches, ROWS_PER_BATCH } from '@/storage/reports/entryBatches';
-import { listCustomerIds, listCustomersById } from '@/storage/reports/exportQueries';
+import { listCustomersById, listCustomerSizes } from '@/storage/reports/exportQueries';
 import type { Language } from '@domain/language';
 import { toAbsolutePoisha } from '@domain/money';
 import { formatPhone } from '@domain/phone';
@@ -45,11 +45,9 @@ function getDetailCells({ promisedDate, note }: StoredCustomer) {
 /** A customer's details are on their first row. A customer with no entries has only that row. */
 async function formatCustomerEntries(
   executor: LedgerExecutor,
-  customerId: string,
+  customer: StoredCustomer,
   customerNumber: number
 ): Promise<CsvChunk[]> {
-  const customer = await findCustomer(executor, customerId);
-  if (!customer) return [];
   const identityCells = getIdentityCells(customer, customerNumber);
   const firstRowCells = { ...identityCells, ...getDetailCells(customer) };
   if (customer.entryCount === 0) {
@@ -61,7 +59,7 @@ async function formatCustomerEntries(
     ];
   }
 
-  return mapEntryBatches(executor, { customerId }, (batch, offset) => {
+  return mapEntryBatches(executor, { customerId: customer.id }, (batch, offset) => {
     const rows = batch.map(({ date, type, amount, runningBalance, note }, index) => ({
       ...(offset + index === 0 ? firstRowCells : identityCells),
       date: { literal: date },
@@ -74,14 +72,37 @@ async function formatCustomerEntries(
   });
 }
 
-/** Each customer is read in one query, so a sync during the export cannot split their entries. */
+/** Consecutive customers with at most `ROWS_PER_BATCH` rows in all, or one customer with more. */
+async function planBatches(ledger: Ledger, getRowCount: (entryCount: number) => number) {
+  const batches: { firstNumber: number; rowCount: number; ids: string[] }[] = [];
+  const sizes = await runReportQuery(ledger, listCustomerSizes);
+  sizes.forEach(({ id, entryCount }, index) => {
+    const rowCount = getRowCount(entryCount);
+    const batch = batches.at(-1);
+    if (batch && batch.rowCount + rowCount <= ROWS_PER_BATCH) {
+      batch.rowCount += rowCount;
+      batch.ids.push(id);
+    } else {
+      batches.push({ firstNumber: index + 1, rowCount, ids: [id] });
+    }
+  });
+  return batches;
+}
+
+/** A batch is read from one state, so a sync during the export cannot split a customer's entries. */
 export async function* exportEntries(ledger: Ledger, language: Language): AsyncGenerator<CsvChunk> {
   yield { text: formatCsvHeader(ENTRY_COLUMNS, language), recordCount: 0 };
-  const customerIds = await runReportQuery(ledger, listCustomerIds);
-  for (const [index, customerId] of customerIds.entries()) {
-    yield* await runReportQuery(ledger, (executor) =>
-      formatCustomerEntries(executor, customerId, index + 1)
-    );
+  const batches = await planBatches(ledger, (entryCount) => Math.max(entryCount, 1));
+  for (const { firstNumber, ids } of batches) {
+    const chunks = await runReportQuery(ledger, async (executor) => {
+      const customers = await listCustomersById(executor, ids);
+      return Promise.all(
+        customers.map((customer, index) =>
+          formatCustomerEntries(executor, customer, firstNumber + index)
+        )
+      );
+    });
+    yield* chunks.flat();
   }
 }
 
@@ -90,12 +111,11 @@ export async function* exportBalances(
   language: Language
 ): AsyncGenerator<CsvChunk> {
   yield { text: formatCsvHeader(BALANCE_COLUMNS, language), recordCount: 0 };
-  const customerIds = await runReportQuery(ledger, listCustomerIds);
-  for (let offset = 0; offset < customerIds.length; offset += ROWS_PER_BATCH) {
-    const batchIds = customerIds.slice(offset, offset + ROWS_PER_BATCH);
-    const batch = await runReportQuery(ledger, (executor) => listCustomersById(executor, batchIds));
-    const rows = batch.map((customer, index) => ({
-      ...getIdentityCells(customer, offset + index + 1),
+  const batches = await planBatches(ledger, () => 1);
+  for (const { firstNumber, ids } of batches) {
+    const customers = await runReportQuery(ledger, (executor) => listCustomersById(executor, ids));
+    const rows = customers.map((customer, index) => ({
+      ...getIdentityCells(customer, firstNumber + index),
       ...getDetailCells(customer),
       due: customer.balance > 0 ? customer.balance : null,
       advance: customer.balance < 0 ? toAbsolutePoisha(customer.balance) : null,

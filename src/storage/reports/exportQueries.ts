@@ -5,12 +5,11 @@ import { customers } from '../ledger/tables';
 const NAME_ORDER = [customers.nameKey, customers.id];
 
 /** An export fixes its order first, so that a rename while it runs repeats or skips nobody. */
-export async function listCustomerIds(executor: LedgerExecutor): Promise<string[]> {
-  const rows = await executor
-    .select({ id: customers.id })
+export async function listCustomerSizes(executor: LedgerExecutor) {
+  return executor
+    .select({ id: customers.id, entryCount: customers.entryCount })
     .from(customers)
     .orderBy(...NAME_ORDER);
-  return rows.map(({ id }) => id);
 }
 
 export async function listCustomersById(executor: LedgerExecutor, ids: string[]) {
