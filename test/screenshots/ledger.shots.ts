@@ -65,7 +65,7 @@ test('first customer', async ({ phone, account, captureScreen }) => {
   await captureScreen('ledger-list-offline');
 });
 
-test('long names and large amounts', async ({ phone, account, captureScreen }) => {
+test('long names and large amounts', async ({ server, phone, account, captureScreen }) => {
   const customer = await seedCustomer(account, { name: LONG_NAME, phone: '01712345678' }, [
     { amount: 999_999_999, note: 'Miniket rice 400 sacks, soybean oil 90 drums, lentils, sugar' },
     { amount: 1_000_000_000 },
@@ -83,7 +83,7 @@ test('long names and large amounts', async ({ phone, account, captureScreen }) =
   await new CustomerPage(phone).openEntry(phone.t('ledger.entryForm.soldOnCredit'));
   await captureScreen('ledger-entry-credit-sale');
   await phone.goBack();
-  await deleteCustomerRemotely(account, customer);
+  await deleteCustomerRemotely(await server.addDevice(account), customer);
   await expect(phone.getText(phone.t('ledger.customer.missing'))).toBeVisible();
   await captureScreen('ledger-customer-missing');
 });

@@ -39,7 +39,6 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>) {
             label={t('ledger.list.search')}
             value={search}
             onChangeText={setSearch}
-            selectTextOnFocus
             style={styles.searchField}
           />
           <SortButton sort={sort} onChange={(value) => setCachedValue(SORT_CACHE_KEY, value)} />
