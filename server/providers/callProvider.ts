@@ -11,12 +11,11 @@ export async function callProvider<Result>(
   call: (signal: AbortSignal) => Promise<Result>
 ): Promise<Result | null> {
   const controller = new AbortController();
-  let timer: NodeJS.Timeout | undefined;
+  const timer = setTimeout(() => controller.abort(), PROVIDER_TIMEOUT_MS);
   const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => {
+    controller.signal.addEventListener('abort', () => {
       reject(new Error(`No answer within ${PROVIDER_TIMEOUT_MS} ms`));
-      controller.abort();
-    }, PROVIDER_TIMEOUT_MS);
+    });
   });
   try {
     return await Promise.race([call(controller.signal), timeout]);
