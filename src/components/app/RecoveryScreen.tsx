@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState, ScrollScreen } from '@/components/ui';
 
 interface RecoveryScreenProps {
@@ -10,7 +11,7 @@ export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps) {
   const { t } = useTranslation();
 
   return (
-    <ScrollScreen>
+    <ScrollScreen contentStyle={styles.content}>
       <EmptyState
         icon="alert-circle-outline"
         tone="red"
@@ -21,3 +22,5 @@ export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

@@ -8,6 +8,9 @@ const THIRD_PARTY_MESSAGES = [
   /"shadow\*" style props are deprecated/,
   /Reduced motion setting is enabled/,
   /Blocked call to navigator\.vibrate/,
+  // A development export looks for Metro, which is not running.
+  /^WebSocket connection to/,
+  /Failed to initialize devtools client/,
 ];
 
 export function recordConsoleProblems(page: Page) {

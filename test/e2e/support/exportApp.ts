@@ -12,10 +12,10 @@ export default function exportApp(): void {
   const { WEB_EXPORT } = process.env;
   if (WEB_EXPORT === 'reuse') return;
 
-  const modeFlag = WEB_EXPORT === 'development' ? '--dev' : '--no-minify';
+  const modeFlags = WEB_EXPORT === 'development' ? ['--dev', '--no-minify'] : [];
   execFileSync(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', modeFlag],
+    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', ...modeFlags],
     {
       cwd: DEV_ROOT,
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
