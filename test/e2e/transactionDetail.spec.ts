@@ -1,4 +1,3 @@
-import { formatPhone } from '@domain/phone';
 import { buildCustomer, pushChanges } from '@test/support/ledger/plainClient';
 import { createRecharge, fundWallet } from '@test/support/testPayments';
 import { HomePage } from './pages/HomePage';
@@ -14,9 +13,9 @@ test('P6: an offline receipt draws the shop name as text in the inlined font', a
 }) => {
   const shopName = 'লক্ষ্মী <স্টোর>';
   await account.api.patch('/account', { shopName });
-  const { target, reference } = await createRecharge(account, 'success');
+  const { reference } = await createRecharge(account, 'success');
   await phone.openApp(account);
-  await new HomePage(phone).getRow(formatPhone(target)).click();
+  await new HomePage(phone).getRow('−৳100').click();
   await phone.setSwitches({ isOffline: true });
 
   const receipt = await new TransactionPage(phone).openSharedReceipt();

@@ -3,8 +3,11 @@ import { getTranslator } from '@/i18n/i18n';
 import type { Tone } from '@/theme/colors';
 import type { Transaction, TransactionStatus } from '@domain/contracts/transactions';
 import type { Language } from '@domain/language';
-import { addPoisha } from '@domain/money';
-import { CHARGED_STATUSES, getTotalCharge } from '@domain/payments/transactionRules';
+import {
+  CHARGED_STATUSES,
+  getCreditSaleAmount,
+  getTotalCharge,
+} from '@domain/payments/transactionRules';
 import { createTransactionPresenter } from './transactionPresenter';
 
 export const STATUS_TONES: Record<TransactionStatus, Tone> = {
@@ -63,7 +66,7 @@ export function buildReceipt(transaction: Transaction, language: Language): Rece
   const isOwedByCustomer = transaction.customerId !== null && CHARGED_STATUSES.includes(status);
   const creditSale = toRows([
     [t('receipts.serviceCharge'), serviceCharge > 0 ? formatExactTaka(serviceCharge) : null],
-    [t('receipts.soldOnCredit'), formatExactTaka(addPoisha(total, serviceCharge))],
+    [t('receipts.soldOnCredit'), formatExactTaka(getCreditSaleAmount(transaction))],
   ]);
 
   return {
