@@ -152,6 +152,8 @@ test('payments report', async ({ phone, individual, captureScreen }) => {
   const reports = await openReportsTab(phone);
   await reports.spendingChart.waitFor();
   await captureScreen('reports-payments');
+  await scrollToTop(reports.spendingChart);
+  await captureScreen('reports-payments-chart');
 
   await phone.setSwitches({ isOffline: true });
   await reports.choosePeriod('custom');

@@ -28,7 +28,7 @@ thead td { padding-left: 0; border: 0; font-size: 9pt; }
 .details { width: 100%; white-space: pre-line; }
 .credit { color: ${tones.amber.text}; }
 .payment { color: ${tones.green.text}; }
-.summary { break-inside: avoid; break-before: avoid; }
+.summary tr { break-before: avoid; }
 .summary td, .opening td { background: ${colors.page}; font-weight: 600; }
 .instructions { margin-bottom: 12pt; padding: 8pt 10pt; border-radius: 8pt; }`;
 }
