@@ -3,6 +3,7 @@ import type { BalanceStatus } from '@domain/ledger/balance';
 import { toSearchKey } from '@domain/ledger/searchKey';
 import { type Poisha, ZERO_POISHA } from '@domain/money';
 import { parseContactPhone } from '@domain/phone';
+import { countWhere, getAggregateRow, sumWhere } from './aggregates';
 import { buildCustomerSearch } from './customerSearch';
 import type { LedgerExecutor } from './executor';
 import { toPage } from './page';
@@ -103,28 +104,19 @@ export async function findLikelyDuplicates(
     .limit(MAX_DUPLICATE_COUNT);
 }
 
-function sumBalances(status: BalanceStatus) {
-  return sql<Poisha>`coalesce(abs(sum(${customers.balance}) filter (where ${BALANCE_CONDITIONS[status]})), 0)`;
-}
-
-function countCustomers(status: BalanceStatus) {
-  return sql<number>`count(*) filter (where ${BALANCE_CONDITIONS[status]})`;
-}
-
 export async function getTotals(executor: LedgerExecutor) {
-  const [totals] = await executor
+  const rows = await executor
     .select({
-      receivable: sumBalances('due'),
-      advance: sumBalances('advance'),
-      dueCount: countCustomers('due'),
-      advanceCount: countCustomers('advance'),
-      settledCount: countCustomers('settled'),
+      receivable: sumWhere(customers.balance, BALANCE_CONDITIONS.due),
+      advance: sql<Poisha>`abs(${sumWhere(customers.balance, BALANCE_CONDITIONS.advance)})`,
+      dueCount: countWhere(BALANCE_CONDITIONS.due),
+      advanceCount: countWhere(BALANCE_CONDITIONS.advance),
+      settledCount: countWhere(BALANCE_CONDITIONS.settled),
       customerCount: count(),
       entryCount: sql<number>`coalesce(sum(${customers.entryCount}), 0)`,
     })
     .from(customers);
-  if (!totals) throw new Error('Expected the aggregate query to return a row');
-  return totals;
+  return getAggregateRow(rows);
 }
 
 export type LedgerTotals = Awaited<ReturnType<typeof getTotals>>;

@@ -6,7 +6,7 @@ import { selectCustomers } from '../ledger/customerQueries';
 import type { LedgerExecutor } from '../ledger/executor';
 import { toPage } from '../ledger/page';
 import { customers } from '../ledger/tables';
-import { countWhere, getAggregateRow, sumWhere } from './aggregates';
+import { countWhere, getAggregateRow, sumWhere } from '../ledger/aggregates';
 
 interface CollectPageQuery {
   today: CalendarDate;

@@ -5,7 +5,7 @@ import { type Poisha, ZERO_POISHA } from '@domain/money';
 import type { LedgerExecutor } from '../ledger/executor';
 import { toPage } from '../ledger/page';
 import { customers, unpaidCredits } from '../ledger/tables';
-import { getAggregateRow, sumWhere } from './aggregates';
+import { getAggregateRow, sumWhere } from '../ledger/aggregates';
 
 interface DuePageQuery {
   today: CalendarDate;

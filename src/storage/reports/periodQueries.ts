@@ -3,7 +3,7 @@ import type { DateRange } from '@domain/dates';
 import type { Poisha } from '@domain/money';
 import { type LedgerExecutor, toJsonTable } from '../ledger/executor';
 import { dailyTotals } from '../ledger/tables';
-import { getAggregateRow } from './aggregates';
+import { getAggregateRow } from '../ledger/aggregates';
 
 export interface PeriodTotals extends DateRange {
   credit: Poisha;

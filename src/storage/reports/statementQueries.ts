@@ -2,7 +2,7 @@ import { and, eq, gte, lt, lte, sql } from 'drizzle-orm';
 import type { CalendarDate, DateRange } from '@domain/dates';
 import type { LedgerExecutor } from '../ledger/executor';
 import { entries, signedAmount } from '../ledger/tables';
-import { countWhere, getAggregateRow, sumWhere } from './aggregates';
+import { countWhere, getAggregateRow, sumWhere } from '../ledger/aggregates';
 
 export interface StatementQuery {
   customerId: string;
