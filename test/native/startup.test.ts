@@ -1,0 +1,43 @@
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import type * as ReactNative from 'react-native';
+import type * as RootCheckModule from '@/services/device/native/rootCheck';
+
+jest.mock('@/App', () => ({ App: 'App' }));
+jest.mock('@/services/device/native/createNativeDevice', () => ({ createNativeDevice: jest.fn() }));
+
+// Both modules under test do their work once, so each test loads them anew.
+beforeEach(() => void jest.resetModules());
+
+describe('the production entry', () => {
+  function loadEntry(apiUrl: string) {
+    const registerRootComponent = jest.fn<(Root: () => { props: object }) => void>();
+    jest.doMock('expo', () => ({ registerRootComponent }));
+    process.env.EXPO_PUBLIC_API_URL = apiUrl;
+    jest.requireActual('../../index');
+    return registerRootComponent.mock.lastCall?.[0]();
+  }
+
+  it('starts the app with an https address', () => {
+    expect(loadEntry('https://api.example')?.props).toMatchObject({
+      apiUrl: 'https://api.example',
+    });
+  });
+
+  it.each(['http://api.example', ''])('refuses the address "%s"', (apiUrl) => {
+    expect(() => loadEntry(apiUrl)).toThrow('EXPO_PUBLIC_API_URL must be an https URL');
+  });
+});
+
+describe('the root check', () => {
+  it.each([true, false])('reports the native result %s', (isRooted) => {
+    const { NativeModules, Platform } = jest.requireActual<typeof ReactNative>('react-native');
+    // jail-monkey exports a constant on iOS and a method on Android.
+    NativeModules.JailMonkey = { isJailBroken: Platform.OS === 'ios' ? isRooted : () => isRooted };
+
+    const { rootCheck } = jest.requireActual<typeof RootCheckModule>(
+      '@/services/device/native/rootCheck'
+    );
+
+    expect(rootCheck.isRooted()).toBe(isRooted);
+  });
+});
