@@ -26,7 +26,7 @@ test('a checkout closed without paying can be reopened and paid', async ({
   await phone.closeSystemSheet();
   await expect(result.getTitle('Checkout not finished')).toBeVisible();
 
-  await phone.getButton('Back to checkout').click();
+  await phone.getButton('Reopen checkout').click();
   await addMoney.payAtCheckout();
   await expect(result.getTitle('Money added')).toBeVisible();
 });

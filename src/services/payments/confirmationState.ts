@@ -7,7 +7,7 @@ import type { PaymentOrder } from './paymentOrder';
 import type { SendOutcome, UnsentReason } from './paymentSender';
 
 /** A credential is held in memory only in the steps whose button sends the payment again. */
-export type ConfirmationStep =
+type ConfirmationStep =
   | { name: 'ready' }
   | { name: 'credentialRefused'; error: ApiError }
   | { name: 'termsChanged'; error: ApiError }

@@ -23,7 +23,7 @@ export type SendOutcome =
   /** `abandonPayment` was called first. Resolving the saved key reports the result. */
   | { status: 'abandoned' };
 
-export interface PaymentSenderOptions {
+interface PaymentSenderOptions {
   accountId: string;
   persistence: PersistedStore;
   createKey: () => string;

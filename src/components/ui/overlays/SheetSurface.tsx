@@ -42,6 +42,11 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
     if (isOpen && dismissible) onClose();
   }
 
+  // The second tap of a double tap on the opening button lands on the scrim while it fades in.
+  function handleScrimPress() {
+    if (Math.round(animatedIndex.get()) !== CLOSED_INDEX) requestClose();
+  }
+
   useAnnouncement(title);
   useAndroidBack(isOpen, requestClose);
   useEffect(() => {
@@ -60,7 +65,7 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={requestClose}
+          onPress={handleScrimPress}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>

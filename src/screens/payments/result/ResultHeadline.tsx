@@ -58,6 +58,6 @@ export function ResultHeadline({ transaction }: ResultHeadlineProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  headline: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.sm },
+  headline: { gap: spacing.lg, paddingVertical: spacing.sm },
   message: { marginTop: spacing.xs, paddingHorizontal: spacing.sm },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MeterTokens } from '@/components/payments/MeterTokens';
 import { SupportRows } from '@/components/settings/SupportRows';
 import { Button, ErrorState, ScrollScreen, SkeletonRows } from '@/components/ui';
@@ -31,6 +32,7 @@ export function ResultScreen({ navigation, route }: StackScreenProps<'Result'>) 
 
   return (
     <ScrollScreen
+      contentStyle={styles.content}
       offlineMessage={isWaiting ? t('payments.result.offline') : null}
       footer={<ResultActions transaction={transaction} checkoutUrl={checkoutUrl} />}
     >
@@ -43,3 +45,5 @@ export function ResultScreen({ navigation, route }: StackScreenProps<'Result'>) 
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });
