@@ -94,7 +94,7 @@ export const syncRequestSchema = z.object({
   customers: createRowListSchema(customerChangeSchema),
   entries: createRowListSchema(entryChangeSchema),
   packed: z.boolean().optional().describe("Returns a restore's entries in `packedEntries`."),
-  pushOnly: z.boolean().optional().describe('Answers the changes without advancing the cursor.'),
+  pushOnly: z.boolean().optional().describe('Applies the changes without advancing the cursor.'),
 });
 
 const rejectionSchema = z.object({ id: z.string(), code: z.enum(REJECTION_CODES) });

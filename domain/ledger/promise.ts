@@ -3,7 +3,7 @@ import type { Poisha } from '../money';
 
 export type PromiseStatus = 'upcoming' | 'today' | 'overdue';
 
-interface PromisingCustomer {
+interface PromiseFields {
   balance: Poisha;
   promisedDate: CalendarDate | null;
   oldestUnpaidDate: CalendarDate | null;
@@ -11,7 +11,7 @@ interface PromisingCustomer {
 
 /** Null without a promise, or once all the credit given up to the promised date has been paid. */
 export function getPromiseStatus(
-  { balance, promisedDate, oldestUnpaidDate }: PromisingCustomer,
+  { balance, promisedDate, oldestUnpaidDate }: PromiseFields,
   today: CalendarDate
 ): PromiseStatus | null {
   if (promisedDate === null || balance <= 0) return null;

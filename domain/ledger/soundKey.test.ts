@@ -16,7 +16,7 @@ const SAME_NAMES = `
   .split(',')
   .map((pair) => pair.trim().split(' '));
 
-function shareKey(left: string, right: string): boolean {
+function hasCommonKey(left: string, right: string): boolean {
   const rightKeys = getSoundKeys(toSearchKey(right)).flat();
   return getSoundKeys(toSearchKey(left))
     .flat()
@@ -24,7 +24,7 @@ function shareKey(left: string, right: string): boolean {
 }
 
 test.each(SAME_NAMES)('%s and %s share a sound key', (latin, bangla) => {
-  expect(shareKey(latin, bangla)).toBe(true);
+  expect(hasCommonKey(latin, bangla)).toBe(true);
 });
 
 test.each([
@@ -35,7 +35,7 @@ test.each([
   ['jamal', 'কামাল'],
   ['mamun', 'মান্নান'],
 ])('%s and %s share no sound key', (latin, bangla) => {
-  expect(shareKey(latin, bangla)).toBe(false);
+  expect(hasCommonKey(latin, bangla)).toBe(false);
 });
 
 test('a word of many ambiguous letters has a bounded number of keys', () => {

@@ -107,13 +107,13 @@ export class LedgerWriter {
 
     if (previous) {
       this.subtractFromCustomer(previous);
-      const leavesCustomer = entry.deleted || entry.customerId !== previous.customerId;
-      if (leavesCustomer) this.staleActivityIds.push(previous.customerId);
+      const isRemovedFromCustomer = entry.deleted || entry.customerId !== previous.customerId;
+      if (isRemovedFromCustomer) this.staleActivityIds.push(previous.customerId);
     }
     if (!entry.deleted) this.addToCustomer(entry);
   }
 
-  /** `sourceDeviceId` is not woken by the long poll: it gets the result in its own reply. */
+  /** `sourceDeviceId` is not woken by the long poll: it gets the result in its own response. */
   async save(sourceDeviceId?: string): Promise<void> {
     if (this.counter.version === this.savedVersion) return;
     const { ownerId, version, customerCount, entryCount } = this.counter;

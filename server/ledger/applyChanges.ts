@@ -19,7 +19,7 @@ function listRejections(results: Map<string, RejectionCode | null>): Rejection[]
 }
 
 /** Notifies the account if `deletion` removes a balance other than the one that its user saw. */
-async function notifyOfUnseenBalance(
+async function notifyOfBalanceMismatch(
   executor: QueryExecutor,
   writer: LedgerWriter,
   deletion: CustomerChange,
@@ -71,7 +71,7 @@ export async function applyChanges(
   }
   // Deletions come last: their user made the request's entries first and saw their balance.
   for (const deletion of customers.filter(({ deleted }) => deleted)) {
-    await notifyOfUnseenBalance(executor, writer, deletion, now);
+    await notifyOfBalanceMismatch(executor, writer, deletion, now);
     customerResults.set(deletion.id, applyCustomerChange(context, deletion));
   }
 

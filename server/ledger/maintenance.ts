@@ -15,12 +15,12 @@ const TABLES_IN_DELETION_ORDER = [
   ledgerCustomers,
 ];
 
-/** After a database restore: makes every phone send its whole copy again. */
+/** After a database restore: makes every phone send its entire replica again. */
 export async function startSyncEpoch(executor: QueryExecutor): Promise<void> {
   await executor.update(ledgerCounters).set({ epoch: sql`default` });
 }
 
-/** Removes an account's ledger and refuses later writes to it. Call it in a transaction. */
+/** Removes an account's ledger and rejects later writes to it. Call it in a transaction. */
 export async function eraseLedger(executor: QueryExecutor, ownerId: string): Promise<void> {
   const erasedCounter = { erased: true, customerCount: 0, entryCount: 0 };
   await executor

@@ -80,7 +80,7 @@ function listSentIds(rows: { changes: { id: string }[]; invalidIds: string[] }):
   return [...rows.changes.map(({ id }) => id), ...wellFormedIds];
 }
 
-/** Commits the request's changes, then reads the reply from one snapshot. */
+/** Commits the request's changes, then reads the response from one snapshot. */
 export async function syncLedger(
   { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
   source: ChangeSource,

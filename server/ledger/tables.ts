@@ -26,7 +26,7 @@ const versionColumn = () => bigint({ mode: 'number' }).notNull();
 
 /**
  * The condition holds for every row. It keeps the planner from using this index for a look-up by
- * id, which scans the whole account, while its statistics say that the account is empty.
+ * id, which scans the entire account, while its statistics say that the account is empty.
  */
 function defineVersionIndex(name: string, table: Record<'ownerId' | 'version', ExtraConfigColumn>) {
   return index(name)

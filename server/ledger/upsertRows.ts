@@ -5,7 +5,7 @@ import type { QueryExecutor } from '../db/database';
 import type { ledgerCustomers, ledgerEntries } from './tables';
 
 /**
- * Inserts or replaces whole rows. It binds one array per column: building a `values` list of 500
+ * Inserts or replaces complete rows. It binds one array per column: building a `values` list of 500
  * rows takes Drizzle longer than the rest of the request.
  */
 export async function upsertRows(

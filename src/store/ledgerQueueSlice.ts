@@ -61,7 +61,7 @@ export const ledgerQueueSlice = createSlice({
     },
 
     /** Removes the `sentCount` oldest pending changes and keeps those that were rejected. */
-    changesAnswered(
+    changesAcknowledged(
       state,
       { payload }: AccountAction<{ sentCount: number; rejected: RejectedChange[] }>
     ) {

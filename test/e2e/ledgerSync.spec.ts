@@ -16,9 +16,9 @@ test('acceptance 8: an offline entry shows at once, and on a second phone after 
 
   await customerPage.addEntry('credit', '250');
   await expect(customerPage.entryRows).toContainText('৳250 due');
-  await expect(customerPage.unsyncedMarks).toHaveCount(1);
+  await expect(customerPage.unsyncedBadges).toHaveCount(1);
   await phone.setSwitches({ isOffline: false });
-  await expect(customerPage.unsyncedMarks).toHaveCount(0);
+  await expect(customerPage.unsyncedBadges).toHaveCount(0);
 
   const secondCustomerPage = await openSyncedCustomer(secondPhone, await server.addDevice(account));
   await expect(secondCustomerPage.entryRows).toContainText('৳250 due');
@@ -39,7 +39,7 @@ test('an entry appears on a second phone that is already open', async ({
   await expect(secondCustomerPage.entryRows).toContainText('৳250 due');
 });
 
-test('an offline cold start shows synced and waiting entries', async ({ account, phone }) => {
+test('an offline cold start shows synced and pending entries', async ({ account, phone }) => {
   await seedCustomer(account, {}, [{ amount: 50_000 }]);
   const customerPage = await openSyncedCustomer(phone, account);
   await phone.setSwitches({ isOffline: true });

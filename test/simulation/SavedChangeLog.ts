@@ -15,7 +15,7 @@ export interface SavedVersion {
   replacedNote?: string | null;
 }
 
-/** What users were told is saved, and an independent judgement of what became of each change. */
+/** The changes reported as saved, and an independent check of the outcome of each change. */
 export class SavedChangeLog {
   private readonly attempts = new Map<string, SavedVersion>();
   private readonly confirmed: SavedVersion[] = [];
@@ -51,7 +51,7 @@ export class SavedChangeLog {
     }
   }
 
-  /** The saved changes that were not applied, beaten, or left under "Needs attention". */
+  /** The saved changes that were not applied, superseded, or left under "Needs attention". */
   listLostChanges(serverRecords: VersionedRecord[], rejectedNotes: (string | null)[]): unknown[] {
     const findRecord = ({ fields }: SavedVersion) =>
       serverRecords.find(({ id, note }) => id === fields.id || note === fields.note);
@@ -60,7 +60,7 @@ export class SavedChangeLog {
       const { note } = version.fields;
       if (rejectedNotes.includes(note) || this.resolvedNotes.has(note)) return true;
       const record = findRecord(version);
-      if (record && this.isAppliedOrBeaten(version, record)) return true;
+      if (record && this.isAppliedOrSuperseded(version, record)) return true;
       return [...this.attempts.values()].some(
         (edit) =>
           edit.replacedNote === note &&
@@ -75,7 +75,7 @@ export class SavedChangeLog {
     ];
   }
 
-  private isAppliedOrBeaten(version: SavedVersion, record: VersionedRecord): boolean {
+  private isAppliedOrSuperseded(version: SavedVersion, record: VersionedRecord): boolean {
     if (record.deleted) return this.attemptedDeletionIds.has(record.id);
     if (record.note === version.fields.note) {
       return Object.entries(version.fields).every(

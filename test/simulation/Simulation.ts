@@ -16,7 +16,13 @@ const CLOCK_ERRORS_MS = [0, 3 * SECOND_MS, 10 * MINUTE_MS, 365 * DAY_MS].flatMap
   errorMs,
   -errorMs,
 ]);
-const NETWORK_FAULTS = ['lostRequest', 'lateRequest', 'repeatedRequest', 'lostReply', 'lateReply'];
+const NETWORK_FAULTS = [
+  'lostRequest',
+  'lateRequest',
+  'repeatedRequest',
+  'lostResponse',
+  'lateResponse',
+];
 
 /** Three phones of one account. Time advances only between steps, so a seed replays exactly. */
 export class Simulation {
@@ -50,7 +56,7 @@ export class Simulation {
   }
 
   /** Ends the faults, syncs, delivers what is still in transit, and syncs again. */
-  async settle(): Promise<void> {
+  async drainNetwork(): Promise<void> {
     this.hasFaults = false;
     for (const phone of this.phones) {
       phone.beforeWrite = null;
@@ -67,7 +73,7 @@ export class Simulation {
   }
 
   private async runStep(phone: SimulatedPhone): Promise<unknown> {
-    // While its reply is late, a phone can only be written to.
+    // While its response is late, a phone can only be written to.
     if (phone.ledger?.getStatus().isSyncing) return this.runUserAction(phone);
     if (phone.isKilled) await phone.restart();
 
@@ -91,7 +97,7 @@ export class Simulation {
         getLastCreatedId: () => this.lastCreatedId,
       });
     } catch (error) {
-      // After a sign-out, a queued entry is in the copy before its customer has been downloaded.
+      // After a sign-out, a queued entry is in the replica before its customer has been downloaded.
       const isCustomerMissing = error instanceof LedgerError && error.code === 'unknown_customer';
       if (!phone.isKilled && !isCustomerMissing) throw error;
     }
@@ -125,8 +131,7 @@ export class Simulation {
 
   private async signOut(phone: SimulatedPhone): Promise<void> {
     phone.beforeWrite = null;
-    await phone.ledger.wipe();
-    phone.kill();
+    await phone.signOut();
   }
 
   private async transmitRequest(
@@ -144,12 +149,12 @@ export class Simulation {
     if (fault === 'lateRequest' || fault === 'repeatedRequest')
       this.lateDeliveries.push(deliverRequest);
     if (fault === 'lostRequest' || fault === 'lateRequest') throw new ApiError('network_error');
-    // The phone then gets the reply to the second copy, and a third copy arrives later.
+    // The phone then gets the response to the second delivery, and a third arrives later.
     if (fault === 'repeatedRequest') await deliverRequest();
 
     const response = await deliverRequest();
-    if (fault === 'lostReply') throw new ApiError('network_error');
-    if (fault === 'lateReply') await this.runSteps(this.random.nextInteger(2, 8));
+    if (fault === 'lostResponse') throw new ApiError('network_error');
+    if (fault === 'lateResponse') await this.runSteps(this.random.nextInteger(2, 8));
     return response;
   }
 }

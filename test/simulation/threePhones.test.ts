@@ -33,7 +33,7 @@ test.each(seeds)('three phones converge and lose no change: SIMULATION_SEED=%i',
   phones.forEach((phone) => onTestFinished(() => phone.dispose()));
 
   await simulation.runSteps(STEP_COUNT);
-  await simulation.settle();
+  await simulation.drainNetwork();
 
   await expectConvergence(account.api, phones);
   const { customers, entries } = await pullLedger(account.api, initialCursor);

@@ -9,12 +9,12 @@ import { toDhakaDate } from '@domain/dates';
 import { getBalanceStatus } from '@domain/ledger/balance';
 import { toAbsolutePoisha } from '@domain/money';
 import { BALANCE_TONES } from './ledgerTones';
-import { UnsyncedMark } from './UnsyncedMark';
+import { UnsyncedBadge } from './UnsyncedBadge';
 
 interface PersonRowProps {
   customer: Pick<CustomerListItem, 'id' | 'name' | 'balance' | 'lastActivityAt'> &
     Partial<CustomerListItem>;
-  /** Defaults to the last activity, and the note or phone that tells namesakes apart. */
+  /** Defaults to the last activity, and the note or phone that distinguishes equal names. */
   subtitle?: string;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -26,7 +26,7 @@ export function PersonRow({ customer, subtitle, trailing, onPress }: PersonRowPr
   const today = useToday();
   const status = getBalanceStatus(customer.balance);
   const tone = BALANCE_TONES[status];
-  const facts = [
+  const subtitleParts = [
     formatDayHeading(toDhakaDate(customer.lastActivityAt), today),
     customer.note ?? formatPhone(customer.phone ?? ''),
   ];
@@ -36,11 +36,11 @@ export function PersonRow({ customer, subtitle, trailing, onPress }: PersonRowPr
       leading={
         <View>
           <Avatar name={customer.name} seed={customer.id} />
-          {customer.isUnsynced && <UnsyncedMark />}
+          {customer.isUnsynced && <UnsyncedBadge />}
         </View>
       }
       title={customer.name}
-      subtitle={subtitle ?? facts.filter(Boolean).join(' · ')}
+      subtitle={subtitle ?? subtitleParts.filter(Boolean).join(' · ')}
       maxSubtitleLines={subtitle ? undefined : 1}
       value={formatTaka(toAbsolutePoisha(customer.balance))}
       valueColor={status === 'settled' ? 'textSecondary' : 'text'}

@@ -3,7 +3,7 @@ import { Card, ProgressBar, Text } from '@/components/ui';
 import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import { createStyles } from '@/theme/createStyles';
 
-/** Renders nothing once this phone has the whole ledger. */
+/** Renders nothing once this phone has the entire ledger. */
 export function RestoreProgress() {
   const { t } = useTranslation();
   const styles = useStyles();

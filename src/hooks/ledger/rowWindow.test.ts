@@ -23,6 +23,6 @@ it('never loads more than 120 rows', () => {
   );
 });
 
-it('keeps each item at its index in the whole list', () => {
+it('keeps each item at its index in the entire list', () => {
   expect(padWindow(['third', 'fourth'], 2)).toEqual([null, null, 'third', 'fourth']);
 });

@@ -16,7 +16,7 @@ export function getWindowRange(pageIndex: number): RowRange {
   return { offset, limit: (pageIndex + 2) * ROWS_PER_PAGE - offset };
 }
 
-/** Keeps each item at its index in the whole list, so moving the window moves no row on screen. */
+/** Keeps each item at its index in the entire list, so moving the window moves no row on screen. */
 export function padWindow<Item>(items: Item[], offset: number): (Item | null)[] {
   return [...new Array<null>(offset).fill(null), ...items];
 }

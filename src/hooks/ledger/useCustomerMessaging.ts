@@ -22,7 +22,7 @@ export function useLastReminderDate(customerId: string): CalendarDate | null {
   return useCachedValue(getReminderKey(customerId)) ?? null;
 }
 
-/** Hands messages and calls to other apps. A failure shows a toast, and never rejects. */
+/** Opens messages and calls in other apps. A failure shows a toast, and never rejects. */
 export function useCustomerMessaging() {
   const { t } = useTranslation();
   const language = useLanguage();

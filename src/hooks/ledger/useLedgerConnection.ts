@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 import { sendSyncRequest } from '@/api/ledger';
 import { type Ledger, openLedger } from '@/services/ledger/openLedger';
 import { expoSqliteDriver } from '@/storage/ledger/expoSqliteDriver';
-import { deleteLedgerCopy } from '@/storage/ledger/LedgerDatabase';
+import { deleteSyncedReplica } from '@/storage/ledger/LedgerDatabase';
 import { useAccount } from '../useAccount';
 import { useAppRuntime } from '../useAppRuntime';
 import { useDevice } from '../useDevice';
 import { useSignOutCleanup } from '../useSignOutCleanup';
 
-/** Keeps the account's ledger open while mounted, and deletes its copy at sign-out. */
+/** Keeps the account's ledger open while mounted, and deletes its replica at sign-out. */
 export function useLedgerConnection() {
   const accountId = useAccount().id;
   const runtime = useAppRuntime();
@@ -45,7 +45,7 @@ export function useLedgerConnection() {
     };
   }, [accountId, hasFailed, reportError, runtime]);
 
-  useSignOutCleanup(() => deleteLedgerCopy(expoSqliteDriver, accountId));
+  useSignOutCleanup(() => deleteSyncedReplica(expoSqliteDriver, accountId));
 
   return { ledger, hasFailed, retryOpen: () => setHasFailed(false) };
 }

@@ -18,7 +18,7 @@ interface LedgerQueryOptions {
 }
 
 /**
- * Reads the phone's copy of the ledger, and reads it again after every change. A covered screen
+ * Reads the phone's replica of the ledger, and reads it again after every change. A covered screen
  * waits until it is focused, so that a save costs only the queries that are on screen.
  */
 export function useLedgerQuery<Result>(

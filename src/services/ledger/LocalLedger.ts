@@ -22,7 +22,7 @@ export function getChangeKey({ record }: LedgerChange): string {
   return `${record.id}/${record.updatedAt}`;
 }
 
-/** The queue and the SQLite copy of one account, and the order in which they are written. */
+/** The queue and the SQLite replica of one account, and the order in which they are written. */
 export class LocalLedger {
   readonly queue: ChangeQueue;
   readonly database: LedgerDatabase;
@@ -30,7 +30,7 @@ export class LocalLedger {
   /** Emits after the records or the queue changed. */
   readonly changes = createEmitter();
   readonly statusChanges = createEmitter();
-  /** Emits after a write, and after a damaged copy was replaced. */
+  /** Emits after a write, and after a corrupt replica was replaced. */
   readonly syncRequests = createEmitter();
   private committedState: SyncState | null = null;
 
@@ -45,13 +45,13 @@ export class LocalLedger {
     return this.committedState;
   }
 
-  /** The server's time in epoch milliseconds, estimated from the last reply. */
+  /** The server's time in epoch milliseconds, estimated from the last response. */
   getServerTime(): number {
     return this.getDeviceTime() + this.syncState.clockOffsetMs;
   }
 
   /**
-   * Writes `changes` to the queue and then to the copy, or to neither. It removes the rejected
+   * Writes `changes` to the queue and then to the replica, or to neither. It removes the rejected
    * changes of the same records and of `resolvedIds`. Call it inside a database task.
    */
   async commitChanges(
@@ -62,7 +62,7 @@ export class LocalLedger {
     const previousQueue = this.queue.getState();
     await this.queue.appendChanges(changes, [...resolvedIds, ...getRecordIds(changes)]);
     try {
-      await this.updateCopy(executor, {}, this.queue.getState().pending, () =>
+      await this.updateReplica(executor, {}, this.queue.getState().pending, () =>
         storeChanges(executor, changes)
       );
     } catch (error) {
@@ -74,7 +74,7 @@ export class LocalLedger {
   }
 
   /** Commits `writeRecords`, the summaries that it affects and the sync state together. */
-  async updateCopy(
+  async updateReplica(
     executor: LedgerExecutor,
     stateUpdate: Partial<SyncState>,
     pending: LedgerChange[],
@@ -85,9 +85,9 @@ export class LocalLedger {
       await writeRecords();
       if (state.isRestoring) {
         // After a kill, the queue can still hold changes that the server's balances include.
-        const answeredCount =
-          pending.map(getChangeKey).indexOf(state.lastAnsweredChangeKey ?? '') + 1;
-        await estimateBalances(executor, pending.slice(answeredCount));
+        const acknowledgedCount =
+          pending.map(getChangeKey).indexOf(state.lastAcknowledgedChangeKey ?? '') + 1;
+        await estimateBalances(executor, pending.slice(acknowledgedCount));
       } else if (this.syncState.isRestoring) {
         await buildSummaries(executor);
       } else {
@@ -98,15 +98,17 @@ export class LocalLedger {
     this.committedState = state;
   }
 
-  /** Repairs a kill between the two writes of `commitChanges`, and fills a new copy. */
+  /** Repairs a kill between the two writes of `commitChanges`, and fills a new replica. */
   private async replayQueue(executor: LedgerExecutor): Promise<void> {
     this.committedState = await readSyncState(executor);
     const { pending } = this.queue.getState();
-    // If the queue was lost, the copy holds the only version of its unconfirmed rows.
+    // If the queue was lost, the replica holds the only version of its unconfirmed rows.
     const isQueueLost = this.syncState.hasUnconfirmedRows && pending.length === 0;
     if (isQueueLost || pending.length > 0) {
       const stateUpdate = isQueueLost ? { resendPosition: RESEND_START } : {};
-      await this.updateCopy(executor, stateUpdate, pending, () => storeChanges(executor, pending));
+      await this.updateReplica(executor, stateUpdate, pending, () =>
+        storeChanges(executor, pending)
+      );
     }
     this.changes.emit();
     this.syncRequests.emit();

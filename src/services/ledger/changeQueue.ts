@@ -13,7 +13,7 @@ import {
 /** For all accounts together. Android cannot read back an AsyncStorage value of over 2 MB. */
 const MAX_QUEUE_BYTES = 1.5 * 1024 * 1024;
 
-const { changesQueued, changesAnswered, queueRolledBack } = ledgerQueueSlice.actions;
+const { changesQueued, changesAcknowledged, queueRolledBack } = ledgerQueueSlice.actions;
 
 /** The app's Redux store, after redux-persist has rehydrated it. */
 export interface QueuePersistence {
@@ -51,7 +51,7 @@ export function createChangeQueue(
       await storage.confirmWrite(ledgerQueueSlice.name);
     } catch (error) {
       await rollBack(previousQueue);
-      // Never `storage_corrupt`, which would discard the copy for a fault of AsyncStorage's file.
+      // Never `storage_corrupt`, which would discard the replica for a fault of AsyncStorage's file.
       const isFull = toLedgerError(error).code === 'storage_full';
       throw new LedgerError(isFull ? 'storage_full' : 'storage_failed', error);
     }
@@ -75,10 +75,10 @@ export function createChangeQueue(
       await persistAction(action);
     },
 
-    async recordAnswers(sentCount: number, rejected: RejectedChange[]): Promise<void> {
+    async acknowledgeChanges(sentCount: number, rejected: RejectedChange[]): Promise<void> {
       if (sentCount === 0 && rejected.length === 0) return;
-      const action = changesAnswered({ accountId, sentCount, rejected });
-      // Only a resend of the copy can add changes that were not in the queue.
+      const action = changesAcknowledged({ accountId, sentCount, rejected });
+      // Only a resend of the replica can add changes that were not in the queue.
       if (rejected.length > sentCount) assertCapacity(action);
       await persistAction(action);
     },

@@ -22,7 +22,7 @@ import { getRecordIds, splitByKind } from '@/store/ledgerQueueSlice';
 import type { LocalLedger } from './LocalLedger';
 
 export interface CustomerListItem extends StoredCustomer {
-  /** A change to the customer, or to one of its entries, waits in the queue. */
+  /** A change to the customer, or to one of its entries, is pending. */
   isUnsynced: boolean;
 }
 

@@ -7,11 +7,11 @@ export interface LedgerStatus {
   isSyncing: boolean;
   /** Why the last sync failed, or null if it succeeded. */
   syncErrorCode: SyncErrorCode | null;
-  /** The number of records with a change that waits to be sent. */
+  /** The number of records with a pending change. */
   pendingCount: number;
   /** "Needs attention", oldest first. */
   rejectedChanges: RejectedChange[];
-  /** True until this phone has received the whole ledger once. */
+  /** True until this phone has received the entire ledger once. */
   isRestoring: boolean;
   /** From 0 to 1. Null until the first page, which brings the customers, has arrived. */
   restoreProgress: number | null;

@@ -3,7 +3,6 @@ import { toDhakaDate } from '@domain/dates';
 import { SECOND_MS } from '@domain/duration';
 import { ApiError } from '@/api/errors/ApiError';
 import type { SyncRequestOptions } from '@/api/ledger';
-import { deleteLedgerCopy } from '@/storage/ledger/LedgerDatabase';
 import { createOfflineCache } from '@/storage/ledger/offlineCache';
 import { getRecordIds } from '@/store/ledgerQueueSlice';
 import { createCustomerCommands } from './customerCommands';
@@ -40,7 +39,7 @@ function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptio
   const getStatus = () =>
     selectStatus(local.queue.getState(), local.syncState, scheduler.isSyncing, scheduler.errorCode);
 
-  // It syncs even with an empty queue: a restored server may need the copy before it is wiped.
+  // It syncs even with an empty queue: a restored server may need the replica before it is deleted.
   async function flush(): Promise<number> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise((resolve) => (timer = setTimeout(resolve, FLUSH_TIMEOUT_MS)));
@@ -74,7 +73,7 @@ function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptio
 
 /** Opens an account's ledger, with its queued changes applied. It needs no network. */
 export async function openLedger(options: LedgerOptions) {
-  const { accountId, driver, createId } = options;
+  const { createId } = options;
   const local = new LocalLedger(options);
   await local.database.open();
   const syncControls = createSyncControls(local, options);
@@ -92,11 +91,6 @@ export async function openLedger(options: LedgerOptions) {
     getToday: () => toDhakaDate(local.getServerTime()),
     discardRejectedChange: (id: string) =>
       local.database.runTask((executor) => local.commitChanges(executor, [], [id])),
-    /** Closes the ledger and deletes the copy and the cache. The queue stays. */
-    async wipe(): Promise<void> {
-      await syncControls.close();
-      await deleteLedgerCopy(driver, accountId);
-    },
   };
 }
 

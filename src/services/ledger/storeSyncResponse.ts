@@ -18,7 +18,7 @@ export interface SyncExchange {
 
 /**
  * The server read its clock between the send and the receipt, which bounds the offset. It moves
- * only if it is out of those bounds, so a slow reply does not disturb a correct clock.
+ * only if it is out of those bounds, so a slow response does not disturb a correct clock.
  */
 function estimateClockOffset(offsetMs: number, { response, sentAtMs, receivedAtMs }: SyncExchange) {
   const serverTimeMs = Date.parse(response.serverTime);
@@ -63,10 +63,10 @@ async function storeRecords(
 
 function getStateUpdate(state: SyncState, exchange: SyncExchange): Partial<SyncState> {
   const { batch, response } = exchange;
-  const lastAnswered = batch.resend ? undefined : batch.changes.at(-1);
+  const lastAcknowledged = batch.resend ? undefined : batch.changes.at(-1);
   return {
     ...response.restoreProgress,
-    ...(lastAnswered && { lastAnsweredChangeKey: getChangeKey(lastAnswered) }),
+    ...(lastAcknowledged && { lastAcknowledgedChangeKey: getChangeKey(lastAcknowledged) }),
     cursor: response.cursor,
     isRestoring: state.isRestoring && response.hasMore,
     clockOffsetMs: estimateClockOffset(state.clockOffsetMs, exchange),
@@ -74,11 +74,11 @@ function getStateUpdate(state: SyncState, exchange: SyncExchange): Partial<SyncS
   };
 }
 
-/** Leaves out what must wait until a restored server has received the whole copy. */
+/** Omits what is deferred until a restored server has received the entire replica. */
 function omitDeferredParts(exchange: SyncExchange): SyncExchange {
   const { batch, response } = exchange;
   if (response.resendRequired) {
-    // The server answered from incomplete data, so the changes stay in the queue.
+    // The server responded from incomplete data, so the changes stay in the queue.
     return {
       ...exchange,
       batch: { ...batch, changes: [] },
@@ -86,38 +86,38 @@ function omitDeferredParts(exchange: SyncExchange): SyncExchange {
     };
   }
   if (!batch.resend) return exchange;
-  // A deleted customer would take its unsent entries with it. The next pull brings it again.
+  // Storing a customer's deletion would remove its unsent entries. The next pull returns it again.
   const customers = response.customers.filter(({ deleted }) => !deleted);
   return { ...exchange, response: { ...response, customers } };
 }
 
-/** Commits a reply's records and cursor together. Only then do the sent changes leave the queue. */
+/** Commits a response's records and cursor together. Only then do the sent changes leave the queue. */
 export function storeSyncResponse(local: LocalLedger, received: SyncExchange): Promise<void> {
   const exchange = omitDeferredParts(received);
   const { batch, response } = exchange;
 
   return local.database.runTask(async (executor) => {
     const state = local.syncState;
-    // A damaged copy was replaced while the request was in flight.
+    // A corrupt replica was replaced while the request was in flight.
     if (state.cursor !== batch.cursor) return;
 
     const sentCount = batch.resend ? 0 : batch.changes.length;
     const unsent = local.queue.getState().pending.slice(sentCount);
     const rejected = listRejectedChanges(exchange, unsent);
-    // A resent record is not in the queue, so it must get there before it leaves the copy.
-    if (batch.resend) await local.queue.recordAnswers(0, rejected);
-    await local.updateCopy(executor, getStateUpdate(state, exchange), unsent, async () => {
+    // A resent record is not in the queue, so it must get there before it leaves the replica.
+    if (batch.resend) await local.queue.acknowledgeChanges(0, rejected);
+    await local.updateReplica(executor, getStateUpdate(state, exchange), unsent, async () => {
       await storeRecords(executor, response, unsent);
       if (state.isRestoring) await storeServerSummaries(executor, response.customers);
     });
 
     try {
-      if (!batch.resend) await local.queue.recordAnswers(sentCount, rejected);
+      if (!batch.resend) await local.queue.acknowledgeChanges(sentCount, rejected);
     } finally {
       const recordCount =
         batch.changes.length + response.customers.length + response.entries.length;
       const completesRestore = state.isRestoring && !response.hasMore;
-      // Packed pages are announced once, at the end: a read restarted for each would never finish.
+      // Packed pages emit one change event, at the end: a read restarted for each would never finish.
       if (recordCount > 0 || completesRestore) local.changes.emit();
       else local.statusChanges.emit();
     }

@@ -11,7 +11,7 @@ const CHANGES_PER_REQUEST = 200;
 export interface SyncBatch {
   cursor: string | null;
   changes: LedgerChange[];
-  /** Set if `changes` are records of the copy. Otherwise they are the oldest queued changes. */
+  /** Set if `changes` are records of the replica. Otherwise they are the oldest queued changes. */
   resend?: { nextPosition: ResendPosition | null };
 }
 

@@ -3,7 +3,7 @@ import { LedgerError } from '@/storage/ledger/LedgerError';
 import type { Ledger } from '../ledger/openLedger';
 
 /**
- * Runs `query` only on a complete copy. The copy is emptied whenever a read finds it damaged, and
+ * Runs `query` only on a complete replica. The replica is emptied whenever a read finds it corrupt, and
  * an export that was in progress would otherwise end early without an error.
  */
 export function runReportQuery<Result>(

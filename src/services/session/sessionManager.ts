@@ -5,7 +5,7 @@ import { readClocks } from '@/security/lockTimeout';
 import type { OfflineCredentials } from '@/security/offlineCredentials';
 import type { Device } from '@/services/device/types';
 import { expoSqliteDriver } from '@/storage/ledger/expoSqliteDriver';
-import { deleteLedgerCopy } from '@/storage/ledger/LedgerDatabase';
+import { deleteSyncedReplica } from '@/storage/ledger/LedgerDatabase';
 import { createSecureValue } from '@/storage/secureValue';
 import { activityRecorded, signedIn, signedOut } from '@/store/sessionSlice';
 import type { AppStore } from '@/store/store';
@@ -74,7 +74,7 @@ export function createSessionManager({
     }
 
     // The ledger provider, which deletes the copy at a normal sign-out, is not mounted yet.
-    if (account) deleteLedgerCopy(expoSqliteDriver, account.id).catch(crashReporter.reportError);
+    if (account) deleteSyncedReplica(expoSqliteDriver, account.id).catch(crashReporter.reportError);
     await clearSession({ wasRevoked });
   }
 

@@ -7,7 +7,7 @@ import { html } from '../documents/html';
 import { createStatementMarkup, type StatementRequest } from './statementMarkup';
 import { getStatementStyles } from './statementStyles';
 
-/** About 600 pages. The phone's print engine holds the whole document in memory. */
+/** About 600 pages. The phone's print engine holds the entire document in memory. */
 export const MAX_STATEMENT_ENTRY_COUNT = 20_000;
 
 /** `onProgress` receives a fraction from 0 to 1 while the entries span several batches. */

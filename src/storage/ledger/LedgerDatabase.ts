@@ -30,7 +30,7 @@ const getFileName = (accountId: string) => `ledger-${accountId}.db`;
 async function migrateSchema(executor: LedgerExecutor): Promise<void> {
   const [version] = await executor.get<[number]>('pragma user_version');
   if (version === MIGRATIONS.length) return;
-  // A copy written by a newer release is as unusable as a damaged one.
+  // A replica written by a newer release is as unusable as a corrupt one.
   if (version > MIGRATIONS.length) throw new LedgerError('storage_corrupt');
   const statements = [
     ...MIGRATIONS.slice(version).flat(),
@@ -39,8 +39,8 @@ async function migrateSchema(executor: LedgerExecutor): Promise<void> {
   await runTransaction(executor, () => runStatements(executor, statements));
 }
 
-/** Deletes an account's copy, once the open copy has been closed. */
-export function deleteLedgerCopy(driver: SqliteDriver, accountId: string): Promise<void> {
+/** Deletes an account's replica, once the open replica has been closed. */
+export function deleteSyncedReplica(driver: SqliteDriver, accountId: string): Promise<void> {
   return getDriverLock(driver).runExclusive(async () => {
     // Opening creates the file if it is missing, which deletion would report as an error.
     const connection = await driver.openDatabase(getFileName(accountId));
@@ -49,7 +49,7 @@ export function deleteLedgerCopy(driver: SqliteDriver, accountId: string): Promi
   });
 }
 
-/** An account's SQLite copy. It replaces its file whenever a task finds it damaged. */
+/** An account's SQLite replica. It replaces its file whenever a task finds it corrupt. */
 export class LedgerDatabase {
   private connection: SqliteConnection | null = null;
   private executor: LedgerExecutor | null = null;
@@ -63,7 +63,7 @@ export class LedgerDatabase {
     private readonly initialize: DatabaseTask<void>
   ) {}
 
-  /** Waits until the driver's previous copy is closed. */
+  /** Waits until the driver's previous replica is closed. */
   async open(): Promise<void> {
     this.releaseDriver = await getDriverLock(this.driver).acquire();
     try {

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../guardedStorage';
 import type { LedgerDatabase } from './LedgerDatabase';
 import { cachedValues } from './tables';
 
-/** Text values in the account's copy, where they are wiped with it and never crowd the queue. */
+/** Text values in the account's replica, which are deleted with it and use no AsyncStorage quota. */
 export function createOfflineCache(database: LedgerDatabase): KeyValueStorage {
   return {
     getItem: (key) =>

@@ -93,7 +93,7 @@ export async function storeChanges(executor: LedgerExecutor, changes: LedgerChan
   await upsertEntries(executor, records.entries);
 }
 
-/** Removes every trace of these records, so that the server's versions can replace them. */
+/** Removes these records and their tombstones, so that the server's versions can replace them. */
 export async function discardRecords(executor: LedgerExecutor, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await deleteRows(executor, ids);

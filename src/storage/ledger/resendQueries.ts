@@ -45,7 +45,7 @@ const READERS_IN_SEND_ORDER = [readCustomers, readTombstones, readEntries];
 
 export const RESEND_START: ResendPosition = { sourceIndex: 0, afterId: '' };
 
-/** The next records of the copy, as changes. `nextPosition` is null after the last of them. */
+/** The next records of the replica, as changes. `nextPosition` is null after the last of them. */
 export async function readResendPage(
   executor: LedgerExecutor,
   { sourceIndex, afterId }: ResendPosition,

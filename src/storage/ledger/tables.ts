@@ -85,11 +85,11 @@ export const syncState = sqliteTable('sync_state', {
   totalCount: integer().notNull(),
   /** The server's clock minus the phone's. */
   clockOffsetMs: integer().notNull(),
-  /** Set while the whole copy is being sent to the server. */
+  /** Set while the entire replica is being sent to the server. */
   resendPosition: text({ mode: 'json' }).$type<ResendPosition>(),
   hasUnconfirmedRows: booleanColumn(),
   /** Identifies the last queued change that `serverBalance` includes. */
-  lastAnsweredChangeKey: text(),
+  lastAcknowledgedChangeKey: text(),
 });
 
 export const cachedValues = sqliteTable('cached_values', {

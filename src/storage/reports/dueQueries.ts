@@ -52,7 +52,7 @@ export async function sumDuesByAge(
   return getAggregateRow(rows);
 }
 
-function selectWholeDues(executor: LedgerExecutor) {
+function selectTotalDues(executor: LedgerExecutor) {
   return executor
     .select({
       ...CUSTOMER_COLUMNS,
@@ -82,6 +82,6 @@ export async function listDues(
 ) {
   const query = age
     ? selectPartialDues(executor, buildAgeConditions(today)[age])
-    : selectWholeDues(executor);
+    : selectTotalDues(executor);
   return toPage<CustomerDue>(await query.limit(limit + 1).offset(offset), offset, limit);
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { toPoisha } from '@domain/money';
 import { addCustomer, addEntry, getTimeline, openTestPhone } from '@test/support/ledger/testPhone';
 
-async function openShop() {
+async function openSeededLedger() {
   const phone = await openTestPhone();
   await addCustomer(phone, { name: 'Chandra' });
   await addEntry(phone, await addCustomer(phone, { name: 'Dipu' }), 700);
@@ -12,7 +12,7 @@ async function openShop() {
 }
 
 test('an advance does not reduce the total receivable', async () => {
-  const ledger = await openShop();
+  const ledger = await openSeededLedger();
 
   expect(await ledger.getTotals()).toEqual({
     receivable: 900,
@@ -34,7 +34,7 @@ test.each([
   [{ filter: 'settled' }, ['Chandra']],
   [{ offset: 1, limit: 2 }, ['Babul', 'Chandra']],
 ] as const)('the list for %j is %j', async (query, expectedNames) => {
-  const ledger = await openShop();
+  const ledger = await openSeededLedger();
 
   const { items } = await ledger.listCustomers({ limit: 10, ...query });
 

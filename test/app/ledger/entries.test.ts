@@ -103,7 +103,7 @@ test('a deleted entry cannot be saved again', async () => {
   await expect(ledger.saveEntry(entry)).rejects.toMatchObject({ code: 'record_deleted' });
 });
 
-test('an entry dated tomorrow is refused', async () => {
+test('an entry dated tomorrow is rejected', async () => {
   const { phone, ledger, customer } = await openPhoneWithCustomer();
   const date = addDays(ledger.getToday(), 1);
 
@@ -112,7 +112,7 @@ test('an entry dated tomorrow is refused', async () => {
   });
 });
 
-test.each([0, 1_000_000_001])('an amount of %i poisha is refused', async (amount) => {
+test.each([0, 1_000_000_001])('an amount of %i poisha is rejected', async (amount) => {
   const { phone, customer } = await openPhoneWithCustomer();
 
   await expect(addEntry(phone, customer, amount)).rejects.toMatchObject({ code: 'invalid_record' });

@@ -21,8 +21,8 @@ async function addEntriesUntilFailure(phone: SimulatedPhone, customer: { id: str
   }
 }
 
-test.each(['queue', 'copy'])(
-  'a full disk under the %s refuses the entry and keeps no part of it',
+test.each(['queue', 'replica'])(
+  'a full disk under the %s rejects the entry and keeps no part of it',
   async (fullTarget) => {
     const phone = await openTestPhone();
     const customer = await addCustomer(phone);
@@ -60,7 +60,7 @@ test('a storage error holds no ledger contents', async () => {
   expect(inspect(error, { depth: null })).not.toContain('🌾');
 });
 
-test('a kill between the queue and the copy loses nothing', async () => {
+test('a kill between the queue and the replica loses nothing', async () => {
   const phone = await openTestPhone();
   const customer = await addCustomer(phone);
   phone.beforeWrite = () => phone.kill();
@@ -72,7 +72,7 @@ test('a kill between the queue and the copy loses nothing', async () => {
   expect(await getBalance(phone, customer)).toBe(500);
 });
 
-test('a full queue refuses the next entry and is still readable after a restart', async () => {
+test('a full queue rejects the next entry and is still readable after a restart', async () => {
   const phone = await openTestPhone();
   const customer = await addCustomer(phone);
   const entry = await addEntry(phone, customer, 1);

@@ -55,10 +55,10 @@ export const ledgerArbitrary = fc.array(
   { maxLength: 8 }
 );
 
-/** Each run restores a new SQLite copy. */
+/** Each run restores a new SQLite replica. */
 export const PROPERTY_OPTIONS = { numRuns: 40 };
 
-/** A ledger restored from one sync reply that holds these customers. */
+/** A ledger restored from one sync response that holds these customers. */
 export async function openLedgerWith(
   specs: CustomerSpec[]
 ): Promise<{ ledger: Ledger; customerIds: string[] }> {

@@ -7,14 +7,14 @@ export class CustomerPage {
   readonly balance;
   readonly timeline;
   readonly entryRows;
-  readonly unsyncedMarks;
+  readonly unsyncedBadges;
 
   constructor(private readonly phone: Phone) {
     const { page, t } = phone;
     this.balance = page.getByRole('group', { name: t('ledger.customer.balance'), exact: true });
     this.timeline = page.getByTestId('timeline');
     this.entryRows = this.timeline.getByRole('button').filter({ hasText: '৳' });
-    this.unsyncedMarks = this.timeline.getByLabel(t('ledger.sync.unsyncedRow'));
+    this.unsyncedBadges = this.timeline.getByLabel(t('ledger.sync.unsyncedRow'));
   }
 
   async openEntryForm(type: EntryType) {

@@ -38,7 +38,7 @@ test('a phone that pulls during four concurrent writers misses no row', async ()
   await expectConvergence(account.api, [phone]);
 });
 
-test("parallel copies of an account's first request are applied once", async () => {
+test("parallel duplicates of an account's first request are applied once", async () => {
   const { api } = await server.createAccount({ pin: null });
   const customer = buildCustomer();
   const request = { customers: [customer], entries: [buildEntry(customer, { amount: 500 })] };

@@ -14,13 +14,13 @@ const server = setUpTestServer();
 
 const getTimeInOneHour = () => new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
 
-async function createShop() {
+async function createLedger() {
   const { api } = await server.createAccount({ pin: null });
   const customer = buildCustomer();
   const entry = buildEntry(customer, { amount: 100 });
   const { cursor } = await pushChanges(api, { customers: [customer], entries: [entry] });
 
-  /** Sends a version of the entry with a current cursor and returns the version in the reply. */
+  /** Sends a version of the entry with a current cursor and returns the version in the response. */
   async function pushVersion(fields: object) {
     const current = await pullLedger(api, cursor);
     const response = await pushChanges(api, {
@@ -34,8 +34,8 @@ async function createShop() {
   return { api, customer, pushVersion, listNotifications };
 }
 
-test('an older edit loses and is answered with the stored version', async () => {
-  const { pushVersion } = await createShop();
+test('an older edit loses and returns the stored version', async () => {
+  const { pushVersion } = await createLedger();
   await pushVersion({ amount: 300, updatedAt: getTimeMinutesAgo(1) });
 
   expect(await pushVersion({ amount: 200, updatedAt: getTimeMinutesAgo(2) })).toMatchObject({
@@ -44,7 +44,7 @@ test('an older edit loses and is answered with the stored version', async () => 
 });
 
 test('a deletion wins against a later edit', async () => {
-  const { pushVersion } = await createShop();
+  const { pushVersion } = await createLedger();
   await pushVersion({ amount: 300, updatedAt: getTimeMinutesAgo(1) });
 
   expect(await pushVersion({ deleted: true, updatedAt: getTimeMinutesAgo(2) })).toMatchObject({
@@ -53,14 +53,14 @@ test('a deletion wins against a later edit', async () => {
 });
 
 test('a deletion is final', async () => {
-  const { pushVersion } = await createShop();
+  const { pushVersion } = await createLedger();
   await pushVersion({ deleted: true });
 
   expect(await pushVersion({ updatedAt: getTimeMinutesAgo(1) })).toMatchObject({ deleted: true });
 });
 
 test('edits with the same updatedAt have the same winner in either order', async () => {
-  const [first, second] = [await createShop(), await createShop()];
+  const [first, second] = [await createLedger(), await createLedger()];
   const updatedAt = getTimeMinutesAgo(1);
   await first.pushVersion({ amount: 200, updatedAt });
   await second.pushVersion({ amount: 300, updatedAt });
@@ -72,7 +72,7 @@ test('edits with the same updatedAt have the same winner in either order', async
 });
 
 test('no timestamp is stored in the future', async () => {
-  const { api, customer } = await createShop();
+  const { api, customer } = await createLedger();
   const future = getTimeInOneHour();
 
   const { entries, serverTime } = await pushChanges(api, {
@@ -84,7 +84,7 @@ test('no timestamp is stored in the future', async () => {
 });
 
 test('a timestamp before 1970 is stored as the start of 1970', async () => {
-  const { pushVersion } = await createShop();
+  const { pushVersion } = await createLedger();
   const [sentAt, storedAt] = ['1900-01-01T00:00:00+23:00', '1970-01-01T00:00:00.000Z'];
 
   const entry = await pushVersion({ id: randomUUID(), createdAt: sentAt, updatedAt: sentAt });
@@ -95,7 +95,7 @@ test('a timestamp before 1970 is stored as the start of 1970', async () => {
 test.each([1, 2 * HOUR_MS])(
   'a future-dated change that is resent after %i ms does not become newer',
   async (delayMs) => {
-    const { pushVersion } = await createShop();
+    const { pushVersion } = await createLedger();
     const edit = { amount: 200, updatedAt: getTimeInOneHour() };
     const { updatedAt } = await pushVersion(edit);
 
@@ -106,14 +106,14 @@ test.each([1, 2 * HOUR_MS])(
 );
 
 test('an entry that was applied is not rejected when resent after its customer is deleted', async () => {
-  const { api, customer, pushVersion } = await createShop();
+  const { api, customer, pushVersion } = await createLedger();
   await pushChanges(api, { customers: [{ ...customer, deleted: true }] });
 
   expect(await pushVersion({})).toMatchObject({ amount: 100 });
 });
 
 test('a deletion that saw another balance wins and notifies once', async () => {
-  const { api, customer, listNotifications } = await createShop();
+  const { api, customer, listNotifications } = await createLedger();
   const deletion = { ...customer, deleted: true, seenBalance: 0 };
 
   await pushChanges(api, { customers: [deletion] });
@@ -126,7 +126,7 @@ test('a deletion that saw another balance wins and notifies once', async () => {
 });
 
 test('a deletion that saw the entries of its own request notifies nobody', async () => {
-  const { api, customer, listNotifications } = await createShop();
+  const { api, customer, listNotifications } = await createLedger();
 
   const { rejected } = await pushChanges(api, {
     customers: [{ ...customer, deleted: true, seenBalance: 0 }],

@@ -5,29 +5,29 @@ import { recordCreditSale, refundCreditSale } from '@server/ledger/creditSales';
 import { buildEntry, getTimeMinutesAgo, pushChanges } from '@test/support/ledger/plainClient';
 import { getBalance, getTimeline, syncPhones } from '@test/support/ledger/testPhone';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { createTwoPhoneShop } from './twoPhoneShop';
+import { createTwoPhoneAccount } from './twoPhoneAccount';
 
 const server = setUpTestServer();
 
 async function createCreditSale() {
-  const shop = await createTwoPhoneShop(server);
+  const fixture = await createTwoPhoneAccount(server);
   const { database } = server.dependencies;
-  const sale = { ownerId: shop.account.userId, transactionId: randomUUID(), now: new Date() };
+  const sale = { ownerId: fixture.account.userId, transactionId: randomUUID(), now: new Date() };
   await database.runTransaction((executor) =>
     recordCreditSale(executor, {
       ...sale,
-      customerId: shop.customer.id,
+      customerId: fixture.customer.id,
       amount: toPoisha(500),
       note: null,
     })
   );
-  await syncPhones(shop.phoneA, shop.phoneB);
-  const [entry] = await getTimeline(shop.phoneA, shop.customer);
+  await syncPhones(fixture.phoneA, fixture.phoneB);
+  const [entry] = await getTimeline(fixture.phoneA, fixture.customer);
   const refundSale = () => database.runTransaction((executor) => refundCreditSale(executor, sale));
-  return { ...shop, entry, transactionId: sale.transactionId, refundSale };
+  return { ...fixture, entry, transactionId: sale.transactionId, refundSale };
 }
 
-test("the phone refuses to change a sale's amount", async () => {
+test("the phone rejects a change to a sale's amount", async () => {
   const { phoneA, entry } = await createCreditSale();
 
   await expect(phoneA.ledger.saveEntry({ ...entry, amount: toPoisha(1) })).rejects.toMatchObject({
@@ -62,7 +62,7 @@ test('an edit that omits the link keeps it', async () => {
 });
 
 test('an entry cannot link itself to a transaction that the account did not sell', async () => {
-  const { account, customer } = await createTwoPhoneShop(server);
+  const { account, customer } = await createTwoPhoneAccount(server);
   const { transactionId } = await createCreditSale();
 
   const { entries } = await pushChanges(account.api, {

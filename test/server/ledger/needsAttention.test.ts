@@ -3,13 +3,13 @@ import { DAY_MS } from '@domain/duration';
 import { toPoisha, ZERO_POISHA } from '@domain/money';
 import { addCustomer, addEntry, getBalance, syncPhones } from '@test/support/ledger/testPhone';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { createTwoPhoneShop } from './twoPhoneShop';
+import { createTwoPhoneAccount } from './twoPhoneAccount';
 
 const server = setUpTestServer();
 
 /** Phone A adds two entries offline. Phone B deletes the first one's customer meanwhile. */
 async function createRejectedEntry() {
-  const { customer, phoneA, phoneB } = await createTwoPhoneShop(server);
+  const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
   const entry = await addEntry(phoneA, customer, 500);
   const otherCustomer = await addCustomer(phoneA, { name: 'Karim' });
   await addEntry(phoneA, otherCustomer, 30);
@@ -54,8 +54,8 @@ test('a rejected entry can be discarded', async () => {
   expect(phoneA.ledger.getStatus().rejectedChanges).toEqual([]);
 });
 
-test('a rejected edit is undone in the copy, and mending it edits the same entry', async () => {
-  const { customer, phoneA } = await createTwoPhoneShop(server);
+test('a rejected edit is undone in the replica, and correcting it edits the same entry', async () => {
+  const { customer, phoneA } = await createTwoPhoneAccount(server);
   const entry = await addEntry(phoneA, customer, 100);
   phoneA.getDeviceTime = () => Date.now() + 3 * DAY_MS;
   await phoneA.ledger.saveEntry({
@@ -72,8 +72,8 @@ test('a rejected edit is undone in the copy, and mending it edits the same entry
   expect(await getBalance(phoneA, customer)).toBe(250);
 });
 
-test('saving a rejected customer again brings its entries along', async () => {
-  const { account, phoneA, phoneB } = await createTwoPhoneShop(server);
+test('saving a rejected customer again resubmits its entries', async () => {
+  const { account, phoneA, phoneB } = await createTwoPhoneAccount(server);
   const setCustomerCount = (count: number) =>
     server.queryRows('update ledger_counters set customer_count = $2 where owner_id = $1', [
       account.userId,

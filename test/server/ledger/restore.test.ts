@@ -51,7 +51,7 @@ async function readServerTotals() {
 }
 
 /** Syncs over a connection that fails after `requestCount` requests. */
-async function syncPartly(phone: SimulatedPhone, requestCount: number) {
+async function syncUntilDisconnect(phone: SimulatedPhone, requestCount: number) {
   let remainingCount = requestCount;
   phone.network = (...args) => (remainingCount-- > 0 ? ONLINE : OFFLINE)(...args);
   await phone.ledger.syncNow();
@@ -60,7 +60,7 @@ async function syncPartly(phone: SimulatedPhone, requestCount: number) {
 
 async function startRestore(requestCount: number) {
   const phone = await startNewPhone(account);
-  await syncPartly(phone, requestCount);
+  await syncUntilDisconnect(phone, requestCount);
   return phone;
 }
 
@@ -124,19 +124,19 @@ test('writes during a restore give the right balance before, during and after th
   await phone.ledger.saveEntry({ ...edited, amount: toPoisha(edited.amount + 7) });
   await phone.ledger.deleteEntry(deleted.id);
   expect(await getBalance(phone, customer)).toBe(expectedBalance);
-  await syncPartly(phone, 1);
+  await syncUntilDisconnect(phone, 1);
   expect(await getBalance(phone, customer)).toBe(expectedBalance);
   await syncPhones(phone);
   expect(await getBalance(phone, customer)).toBe(expectedBalance);
 });
 
-test('a kill before an answered entry leaves the queue does not count it twice', async () => {
+test('a kill before an acknowledged entry leaves the queue does not count it twice', async () => {
   const phone = await startRestore(1);
   const customer = records.customers[2];
   await addEntry(phone, customer, 500);
   const expectedBalance = await getBalance(phone, customer);
   phone.beforeWrite = () => phone.kill();
-  await syncPartly(phone, 1);
+  await syncUntilDisconnect(phone, 1);
 
   phone.beforeWrite = null;
   await phone.restart();

@@ -12,7 +12,7 @@ import {
   syncPhones,
 } from '@test/support/ledger/testPhone';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { createTwoPhoneShop } from './twoPhoneShop';
+import { createTwoPhoneAccount } from './twoPhoneAccount';
 
 const TABLES = [
   'ledger_counters',
@@ -37,7 +37,7 @@ async function takeBackup() {
 }
 
 test('a phone sends back what the server lost, with its timestamps', async () => {
-  const { account, customer, phoneA } = await createTwoPhoneShop(server);
+  const { account, customer, phoneA } = await createTwoPhoneAccount(server);
   const edited = await addEntry(phoneA, customer, 100);
   const deleted = await addEntry(phoneA, customer, 200);
   const deletedCustomer = await addCustomer(phoneA);
@@ -57,7 +57,7 @@ test('a phone sends back what the server lost, with its timestamps', async () =>
 });
 
 test('a queued entry for a customer that the server lost is not rejected', async () => {
-  const { phoneA, phoneB } = await createTwoPhoneShop(server);
+  const { phoneA, phoneB } = await createTwoPhoneAccount(server);
   const restoreBackup = await takeBackup();
   const customer = await addCustomer(phoneA);
   await addEntry(phoneA, customer, 100);
@@ -71,8 +71,8 @@ test('a queued entry for a customer that the server lost is not rejected', async
   expect(await getBalance(phoneB, customer)).toBe(120);
 });
 
-test('a phone is told even after another has raised the counter past its cursor', async () => {
-  const { account, customer, phoneA, phoneB } = await createTwoPhoneShop(server);
+test('a phone detects the restore even after another has raised the counter past its cursor', async () => {
+  const { account, customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
   const restoreBackup = await takeBackup();
   await addEntry(phoneA, customer, 100);
   await addEntry(phoneB, customer, 20);
@@ -86,8 +86,8 @@ test('a phone is told even after another has raised the counter past its cursor'
   await expectConvergence(account.api, [phoneA, phoneB]);
 });
 
-test('a new epoch tells a phone whose cursor is not ahead', async () => {
-  const { account, customer, phoneA } = await createTwoPhoneShop(server);
+test('a new epoch triggers a resend from a phone whose cursor is not ahead', async () => {
+  const { account, customer, phoneA } = await createTwoPhoneAccount(server);
   const restoreBackup = await takeBackup();
   await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA);
@@ -102,7 +102,7 @@ test('a new epoch tells a phone whose cursor is not ahead', async () => {
 });
 
 test('a resend of several requests continues after an interruption and a restart', async () => {
-  const { customer, phoneA, phoneB } = await createTwoPhoneShop(server);
+  const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
   const restoreBackup = await takeBackup();
   await phoneA.duplicateQueuedChange((await addEntry(phoneA, customer, 1)).id, 449);
   await syncPhones(phoneA);
@@ -121,7 +121,7 @@ test('a resend of several requests continues after an interruption and a restart
 });
 
 test('sign-out sends back what the server lost, although the queue is empty', async () => {
-  const { account, customer, phoneA } = await createTwoPhoneShop(server);
+  const { account, customer, phoneA } = await createTwoPhoneAccount(server);
   const restoreBackup = await takeBackup();
   await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA);
@@ -133,7 +133,7 @@ test('sign-out sends back what the server lost, although the queue is empty', as
 });
 
 test('a lost entry whose customer was deleted since needs attention', async () => {
-  const { customer, phoneA, phoneB } = await createTwoPhoneShop(server);
+  const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
   const restoreBackup = await takeBackup();
   const entry = await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA);

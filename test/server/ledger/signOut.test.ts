@@ -4,12 +4,12 @@ import { pullLedger } from '@test/support/ledger/plainClient';
 import { OFFLINE, ONLINE } from '@test/support/ledger/SimulatedPhone';
 import { addEntry, getBalance, getTimeline, syncPhones } from '@test/support/ledger/testPhone';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { createTwoPhoneShop } from './twoPhoneShop';
+import { createTwoPhoneAccount } from './twoPhoneAccount';
 
 const server = setUpTestServer();
 
 async function queueThreeEntries() {
-  const { account, customer, phoneA: phone } = await createTwoPhoneShop(server);
+  const { account, customer, phoneA: phone } = await createTwoPhoneAccount(server);
   for (const amount of [100, 200, 400]) await addEntry(phone, customer, amount);
   return { account, customer, phone };
 }
@@ -22,7 +22,7 @@ test('L7: changes that got a 401 are sent after signing in again', async () => {
     syncErrorCode: 'unauthorized',
     pendingCount: 3,
   });
-  await phone.ledger.wipe();
+  await phone.signOut();
 
   const { api } = (phone.account = await server.signIn(account));
   await phone.restart();
@@ -34,28 +34,28 @@ test('L7: changes that got a 401 are sent after signing in again', async () => {
 test.each([
   [0, ONLINE],
   [3, OFFLINE],
-])('flush reports %i waiting changes', async (expectedCount, network) => {
+])('flush reports %i pending changes', async (expectedCount, network) => {
   const { phone } = await queueThreeEntries();
   phone.network = network;
 
   expect(await phone.ledger.flush()).toBe(expectedCount);
 });
 
-test('wipe leaves no file of the copy', async () => {
+test('sign-out leaves no file of the replica', async () => {
   const { phone } = await queueThreeEntries();
 
-  await phone.ledger.wipe();
+  await phone.signOut();
 
   expect(readdirSync(phone.directory)).toEqual([]);
 });
 
-test('the offline cache lasts across a restart and until the wipe', async () => {
+test('the offline cache lasts across a restart and until sign-out', async () => {
   const { phone } = await queueThreeEntries();
   await phone.ledger.cache.setItem('home', 'balance');
   await phone.restart();
   expect(await phone.ledger.cache.getItem('home')).toBe('balance');
 
-  await phone.ledger.wipe();
+  await phone.signOut();
   await phone.restart();
 
   expect(await phone.ledger.cache.getItem('home')).toBeNull();
@@ -63,7 +63,7 @@ test('the offline cache lasts across a restart and until the wipe', async () => 
 
 test("another account on the phone neither sees nor sends the first one's queue", async () => {
   const { account, customer, phone } = await queueThreeEntries();
-  await phone.ledger.wipe();
+  await phone.signOut();
 
   phone.account = await server.createAccount();
   await phone.restart();

@@ -12,7 +12,7 @@ import { setUpTestServer } from '@test/support/setUpTestServer';
 
 const server = setUpTestServer();
 
-async function createShop() {
+async function createLedger() {
   const { api, userId } = await server.createAccount({ pin: null });
   const customer = buildCustomer();
   const { cursor } = await pushChanges(api, { customers: [customer] });
@@ -20,7 +20,7 @@ async function createShop() {
 }
 
 test('an entry changes the balance and last activity of its customer, and not updatedAt', async () => {
-  const { api, customer, cursor } = await createShop();
+  const { api, customer, cursor } = await createLedger();
   const credit = buildEntry(customer, { amount: 100_000 });
   const payment = buildEntry(customer, {
     type: 'payment',
@@ -36,7 +36,7 @@ test('an entry changes the balance and last activity of its customer, and not up
 });
 
 test('deleting the latest entry moves the last activity back', async () => {
-  const { api, customer } = await createShop();
+  const { api, customer } = await createLedger();
   const earlier = buildEntry(customer, { createdAt: getTimeMinutesAgo(30) });
   const latest = buildEntry(customer, { createdAt: getTimeMinutesAgo(5) });
   const { cursor } = await pushChanges(api, { entries: [earlier, latest] });
@@ -47,7 +47,7 @@ test('deleting the latest entry moves the last activity back', async () => {
 });
 
 test('an entry that moves to another customer changes both balances', async () => {
-  const { api, customer } = await createShop();
+  const { api, customer } = await createLedger();
   const other = buildCustomer({ name: 'Karim' });
   const entry = buildEntry(customer);
   await pushChanges(api, { customers: [other], entries: [entry] });
@@ -62,7 +62,7 @@ test('an entry that moves to another customer changes both balances', async () =
 });
 
 test('a current cursor returns nothing', async () => {
-  const { api, cursor } = await createShop();
+  const { api, cursor } = await createLedger();
 
   expect(await pushChanges(api, { cursor })).toMatchObject({
     cursor,
@@ -73,7 +73,7 @@ test('a current cursor returns nothing', async () => {
 });
 
 test('text is normalised as it is in the app', async () => {
-  const { api, cursor } = await createShop();
+  const { api, cursor } = await createLedger();
   const typed = buildCustomer({ name: ' Karim\u0000  Mia ', phone: '০১৭১২-৩৪৫৬৭৮', note: ' ' });
 
   const { customers } = await pushChanges(api, { cursor, customers: [typed] });
@@ -82,7 +82,7 @@ test('text is normalised as it is in the app', async () => {
 });
 
 test('a client that omits the promised date does not clear it', async () => {
-  const { api, customer } = await createShop();
+  const { api, customer } = await createLedger();
   const promisedDate = '2030-01-15';
   await pushChanges(api, {
     customers: [{ ...customer, promisedDate, updatedAt: getTimeMinutesAgo(2) }],
@@ -104,7 +104,7 @@ test.each([
   ['a future date', { date: addDays(toDhakaDate(Date.now()), 2) }, 'future_date'],
   ['an unknown customer', { customerId: buildCustomer().id }, 'unknown_customer'],
 ])('an entry with %s is rejected without blocking the rest', async (_description, fields, code) => {
-  const { api, customer } = await createShop();
+  const { api, customer } = await createLedger();
   const [invalid, valid] = [buildEntry(customer, fields), buildEntry(customer)];
 
   const response = await pushChanges(api, { entries: [invalid, valid] });
@@ -113,23 +113,23 @@ test.each([
 });
 
 test('rows that are not records are rejected one by one', async () => {
-  const { api } = await createShop();
+  const { api } = await createLedger();
 
   const { rejected } = await pushChanges(api, { customers: [null, 7], entries: [{ id: 'abc' }] });
 
   expect(rejected.map(({ id }) => id)).toEqual(['', '', 'abc']);
 });
 
-test('a rejected edit is answered with the stored version', async () => {
-  const { api, customer, cursor } = await createShop();
+test('a rejected edit returns the stored version', async () => {
+  const { api, customer, cursor } = await createLedger();
 
   const response = await pushChanges(api, { cursor, customers: [{ ...customer, name: '' }] });
 
   expect(response).toMatchObject({ rejected: [{ id: customer.id }], customers: [customer] });
 });
 
-test('a request of 501 changes is refused whole', async () => {
-  const { api, customer } = await createShop();
+test('a request of 501 changes is rejected entirely', async () => {
+  const { api, customer } = await createLedger();
   const entries = Array.from({ length: 501 }, () => buildEntry(customer));
 
   const { errorCode } = await api.post('/sync/ledger', { cursor: null, customers: [], entries });
@@ -138,8 +138,8 @@ test('a request of 501 changes is refused whole', async () => {
   expect((await pullLedger(api)).entries).toEqual([]);
 });
 
-test('a malformed cursor is refused', async () => {
-  const { api, cursor } = await createShop();
+test('a malformed cursor is rejected', async () => {
+  const { api, cursor } = await createLedger();
 
   const { errorCode } = await api.post('/sync/ledger', { cursor: `${cursor}_entries_1_'` });
 
@@ -147,7 +147,7 @@ test('a malformed cursor is refused', async () => {
 });
 
 test('records past the limits of an account are rejected', async () => {
-  const { api, userId, customer, cursor } = await createShop();
+  const { api, userId, customer, cursor } = await createLedger();
   await server.queryRows(
     'update ledger_counters set customer_count = 19999, entry_count = 999999 where owner_id = $1',
     [userId]
@@ -164,7 +164,7 @@ test('records past the limits of an account are rejected', async () => {
 });
 
 test('the largest possible balance is stored exactly', async () => {
-  const { api, userId, customer } = await createShop();
+  const { api, userId, customer } = await createLedger();
   await server.queryRows(
     'update ledger_customers set balance = 9999990000000 where owner_id = $1',
     [userId]

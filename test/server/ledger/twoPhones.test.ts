@@ -3,7 +3,7 @@ import { toDhakaDate } from '@domain/dates';
 import { DAY_MS, SECOND_MS } from '@domain/duration';
 import { toPoisha } from '@domain/money';
 import { pullLedger, pushChanges } from '@test/support/ledger/plainClient';
-import { LOSES_REPLIES, OFFLINE, ONLINE } from '@test/support/ledger/SimulatedPhone';
+import { DROPS_RESPONSES, OFFLINE, ONLINE } from '@test/support/ledger/SimulatedPhone';
 import {
   addCustomer,
   addEntry,
@@ -12,17 +12,17 @@ import {
   syncPhones,
 } from '@test/support/ledger/testPhone';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { createTwoPhoneShop } from './twoPhoneShop';
+import { createTwoPhoneAccount } from './twoPhoneAccount';
 
 const YEAR_MS = 365 * DAY_MS;
 const PAST_DATE = '2020-01-01';
 
 const server = setUpTestServer();
 
-test('L4: an entry whose reply is lost is stored once', async () => {
-  const { account, customer, phoneA } = await createTwoPhoneShop(server);
+test('L4: an entry whose response is lost is stored once', async () => {
+  const { account, customer, phoneA } = await createTwoPhoneAccount(server);
   await addEntry(phoneA, customer, 50_000);
-  phoneA.network = LOSES_REPLIES;
+  phoneA.network = DROPS_RESPONSES;
   expect(await phoneA.ledger.syncNow()).toBe(false);
 
   phoneA.network = ONLINE;
@@ -32,8 +32,8 @@ test('L4: an entry whose reply is lost is stored once', async () => {
   expect(await getBalance(phoneA, customer)).toBe(50_000);
 });
 
-test('L5: an edit made before the reply arrives reaches both phones', async () => {
-  const { customer, phoneA, phoneB } = await createTwoPhoneShop(server);
+test('L5: an edit made before the response arrives reaches both phones', async () => {
+  const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
   const entry = await addEntry(phoneA, customer, 100);
   phoneA.network = async (request, deliverRequest) => {
     phoneA.network = OFFLINE;
@@ -52,10 +52,10 @@ test('L5: an edit made before the reply arrives reaches both phones', async () =
 });
 
 test('L6: an edit wins against an entry from a phone whose clock is a year fast', async () => {
-  const { customer, phoneA, phoneB } = await createTwoPhoneShop(server);
+  const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
   phoneA.getDeviceTime = () => Date.now() + YEAR_MS;
   const entry = await addEntry(phoneA, customer, 100, { date: PAST_DATE });
-  phoneA.network = LOSES_REPLIES;
+  phoneA.network = DROPS_RESPONSES;
   await phoneA.ledger.syncNow();
   await syncPhones(phoneB);
 
@@ -68,7 +68,7 @@ test('L6: an edit wins against an entry from a phone whose clock is a year fast'
 });
 
 test('an edit from a phone whose clock is a year slow replaces the version that it saw', async () => {
-  const { customer, phoneA, phoneB } = await createTwoPhoneShop(server);
+  const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
   const entry = await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA, phoneB);
 
@@ -80,7 +80,7 @@ test('an edit from a phone whose clock is a year slow replaces the version that 
 });
 
 test('a late request from a fast clock does not undo the edit that followed it', async () => {
-  const { account, customer, phoneA } = await createTwoPhoneShop(server);
+  const { account, customer, phoneA } = await createTwoPhoneAccount(server);
   phoneA.getDeviceTime = () => Date.now() + YEAR_MS;
   const entry = await addEntry(phoneA, customer, 100, { date: PAST_DATE });
   const failingNetwork = (phoneA.network = vi.fn(OFFLINE));
@@ -96,7 +96,7 @@ test('a late request from a fast clock does not undo the edit that followed it',
 });
 
 test("a phone with a wrong clock keeps the server's date across a restart", async () => {
-  const { phoneA } = await createTwoPhoneShop(server);
+  const { phoneA } = await createTwoPhoneAccount(server);
   phoneA.getDeviceTime = () => Date.now() + YEAR_MS;
 
   await syncPhones(phoneA);
@@ -106,7 +106,7 @@ test("a phone with a wrong clock keeps the server's date across a restart", asyn
 });
 
 test('an entry is marked as unsynced until the server confirms it', async () => {
-  const { customer, phoneA } = await createTwoPhoneShop(server);
+  const { customer, phoneA } = await createTwoPhoneAccount(server);
   await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA);
 
@@ -120,7 +120,7 @@ test('an entry is marked as unsynced until the server confirms it', async () => 
 });
 
 test('a write is synced automatically', async () => {
-  const { account, customer, phoneA } = await createTwoPhoneShop(server);
+  const { account, customer, phoneA } = await createTwoPhoneAccount(server);
   phoneA.ledger.startAutoSync();
   await syncPhones(phoneA);
 
@@ -132,7 +132,7 @@ test('a write is synced automatically', async () => {
 });
 
 test('a queue of more than one request, with the longest notes, is sent in full', async () => {
-  const { customer, phoneA, phoneB } = await createTwoPhoneShop(server);
+  const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
   const entry = await addEntry(phoneA, customer, 1, { note: '🌾'.repeat(500) });
   await phoneA.duplicateQueuedChange(entry.id, 599);
 
@@ -145,7 +145,7 @@ test.each([
   [true, ONLINE],
   [false, OFFLINE],
 ])('ensureCustomerSynced resolves with %s according to the network', async (expected, network) => {
-  const { phoneA } = await createTwoPhoneShop(server);
+  const { phoneA } = await createTwoPhoneAccount(server);
   const { id } = await addCustomer(phoneA);
   phoneA.network = network;
 

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { type SyncRequest, type SyncResponse, syncResponseSchema } from '@domain/contracts/ledger';
 import { ApiError } from '@/api/errors/ApiError';
 import { type Ledger, openLedger } from '@/services/ledger/openLedger';
+import { deleteSyncedReplica } from '@/storage/ledger/LedgerDatabase';
 import type { SqliteDriver } from '@/storage/ledger/sqliteDriver';
 import type { LedgerChange } from '@/store/ledgerQueueSlice';
 import { createAppStore, waitForRehydration } from '@/store/store';
@@ -17,7 +18,7 @@ export type Network = (request: SyncRequest, deliverRequest: SendRequest) => Pro
 
 export const ONLINE: Network = (request, deliverRequest) => deliverRequest(request);
 export const OFFLINE: Network = () => Promise.reject(new ApiError('network_error'));
-export const LOSES_REPLIES: Network = async (request, deliverRequest) => {
+export const DROPS_RESPONSES: Network = async (request, deliverRequest) => {
   await deliverRequest(request);
   throw new ApiError('network_error');
 };
@@ -34,7 +35,7 @@ export class SimulatedPhone {
   getDeviceTime = () => Date.now();
   createId: () => string = randomUUID;
   /** Runs before each durable write. An error that it throws fails the write. */
-  beforeWrite: ((target: 'queue' | 'copy') => void) | null = null;
+  beforeWrite: ((target: 'queue' | 'replica') => void) | null = null;
   readonly storedValues = new Map<string, string>();
   readonly directory = mkdtempSync(join(tmpdir(), 'doel-khata-phone-'));
   private appProcess = { isKilled: true };
@@ -45,7 +46,7 @@ export class SimulatedPhone {
     return this.appProcess.isKilled;
   }
 
-  get copyPath(): string {
+  get replicaPath(): string {
     return join(this.directory, `ledger-${this.account.userId}.db`);
   }
 
@@ -81,12 +82,12 @@ export class SimulatedPhone {
   }
 
   /** Builds a long queue quickly: copies a change on disk, under new ids, and restarts. */
-  async duplicateQueuedChange(recordId: string, copyCount: number): Promise<void> {
+  async duplicateQueuedChange(recordId: string, duplicateCount: number): Promise<void> {
     const persisted = JSON.parse(this.storedValues.get('ledgerQueue') ?? '');
     const accounts = JSON.parse(persisted.accounts);
     const { pending } = accounts[this.account.userId];
     const change = pending.find(({ record }: LedgerChange) => record.id === recordId);
-    for (let index = 0; index < copyCount; index++) {
+    for (let index = 0; index < duplicateCount; index++) {
       pending.push({ ...change, record: { ...change.record, id: this.createId() } });
     }
     this.storedValues.set(
@@ -94,6 +95,12 @@ export class SimulatedPhone {
       JSON.stringify({ ...persisted, accounts: JSON.stringify(accounts) })
     );
     await this.restart();
+  }
+
+  async signOut(): Promise<void> {
+    this.kill();
+    await this.ledger.close();
+    await deleteSyncedReplica(createLibsqlDriver(this.directory), this.account.userId);
   }
 
   async dispose(): Promise<void> {
@@ -127,13 +134,13 @@ export class SimulatedPhone {
       ...driver,
       openDatabase: async (fileName) => {
         const connection = await driver.openDatabase(fileName);
-        // A kill is not a power failure, so fsync would only slow tests. A damaged file fails here.
+        // A kill is not a power failure, so fsync would only slow tests. A corrupt file fails here.
         await connection.runQuery('pragma synchronous = off', []).catch(() => undefined);
         return {
           ...connection,
           runQuery: async (statement, parameters) => {
             assertRunning();
-            if (statement === 'commit') this.beforeWrite?.('copy');
+            if (statement === 'commit') this.beforeWrite?.('replica');
             return connection.runQuery(statement, parameters);
           },
         };

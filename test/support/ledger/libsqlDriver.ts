@@ -10,7 +10,7 @@ function releaseFileLock(database: Database.Database): void {
     if (database.inTransaction) database.exec('rollback');
     database.exec('pragma locking_mode = normal; pragma user_version; pragma shrink_memory');
   } catch {
-    // The file is damaged, and the caller is about to delete it.
+    // The file is corrupt, and the caller is about to delete it.
   }
 }
 

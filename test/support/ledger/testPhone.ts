@@ -4,7 +4,7 @@ import { toPoisha } from '@domain/money';
 import type { CustomerInput, EntryInput } from '@/services/ledger/changeBuilders';
 import { type Network, ONLINE, type PhoneAccount, SimulatedPhone } from './SimulatedPhone';
 
-const ANSWERS_WITH_EMPTY_LEDGER: Network = async () => ({
+const RETURNS_EMPTY_LEDGER: Network = async () => ({
   cursor: 'empty',
   hasMore: false,
   serverTime: new Date().toISOString(),
@@ -24,7 +24,7 @@ export async function startNewPhone({ userId = randomUUID(), api }: Partial<Phon
 /** A phone that has restored the account's ledger. Without `api` it is empty and offline. */
 export async function openTestPhone(account: Partial<PhoneAccount> = {}) {
   const phone = await startNewPhone(account);
-  phone.network = account.api ? ONLINE : ANSWERS_WITH_EMPTY_LEDGER;
+  phone.network = account.api ? ONLINE : RETURNS_EMPTY_LEDGER;
   await syncPhones(phone);
   phone.network = ONLINE;
   return phone;

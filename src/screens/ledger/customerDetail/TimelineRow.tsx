@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ENTRY_ICONS, ENTRY_TONES } from '@/components/ledger/ledgerTones';
-import { UnsyncedMark } from '@/components/ledger/UnsyncedMark';
+import { UnsyncedBadge } from '@/components/ledger/UnsyncedBadge';
 import { IconTile, ListHeading, Text, Touchable } from '@/components/ui';
 import { useFormatBalance } from '@/hooks/ledger/useFormatBalance';
 import { useToday } from '@/hooks/ledger/useToday';
@@ -52,7 +52,7 @@ export const TimelineRow = memo(function TimelineRow({
               tone={tone}
               icon={isCreditSale ? 'receipt-outline' : ENTRY_ICONS[entry.type]}
             />
-            {entry.isUnsynced && <UnsyncedMark />}
+            {entry.isUnsynced && <UnsyncedBadge />}
           </View>
           <View style={[styles.connector, !isLastOfMonth && styles.visibleConnector]} />
         </View>

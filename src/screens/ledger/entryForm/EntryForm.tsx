@@ -26,7 +26,7 @@ import {
   type EntryFormInput,
   entryFormSchema,
   type EntryFormValues,
-  needsSeveralLines,
+  requiresMultilineInput,
 } from './entryFormModel';
 import { MissingCustomerBanner } from './MissingCustomerBanner';
 import { useEntryCustomer } from './useEntryCustomer';
@@ -133,7 +133,7 @@ export function EntryForm({
           placeholder={t(`ledger.entryForm.notePlaceholder.${typeField.value}`)}
           errorValues={{ maxLength: MAX_NOTE_LENGTH }}
           autoComplete="off"
-          multiline={needsSeveralLines(defaultValues.note)}
+          multiline={requiresMultilineInput(defaultValues.note)}
           returnKeyType="done"
           onSubmitEditing={submitForm}
         />

@@ -32,7 +32,7 @@ export function toEntryFormInput({
   return { customerId, type, amount: toAmountInput(amount), date, note: note ?? '' };
 }
 
-export function needsSeveralLines(note: string): boolean {
+export function requiresMultilineInput(note: string): boolean {
   return note.length > MAX_SINGLE_LINE_NOTE_LENGTH || note.includes('\n');
 }
 

@@ -8,28 +8,28 @@ export function parseCustomerSort(storedSort: string | null): CustomerSort {
   return CUSTOMER_SORTS.find((sort) => sort === storedSort) ?? 'lastActivity';
 }
 
-type SyncFacts = Pick<
+type SyncSummaryInput = Pick<
   LedgerStatus,
   'pendingCount' | 'isRestoring' | 'syncErrorCode' | 'rejectedChanges'
 >;
 
-/** `idle`: nothing waits to be sent, but the phone cannot claim to match the server. */
-export function getSyncSummary(status: SyncFacts, isOnline: boolean) {
+/** `idle`: no change is pending, but the phone cannot claim to match the server. */
+export function getSyncSummary(status: SyncSummaryInput, isOnline: boolean) {
   if (status.pendingCount > 0) return 'waiting';
   if (status.isRestoring) return isOnline ? 'restoring' : 'restorePaused';
   if (status.rejectedChanges.length > 0) return 'rejected';
   return isOnline && !status.syncErrorCode ? 'synced' : 'idle';
 }
 
-interface EmptyListFacts {
+interface EmptyListState {
   search: string;
   filter: BalanceStatus | undefined;
   hasDownloadedCustomers: boolean;
   hasSyncFailed: boolean;
 }
 
-export function getEmptyListCause(facts: EmptyListFacts) {
-  if (!facts.hasDownloadedCustomers) return facts.hasSyncFailed ? 'notDownloaded' : 'downloading';
-  if (facts.search.trim() !== '') return 'noMatch';
-  return facts.filter ?? 'noCustomers';
+export function getEmptyListCause(state: EmptyListState) {
+  if (!state.hasDownloadedCustomers) return state.hasSyncFailed ? 'notDownloaded' : 'downloading';
+  if (state.search.trim() !== '') return 'noMatch';
+  return state.filter ?? 'noCustomers';
 }

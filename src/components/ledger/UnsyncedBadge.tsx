@@ -3,26 +3,26 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { createStyles } from '@/theme/createStyles';
 
-const MARK_SIZE = 20;
+const BADGE_SIZE = 20;
 
 /** Overlaps the corner of its parent, so that appearing and disappearing moves nothing. */
-export function UnsyncedMark() {
+export function UnsyncedBadge() {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="img" aria-label={t('ledger.sync.unsyncedRow')} style={styles.mark}>
+    <View role="img" aria-label={t('ledger.sync.unsyncedRow')} style={styles.badge}>
       <Icon name="cloud-upload-outline" size={12} color="text" />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, borders }) => ({
-  mark: {
+  badge: {
     position: 'absolute',
-    right: -MARK_SIZE / 3,
-    bottom: -MARK_SIZE / 3,
-    width: MARK_SIZE,
-    height: MARK_SIZE,
+    right: -BADGE_SIZE / 3,
+    bottom: -BADGE_SIZE / 3,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

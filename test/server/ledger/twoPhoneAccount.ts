@@ -2,7 +2,7 @@ import { addCustomer, openTestPhone, syncPhones } from '@test/support/ledger/tes
 import type { TestServer } from '@test/support/testServer';
 
 /** An account on two phones that both have one synced customer. */
-export async function createTwoPhoneShop(server: TestServer) {
+export async function createTwoPhoneAccount(server: TestServer) {
   const account = await server.createAccount();
   const phoneA = await openTestPhone(account);
   const customer = await addCustomer(phoneA);
