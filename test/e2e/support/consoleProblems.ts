@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Messages from Chromium or react-native-web that say nothing about our code. */
+/** Messages from Chromium or a library that say nothing about our code. */
 const THIRD_PARTY_MESSAGES = [
   /^Failed to load resource/,
   /`useNativeDriver` is not supported/,
@@ -8,6 +8,8 @@ const THIRD_PARTY_MESSAGES = [
   /"shadow\*" style props are deprecated/,
   /Reduced motion setting is enabled/,
   /Blocked call to navigator\.vibrate/,
+  // expo-sqlite's browser storage, after a reload interrupts its creation of a file.
+  /^Disassociating file with bad digest/,
   // A development export looks for Metro, which is not running.
   /^WebSocket connection to/,
   /Failed to initialize devtools client/,
