@@ -1,23 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/e2e/support/findChromium';
-
-const DISABLED_CHROMIUM_FEATURES = [
-  // Even headless, each new context renders these address bar pages: about 1 s of CPU per test.
-  'PreloadTopChromeWebUI',
-  'WebUIOmniboxPopup',
-  'WebUIOmniboxAimPopup',
-  // Playwright's own defaults, repeated because Chromium reads only the last `--disable-features`.
-  'AimEnabled',
-  'AvoidCorsURLLoaderRestartOnRedirect',
-  'AvoidUnnecessaryBeforeUnloadCheckSync',
-  'DestroyProfileOnBrowserClose',
-  'LensOverlay',
-  'MediaRouter',
-  'NetworkTimeServiceQuerying',
-  'OptimizationHints',
-  'PaintHolding',
-  'PreconnectToSearch',
-];
+import { getLaunchOptions } from './test/e2e/support/launchOptions';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -29,10 +11,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
-    },
+    launchOptions: getLaunchOptions(),
     viewport: { width: 412, height: 915 },
     locale: 'en-US',
     timezoneId: 'Asia/Dhaka',
