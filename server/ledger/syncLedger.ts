@@ -29,7 +29,11 @@ async function readPage(
   { packed = false, pushOnly = false }: SyncRequest
 ): Promise<SyncPage> {
   const restore = { executor, counter, packed, pinnedVersion: (cursor ?? counter).version };
-  if (!cursor) return readRestoreCustomers(restore, 0);
+  if (!cursor) {
+    const firstPage = await readRestoreCustomers(restore, 0);
+    // A client that is resending its replica continues only while `hasMore` is true.
+    return { ...firstPage, hasMore: firstPage.hasMore || pushOnly };
+  }
 
   const emptyPage = { hasMore: true, customers: [], entries: [] };
   if (cursor.epoch !== counter.epoch) {

@@ -46,6 +46,14 @@ function omitRecords(changes: RejectedChange[], recordIds: string[]): RejectedCh
   return changes.filter(({ record }) => !omittedIds.has(record.id));
 }
 
+/** Keeps one rejection per record: the one in `added`, if both lists have it. */
+export function mergeRejections(
+  existing: RejectedChange[],
+  added: RejectedChange[]
+): RejectedChange[] {
+  return [...omitRecords(existing, getRecordIds(added)), ...added];
+}
+
 export const ledgerQueueSlice = createSlice({
   name: 'ledgerQueue',
   initialState,
@@ -67,8 +75,7 @@ export const ledgerQueueSlice = createSlice({
     ) {
       const queue = (state.accounts[payload.accountId] ??= { pending: [], rejected: [] });
       queue.pending = queue.pending.slice(payload.sentCount);
-      queue.rejected = omitRecords(queue.rejected, getRecordIds(payload.rejected));
-      queue.rejected.push(...payload.rejected);
+      queue.rejected = mergeRejections(queue.rejected, payload.rejected);
     },
 
     queueRolledBack(state, { payload }: AccountAction<{ queue: AccountQueue }>) {

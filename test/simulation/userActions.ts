@@ -104,7 +104,7 @@ const moveRejectedEntry: UserAction = async (context) => {
   const { ledger, log, phoneIndex } = context;
   const rejected = ledger.getStatus().rejectedChanges.find(({ kind }) => kind === 'entry');
   const customer = await pickCustomer(context);
-  if (!rejected || !customer) return;
+  if (!rejected || !customer || ledger.getStatus().isRestoring) return;
 
   const { id } = rejected.record;
   const keepsId = (await ledger.findEntry(id)) !== null;

@@ -5,6 +5,7 @@ const errors: Record<LedgerErrorCode, string> = {
   storage_failed: 'Your phone’s storage did not respond. Try again.',
   storage_corrupt: 'The khata on this phone is being repaired. Try again in a moment.',
   queue_full: 'Too many changes are waiting to sync. Connect to the internet, then try again.',
+  restore_incomplete: 'Your khata is still being restored. Try again when that has finished.',
   record_deleted: 'This entry has already been deleted.',
   invalid_record: 'Some of the details were not accepted.',
   future_date: 'The date cannot be later than today.',

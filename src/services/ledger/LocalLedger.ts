@@ -6,7 +6,7 @@ import { estimateBalances } from '@/storage/ledger/restoreWrites';
 import type { SqliteDriver } from '@/storage/ledger/sqliteDriver';
 import { buildSummaries, refreshStaleDues } from '@/storage/ledger/summaries';
 import { readSyncState, type SyncState, writeSyncState } from '@/storage/ledger/syncState';
-import { getRecordIds, type LedgerChange } from '@/store/ledgerQueueSlice';
+import { type AccountQueue, getRecordIds, type LedgerChange } from '@/store/ledgerQueueSlice';
 import { createEmitter } from '@/utils/createEmitter';
 import { type ChangeQueue, createChangeQueue, type QueuePersistence } from './changeQueue';
 
@@ -62,7 +62,7 @@ export class LocalLedger {
     const previousQueue = this.queue.getState();
     await this.queue.appendChanges(changes, [...resolvedIds, ...getRecordIds(changes)]);
     try {
-      await this.updateReplica(executor, {}, this.queue.getState().pending, () =>
+      await this.updateReplica(executor, {}, this.queue.getState(), () =>
         storeChanges(executor, changes)
       );
     } catch (error) {
@@ -77,10 +77,15 @@ export class LocalLedger {
   async updateReplica(
     executor: LedgerExecutor,
     stateUpdate: Partial<SyncState>,
-    pending: LedgerChange[],
+    { pending, rejected }: AccountQueue,
     writeRecords: () => Promise<void>
   ): Promise<void> {
-    const state = { ...this.syncState, ...stateUpdate, hasUnconfirmedRows: pending.length > 0 };
+    const state = {
+      ...this.syncState,
+      ...stateUpdate,
+      hasUnconfirmedRows: pending.length > 0,
+      rejectedChanges: rejected,
+    };
     await runTransaction(executor, async () => {
       await writeRecords();
       if (state.isRestoring) {
@@ -101,16 +106,25 @@ export class LocalLedger {
   /** Repairs a kill between the two writes of `commitChanges`, and fills a new replica. */
   private async replayQueue(executor: LedgerExecutor): Promise<void> {
     this.committedState = await readSyncState(executor);
-    const { pending } = this.queue.getState();
-    // If the queue was lost, the replica holds the only version of its unconfirmed rows.
-    const isQueueLost = this.syncState.hasUnconfirmedRows && pending.length === 0;
-    if (isQueueLost || pending.length > 0) {
-      const stateUpdate = isQueueLost ? { resendPosition: RESEND_START } : {};
-      await this.updateReplica(executor, stateUpdate, pending, () =>
-        storeChanges(executor, pending)
-      );
+    const queue = this.queue.getState();
+    if (queue.pending.length > 0) {
+      await this.updateReplica(executor, {}, queue, () => storeChanges(executor, queue.pending));
+    } else {
+      await this.recoverLostQueue(executor);
     }
     this.changes.emit();
     this.syncRequests.emit();
+  }
+
+  /** A corrupt queue loads as empty, and the replica then holds the only version of its changes. */
+  private async recoverLostQueue(executor: LedgerExecutor): Promise<void> {
+    const { hasUnconfirmedRows, rejectedChanges } = this.syncState;
+    if (this.queue.getState().rejected.length === 0) {
+      await this.queue.acknowledgeChanges(0, rejectedChanges);
+    }
+    if (!hasUnconfirmedRows) return;
+    const state = { ...this.syncState, hasUnconfirmedRows: false, resendPosition: RESEND_START };
+    await writeSyncState(executor, state);
+    this.committedState = state;
   }
 }

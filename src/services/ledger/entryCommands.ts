@@ -10,6 +10,7 @@ import { isRecordDeleted } from '@/storage/ledger/recordWrites';
 import { splitByKind } from '@/store/ledgerQueueSlice';
 import { buildEntryChange, type EntryInput } from './changeBuilders';
 import type { LocalLedger } from './LocalLedger';
+import { deriveReplacementId } from './replacementId';
 
 /** A deletion is final, so Undo saves `replacement`: the same entry under a new id. */
 export interface EntryDeletion {
@@ -73,7 +74,7 @@ export function createEntryCommands(local: LocalLedger, createId: () => string) 
           local.getServerTime()
         );
         await local.commitChanges(executor, [change]);
-        return { replacement: { ...stored, id: createId() } };
+        return { replacement: { ...stored, id: deriveReplacementId(id) } };
       }),
 
     undoEntryDeletion: ({ replacement }: EntryDeletion) =>
@@ -87,6 +88,8 @@ export function createEntryCommands(local: LocalLedger, createId: () => string) 
         const rejectedEntries = splitByKind(local.queue.getState().rejected).entries;
         const rejected = rejectedEntries.find((entry) => entry.id === id);
         if (!rejected) return;
+        // A rejected edit of an entry that has not been downloaded yet would become a second entry.
+        if (local.syncState.isRestoring) throw new LedgerError('restore_incomplete');
         // The server may hold the old id, and its link, under a customer that is deleted.
         const entryId = (await findEntry(executor, id)) ? id : createId();
         const input = { ...rejected, ...corrections, id: entryId, transactionId: null };

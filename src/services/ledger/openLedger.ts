@@ -4,6 +4,7 @@ import { SECOND_MS } from '@domain/duration';
 import { ApiError } from '@/api/errors/ApiError';
 import type { SyncRequestOptions } from '@/api/ledger';
 import { createOfflineCache } from '@/storage/ledger/offlineCache';
+import { countRecordsToResend } from '@/storage/ledger/resendQueries';
 import { getRecordIds } from '@/store/ledgerQueueSlice';
 import { createCustomerCommands } from './customerCommands';
 import { createEntryCommands } from './entryCommands';
@@ -45,7 +46,13 @@ function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptio
     const timeout = new Promise((resolve) => (timer = setTimeout(resolve, FLUSH_TIMEOUT_MS)));
     await Promise.race([scheduler.syncNow(), timeout]);
     clearTimeout(timer);
-    return getStatus().pendingCount;
+    const { resendPosition } = local.syncState;
+    if (!resendPosition) return getStatus().pendingCount;
+    const resendCount = await local.database.runTask((executor) =>
+      countRecordsToResend(executor, resendPosition)
+    );
+    // A pending record can also be among those to resend.
+    return Math.max(resendCount, getStatus().pendingCount);
   }
 
   async function ensureCustomerSynced(customerId: string): Promise<boolean> {

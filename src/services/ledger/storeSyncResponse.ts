@@ -4,7 +4,12 @@ import { discardRecords, storeChanges } from '@/storage/ledger/recordWrites';
 import { RESEND_START } from '@/storage/ledger/resendQueries';
 import { insertPackedEntries, storeServerSummaries } from '@/storage/ledger/restoreWrites';
 import type { SyncState } from '@/storage/ledger/syncState';
-import { getRecordIds, type LedgerChange, type RejectedChange } from '@/store/ledgerQueueSlice';
+import {
+  getRecordIds,
+  type LedgerChange,
+  mergeRejections,
+  type RejectedChange,
+} from '@/store/ledgerQueueSlice';
 import { getChangeKey, type LocalLedger } from './LocalLedger';
 import type { SyncBatch } from './syncBatch';
 
@@ -102,11 +107,13 @@ export function storeSyncResponse(local: LocalLedger, received: SyncExchange): P
     if (state.cursor !== batch.cursor) return;
 
     const sentCount = batch.resend ? 0 : batch.changes.length;
-    const unsent = local.queue.getState().pending.slice(sentCount);
+    const queue = local.queue.getState();
+    const unsent = queue.pending.slice(sentCount);
     const rejected = listRejectedChanges(exchange, unsent);
+    const nextQueue = { pending: unsent, rejected: mergeRejections(queue.rejected, rejected) };
     // A resent record is not in the queue, so it must get there before it leaves the replica.
     if (batch.resend) await local.queue.acknowledgeChanges(0, rejected);
-    await local.updateReplica(executor, getStateUpdate(state, exchange), unsent, async () => {
+    await local.updateReplica(executor, getStateUpdate(state, exchange), nextQueue, async () => {
       await storeRecords(executor, response, unsent);
       if (state.isRestoring) await storeServerSummaries(executor, response.customers);
     });

@@ -11,7 +11,7 @@ export function runReportQuery<Result>(
   query: DatabaseTask<Result>
 ): Promise<Result> {
   return ledger.runQuery((executor) => {
-    if (ledger.getStatus().isRestoring) throw new LedgerError('storage_failed');
+    if (ledger.getStatus().isRestoring) throw new LedgerError('restore_incomplete');
     return query(executor);
   });
 }

@@ -3,6 +3,8 @@ import { createExecutor, type LedgerExecutor, runStatements, runTransaction } fr
 import { LedgerError, toLedgerError } from './LedgerError';
 import { MIGRATIONS } from './migrations';
 import type { SqliteConnection, SqliteDriver } from './sqliteDriver';
+import { readSyncState } from './syncState';
+import { cachedValues } from './tables';
 
 const CONNECTION_PRAGMAS = [
   'pragma page_size = 16384',
@@ -39,12 +41,24 @@ async function migrateSchema(executor: LedgerExecutor): Promise<void> {
   await runTransaction(executor, () => runStatements(executor, statements));
 }
 
-/** Deletes an account's replica, once the open replica has been closed. */
+/**
+ * Deletes an account's replica once it is closed. During a resend it holds records that exist
+ * nowhere else, so only its cache is deleted, and the resend resumes at the next sign-in.
+ */
 export function deleteSyncedReplica(driver: SqliteDriver, accountId: string): Promise<void> {
   return getDriverLock(driver).runExclusive(async () => {
-    // Opening creates the file if it is missing, which deletion would report as an error.
     const connection = await driver.openDatabase(getFileName(accountId));
-    await connection.close();
+    try {
+      const executor = createExecutor(connection);
+      // The read fails for a corrupt file, and for a missing one, which opening has just created.
+      const state = await readSyncState(executor).catch(() => null);
+      if (state?.resendPosition) {
+        await executor.delete(cachedValues);
+        return;
+      }
+    } finally {
+      await connection.close();
+    }
     await driver.deleteDatabase(getFileName(accountId));
   });
 }

@@ -5,6 +5,7 @@ export type LedgerErrorCode =
   | RejectionCode
   | 'record_deleted'
   | 'queue_full'
+  | 'restore_incomplete'
   | 'storage_full'
   | 'storage_corrupt'
   | 'storage_failed';

@@ -52,6 +52,7 @@ const INITIAL_SCHEMA = [
     clock_offset_ms integer not null default 0,
     resend_position text,
     has_unconfirmed_rows integer not null default 0,
+    rejected_changes text not null default '[]',
     last_acknowledged_change_key text
   ) strict`,
   'insert into sync_state default values',

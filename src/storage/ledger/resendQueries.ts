@@ -41,7 +41,11 @@ const readEntries: ChangeReader = async (executor, afterId, limit) => {
 };
 
 /** An entry follows its customer, and the deletion that frees its link to a transaction. */
-const READERS_IN_SEND_ORDER = [readCustomers, readTombstones, readEntries];
+const SOURCES_IN_SEND_ORDER = [
+  { table: customers, readChanges: readCustomers },
+  { table: tombstones, readChanges: readTombstones },
+  { table: entries, readChanges: readEntries },
+];
 
 export const RESEND_START: ResendPosition = { sourceIndex: 0, afterId: '' };
 
@@ -51,13 +55,25 @@ export async function readResendPage(
   { sourceIndex, afterId }: ResendPosition,
   limit: number
 ): Promise<{ changes: LedgerChange[]; nextPosition: ResendPosition | null }> {
-  const changes = (await READERS_IN_SEND_ORDER[sourceIndex]?.(executor, afterId, limit)) ?? [];
+  const changes =
+    (await SOURCES_IN_SEND_ORDER[sourceIndex]?.readChanges(executor, afterId, limit)) ?? [];
   const lastId = changes[limit - 1]?.record.id;
   if (lastId) return { changes, nextPosition: { sourceIndex, afterId: lastId } };
 
-  const isLastSource = sourceIndex + 1 >= READERS_IN_SEND_ORDER.length;
+  const isLastSource = sourceIndex + 1 >= SOURCES_IN_SEND_ORDER.length;
   return {
     changes,
     nextPosition: isLastSource ? null : { sourceIndex: sourceIndex + 1, afterId: '' },
   };
+}
+
+export async function countRecordsToResend(
+  executor: LedgerExecutor,
+  { sourceIndex, afterId }: ResendPosition
+): Promise<number> {
+  let recordCount = 0;
+  for (const [index, { table }] of SOURCES_IN_SEND_ORDER.slice(sourceIndex).entries()) {
+    recordCount += await executor.$count(table, index === 0 ? gt(table.id, afterId) : undefined);
+  }
+  return recordCount;
 }

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { ENTRY_TYPES } from '@domain/contracts/ledger';
 import type { Poisha } from '@domain/money';
-import type { LedgerChange } from '@/store/ledgerQueueSlice';
+import type { LedgerChange, RejectedChange } from '@/store/ledgerQueueSlice';
 
 // The tables are created in migrations.ts, and their indexes and triggers in summaries.ts.
 
@@ -88,6 +88,8 @@ export const syncState = sqliteTable('sync_state', {
   /** Set while the entire replica is being sent to the server. */
   resendPosition: text({ mode: 'json' }).$type<ResendPosition>(),
   hasUnconfirmedRows: booleanColumn(),
+  /** A backup of the queue's list, because no other table holds these records. */
+  rejectedChanges: text({ mode: 'json' }).$type<RejectedChange[]>().notNull(),
   /** Identifies the last queued change that `serverBalance` includes. */
   lastAcknowledgedChangeKey: text(),
 });

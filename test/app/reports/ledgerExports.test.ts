@@ -96,6 +96,6 @@ test('an export fails while the ledger is being restored', async () => {
   const { ledger } = await startNewPhone();
 
   await expect(joinChunks(exportEntries(ledger, 'en'))).rejects.toMatchObject({
-    code: 'storage_failed',
+    code: 'restore_incomplete',
   });
 });

@@ -1,7 +1,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { expectConvergence } from '@test/support/ledger/convergence';
-import { addEntry, getBalance, syncPhones } from '@test/support/ledger/testPhone';
+import { pullLedger } from '@test/support/ledger/plainClient';
+import {
+  addCustomer,
+  addEntry,
+  getBalance,
+  startNewPhone,
+  syncPhones,
+} from '@test/support/ledger/testPhone';
 import { setUpTestServer } from '@test/support/setUpTestServer';
 import { createTwoPhoneAccount } from './twoPhoneAccount';
 
@@ -57,11 +64,20 @@ test('corruption that is found while a response is stored restarts the restore',
 
 test('if the queue is corrupt, its changes are recovered from the replica', async () => {
   const { customer, phoneA, phoneB } = await createLedger();
-  phoneA.kill();
-  phoneA.storedValues.set('ledgerQueue', '{"accounts":');
 
-  await phoneA.restart();
+  await phoneA.restartWithCorruptQueue();
   await syncPhones(phoneA, phoneB);
 
   expect(await getBalance(phoneB, customer)).toBe(120);
+});
+
+test('a queue that is corrupt before the first sync is recovered in that sync', async () => {
+  const account = await server.createAccount();
+  const phone = await startNewPhone(account);
+  await addEntry(phone, await addCustomer(phone), 20);
+
+  await phone.restartWithCorruptQueue();
+  await syncPhones(phone);
+
+  expect((await pullLedger(account.api)).entries).toMatchObject([{ amount: 20 }]);
 });

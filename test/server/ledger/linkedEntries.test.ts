@@ -98,15 +98,12 @@ test('Undo of a sale that was refunded meanwhile needs attention', async () => {
   expect(await getBalance(phoneA, customer)).toBe(0);
 });
 
-test('Undo on two phones books the sale once', async () => {
-  const { customer, phoneA, phoneB, entry } = await createCreditSale();
-  for (const { ledger } of [phoneA, phoneB])
-    await ledger.undoEntryDeletion(await ledger.deleteEntry(entry.id));
+test('a second entry for a sale is rejected', async () => {
+  const { account, customer, transactionId } = await createCreditSale();
 
-  await syncPhones(phoneA, phoneB);
+  const { rejected } = await pushChanges(account.api, {
+    entries: [buildEntry(customer, { amount: 500, transactionId })],
+  });
 
-  expect(phoneB.ledger.getStatus().rejectedChanges).toMatchObject([
-    { code: 'sale_already_booked' },
-  ]);
-  expect(await getBalance(phoneB, customer)).toBe(500);
+  expect(rejected).toMatchObject([{ code: 'sale_already_booked' }]);
 });

@@ -54,22 +54,49 @@ test('a rejected entry can be discarded', async () => {
   expect(phoneA.ledger.getStatus().rejectedChanges).toEqual([]);
 });
 
-test('a rejected edit is undone in the replica, and correcting it edits the same entry', async () => {
-  const { customer, phoneA } = await createTwoPhoneAccount(server);
-  const entry = await addEntry(phoneA, customer, 100);
-  phoneA.getDeviceTime = () => Date.now() + 3 * DAY_MS;
-  await phoneA.ledger.saveEntry({
-    ...entry,
-    amount: toPoisha(250),
-    date: phoneA.ledger.getToday(),
-  });
-  await syncPhones(phoneA);
-  expect(await getBalance(phoneA, customer)).toBe(100);
+test('a rejected entry is recovered from the replica if the queue is corrupt', async () => {
+  const { phoneA, entry } = await createRejectedEntry();
 
-  await phoneA.ledger.resubmitRejectedEntry(entry.id, { date: phoneA.ledger.getToday() });
-  await syncPhones(phoneA);
+  await phoneA.restartWithCorruptQueue();
 
-  expect(await getBalance(phoneA, customer)).toBe(250);
+  expect(phoneA.ledger.getStatus().rejectedChanges).toMatchObject([{ record: entry }]);
+});
+
+/** An entry of 100 is edited to 250 and to a date that is in the server's future. */
+async function createRejectedEdit() {
+  const { customer, phoneA: phone } = await createTwoPhoneAccount(server);
+  const entry = await addEntry(phone, customer, 100);
+  phone.getDeviceTime = () => Date.now() + 3 * DAY_MS;
+  await phone.ledger.saveEntry({ ...entry, amount: toPoisha(250), date: phone.ledger.getToday() });
+  await syncPhones(phone);
+  return { phone, customer, entry };
+}
+
+test('a rejected edit is reverted in the replica', async () => {
+  const { phone, customer } = await createRejectedEdit();
+
+  expect(await getBalance(phone, customer)).toBe(100);
+});
+
+test('correcting a rejected edit updates the same entry', async () => {
+  const { phone, customer, entry } = await createRejectedEdit();
+
+  await phone.ledger.resubmitRejectedEntry(entry.id, { date: entry.date });
+  await syncPhones(phone);
+
+  expect(await getBalance(phone, customer)).toBe(250);
+});
+
+test('a rejected edit cannot be resubmitted before its entry is restored', async () => {
+  const { phone, customer, entry } = await createRejectedEdit();
+  // The pending edit puts the customer in the next replica before any download.
+  await phone.ledger.saveCustomer({ ...customer, note: 'Edited' });
+  await phone.signOut();
+  await phone.restart();
+
+  await expect(
+    phone.ledger.resubmitRejectedEntry(entry.id, { date: entry.date })
+  ).rejects.toMatchObject({ code: 'restore_incomplete' });
 });
 
 test('saving a rejected customer again resubmits its entries', async () => {

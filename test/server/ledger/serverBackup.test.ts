@@ -144,3 +144,45 @@ test('a lost entry whose customer was deleted since needs attention', async () =
 
   expect(phoneA.ledger.getStatus().rejectedChanges).toMatchObject([{ record: entry }]);
 });
+
+/** The server has lost an entry of 100. The phone goes offline as soon as it detects that. */
+async function createInterruptedResend() {
+  const { account, customer, phoneA: phone } = await createTwoPhoneAccount(server);
+  const restoreBackup = await takeBackup();
+  await addEntry(phone, customer, 100);
+  await syncPhones(phone);
+  await restoreBackup();
+  phone.network = (request, deliverRequest) => {
+    phone.network = OFFLINE;
+    return deliverRequest(request);
+  };
+  await phone.ledger.syncNow();
+  return { account, phone };
+}
+
+test('flush counts the records that are left to resend', async () => {
+  const { phone } = await createInterruptedResend();
+
+  expect(await phone.ledger.flush()).toBe(2);
+});
+
+test('a resend that sign-out interrupts resumes at the next sign-in', async () => {
+  const { account, phone } = await createInterruptedResend();
+  await phone.signOut();
+
+  phone.network = ONLINE;
+  await phone.restart();
+  await syncPhones(phone);
+
+  expect((await pullLedger(account.api)).entries).toMatchObject([{ amount: 100 }]);
+});
+
+test('sign-out deletes the offline cache during a resend too', async () => {
+  const { phone } = await createInterruptedResend();
+  await phone.ledger.cache.setItem('home', 'balance');
+
+  await phone.signOut();
+  await phone.restart();
+
+  expect(await phone.ledger.cache.getItem('home')).toBeNull();
+});

@@ -151,3 +151,16 @@ test.each([
 
   expect(await phoneA.ledger.ensureCustomerSynced(id)).toBe(expected);
 });
+
+test('an entry that two phones each delete and undo is stored once', async () => {
+  const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
+  const entry = await addEntry(phoneA, customer, 100);
+  await syncPhones(phoneA, phoneB);
+
+  for (const { ledger } of [phoneA, phoneB]) {
+    await ledger.undoEntryDeletion(await ledger.deleteEntry(entry.id));
+  }
+  await syncPhones(phoneA, phoneB);
+
+  expect(await getBalance(phoneB, customer)).toBe(100);
+});

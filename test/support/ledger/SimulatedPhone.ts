@@ -97,6 +97,11 @@ export class SimulatedPhone {
     await this.restart();
   }
 
+  async restartWithCorruptQueue(): Promise<void> {
+    this.storedValues.set('ledgerQueue', '{"accounts":');
+    await this.restart();
+  }
+
   async signOut(): Promise<void> {
     this.kill();
     await this.ledger.close();
