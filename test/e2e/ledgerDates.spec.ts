@@ -1,7 +1,9 @@
+import type { TestAccount } from '@test/support/testAccounts';
 import { CustomerPage } from './pages/CustomerPage';
 import { openLedgerTab } from './pages/LedgerPage';
 import { expect, test } from './support/fixtures';
 import { expectRowsToContain, openSyncedCustomer, seedCustomer } from './support/ledgerScenarios';
+import type { Phone } from './support/Phone';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
@@ -14,21 +16,37 @@ test('L8: an entry dated 1 August shows 1 August in Los Angeles', async ({ phone
   await expect(customerPage.entryRows).toContainText('1 Aug');
 });
 
-test('L9: at 2026-02-28T18:30Z the default and latest date is 1 March', async ({
-  phone,
-  account,
-  page,
-}) => {
-  await page.clock.setSystemTime('2026-02-28T18:30Z');
-  // Offline from the start, so that the server's clock does not correct the phone's.
+/** Stays offline, so that the server's clock does not correct the phone's. */
+async function openEntryFormAt(phone: Phone, account: TestAccount, instant: string) {
+  await phone.page.clock.setSystemTime(instant);
   await phone.openApp(account, { switches: { isOffline: true } });
   const ledgerPage = await openLedgerTab(phone);
   const customerForm = await ledgerPage.openCustomerForm();
   await customerForm.nameField.fill('Rahim');
   await customerForm.saveCustomer();
-  const customerPage = new CustomerPage(phone);
+  return new CustomerPage(phone).openEntryForm('credit');
+}
 
-  const entryForm = await customerPage.openEntryForm('credit');
+test('the default date of a form left open overnight is the new day', async ({
+  phone,
+  account,
+}) => {
+  const entryForm = await openEntryFormAt(phone, account, '2026-02-28T17:58Z');
+  await expect(entryForm.dateButton).toContainText('28 Feb 2026');
+
+  await phone.setAppState('background');
+  await phone.page.clock.setSystemTime('2026-02-28T18:02Z');
+  await phone.setAppState('active');
+
+  await expect(entryForm.dateButton).toContainText('1 Mar 2026');
+});
+
+test('L9: at 2026-02-28T18:30Z the default and latest date is 1 March', async ({
+  phone,
+  account,
+}) => {
+  const entryForm = await openEntryFormAt(phone, account, '2026-02-28T18:30Z');
+
   await expect(entryForm.dateButton).toContainText('1 Mar 2026');
   await entryForm.dateButton.click();
   await expect(phone.systemSheet.getByLabel('Date')).toHaveAttribute('max', '2026-03-01');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useLedger } from '@/hooks/ledger/useLedger';
@@ -12,12 +12,18 @@ import { SaveErrorBanner } from './SaveErrorBanner';
 
 interface QuickCustomerFormProps {
   prefill: CustomerPrefill;
+  onChange: (draft: CustomerPrefill) => void;
   /** Receives the new customer, or the existing one that the user chose instead. */
   onSelect: (customer: StoredCustomer) => void;
   onCancel: () => void;
 }
 
-export function QuickCustomerForm({ prefill, onSelect, onCancel }: QuickCustomerFormProps) {
+export function QuickCustomerForm({
+  prefill,
+  onChange,
+  onSelect,
+  onCancel,
+}: QuickCustomerFormProps) {
   const { t } = useTranslation();
   const ledger = useLedger();
   const [id] = useState(ledger.createId);
@@ -30,6 +36,17 @@ export function QuickCustomerForm({ prefill, onSelect, onCancel }: QuickCustomer
       if (customer) onSelect(customer);
     },
   });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type, values: { name, phone } }) => {
+          if (type === 'change') onChange({ name, phone });
+        },
+      }),
+    [form, onChange]
+  );
 
   return (
     <>

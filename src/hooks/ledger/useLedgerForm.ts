@@ -1,9 +1,12 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
 import { useToast } from '@/components/ui';
 import { useDevice } from '../useDevice';
 import { type RequestFormOptions, useRequestForm } from '../useRequestForm';
 import { useLedgerErrors } from './useLedgerErrors';
+
+const RESET_OPTIONS = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true };
 
 interface LedgerFormOptions<Input extends FieldValues, Output> extends Pick<
   RequestFormOptions<Input, Output>,
@@ -12,17 +15,23 @@ interface LedgerFormOptions<Input extends FieldValues, Output> extends Pick<
   saveValues: (values: Output) => Promise<void>;
 }
 
-/** A form that saves once. After a failure it keeps its values and returns `saveError`. */
+/**
+ * A form that saves once. After a failure it keeps its values and returns `saveError`. Unedited
+ * fields follow `defaultValues`, so that saving does not revert a change that synced meanwhile.
+ */
 export function useLedgerForm<Input extends FieldValues, Output extends FieldValues>({
+  schema,
+  defaultValues,
   saveValues,
-  ...formOptions
 }: LedgerFormOptions<Input, Output>) {
   const { haptics } = useDevice();
   const { hideToast } = useToast();
   const { getErrorMessage } = useLedgerErrors();
   const isSavedRef = useRef(false);
+  const appliedDefaultsRef = useRef(defaultValues);
   const { form, submitForm, requestError } = useRequestForm({
-    ...formOptions,
+    schema,
+    defaultValues,
     async sendRequest(values) {
       // The form still takes input during its exit transition.
       if (isSavedRef.current) return;
@@ -31,6 +40,12 @@ export function useLedgerForm<Input extends FieldValues, Output extends FieldVal
       haptics.playFeedback('success');
     },
   });
+
+  useEffect(() => {
+    if (shallowEqual(defaultValues, appliedDefaultsRef.current)) return;
+    appliedDefaultsRef.current = defaultValues;
+    form.reset(defaultValues, RESET_OPTIONS);
+  }, [defaultValues, form]);
 
   // With the keyboard open, the previous save's toast would cover the first field.
   useEffect(() => hideToast(), [hideToast]);

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
-import { use, useId } from 'react';
+import { use } from 'react';
 import type { Ledger } from '@/services/ledger/openLedger';
 import { useLedger } from './useLedger';
 
@@ -35,16 +35,5 @@ export function useLedgerQuery<Result>(
     enabled: ({ state }) =>
       enabled && (state.data === undefined || (screenNavigation?.isFocused() ?? true)),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-  });
-}
-
-/** Reads once per mount, so that a sync cannot reset or unmount a form that shows the result. */
-export function useLedgerSnapshot<Result>(readLedger: LedgerRead<Result>) {
-  const ledger = useLedger();
-  const componentId = useId();
-  return useQuery({
-    ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['ledgerSnapshot', componentId],
-    queryFn: () => readLedger(ledger),
   });
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { RecordFallbackScreen } from '@/components/ledger/RecordFallbackScreen';
+import { useLastKnownRecord } from '@/hooks/ledger/useLastKnownRecord';
 import { useLedger } from '@/hooks/ledger/useLedger';
-import { useLedgerSnapshot } from '@/hooks/ledger/useLedgerQuery';
+import { useLedgerQuery } from '@/hooks/ledger/useLedgerQuery';
 import type { StackScreenProps } from '@/navigation/types';
 import { CustomerForm } from '../customerForm/CustomerForm';
 import { EntryForm } from '../entryForm/EntryForm';
@@ -12,11 +13,12 @@ export function CorrectChangeScreen({ navigation, route }: StackScreenProps<'Cor
   const { recordId } = route.params;
   const { t } = useTranslation();
   const { resubmitRejectedEntry } = useLedger();
-  const changeQuery = useLedgerSnapshot(
+  const changeQuery = useLedgerQuery(
+    ['rejectedChange', recordId],
     async (ledger) =>
       ledger.getStatus().rejectedChanges.find(({ record }) => record.id === recordId) ?? null
   );
-  const change = changeQuery.data;
+  const change = useLastKnownRecord(changeQuery.data);
 
   if (!change) {
     return (

@@ -8,7 +8,7 @@ import { useCustomerMessaging } from '@/hooks/ledger/useCustomerMessaging';
 import type { StoredCustomer } from '@/storage/ledger/customerQueries';
 import { createStyles } from '@/theme/createStyles';
 import { NeedsAttentionLink } from '../attention/NeedsAttentionLink';
-import { CustomerFacts } from './CustomerFacts';
+import { CustomerInfoCard } from './CustomerInfoCard';
 
 type Tile = ComponentProps<typeof Tiles>['tiles'][number];
 
@@ -53,7 +53,7 @@ export const CustomerSummary = memo(function CustomerSummary({ customer }: Custo
     <View style={styles.summary}>
       <NeedsAttentionLink customerId={customerId} />
       <Tiles tiles={[shareTile, ...(phone ? [smsTile] : []), rechargeTile, statementTile]} />
-      <CustomerFacts customer={customer} />
+      <CustomerInfoCard customer={customer} />
       <RestoreProgress />
     </View>
   );

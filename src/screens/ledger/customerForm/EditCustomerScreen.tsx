@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RecordFallbackScreen } from '@/components/ledger/RecordFallbackScreen';
-import { useLedgerSnapshot } from '@/hooks/ledger/useLedgerQuery';
+import { useCustomer } from '@/hooks/ledger/useCustomerQueries';
+import { useLastKnownRecord } from '@/hooks/ledger/useLastKnownRecord';
 import type { StackScreenProps } from '@/navigation/types';
 import { CustomerForm } from './CustomerForm';
 import { DeleteCustomerButton } from './DeleteCustomerButton';
@@ -11,9 +12,10 @@ const CUSTOMER_SCREEN_COUNT = 2;
 export function EditCustomerScreen({ navigation, route }: StackScreenProps<'EditCustomer'>) {
   const { customerId } = route.params;
   const { t } = useTranslation();
-  const customerQuery = useLedgerSnapshot((ledger) => ledger.findCustomer(customerId));
+  const customerQuery = useCustomer(customerId);
+  const customer = useLastKnownRecord(customerQuery.data);
 
-  if (!customerQuery.data) {
+  if (!customer) {
     return (
       <RecordFallbackScreen
         title={t('ledger.customerForm.editTitle')}
@@ -26,7 +28,7 @@ export function EditCustomerScreen({ navigation, route }: StackScreenProps<'Edit
   return (
     <CustomerForm
       customerId={customerId}
-      draft={customerQuery.data}
+      draft={customer}
       onSaved={navigation.goBack}
       renderActions={(allowLeaving) => (
         <DeleteCustomerButton

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { RecordFallbackScreen } from '@/components/ledger/RecordFallbackScreen';
+import { useLastKnownRecord } from '@/hooks/ledger/useLastKnownRecord';
 import { useLedger } from '@/hooks/ledger/useLedger';
-import { useLedgerSnapshot } from '@/hooks/ledger/useLedgerQuery';
+import { useLedgerQuery } from '@/hooks/ledger/useLedgerQuery';
 import type { StackScreenProps } from '@/navigation/types';
 import { CreditSaleCard } from './CreditSaleCard';
 import { EntryActions } from './EntryActions';
@@ -12,8 +13,8 @@ export function EditEntryScreen({ navigation, route }: StackScreenProps<'EditEnt
   const { entryId } = route.params;
   const { t } = useTranslation();
   const { saveEntry } = useLedger();
-  const entryQuery = useLedgerSnapshot((ledger) => ledger.findEntry(entryId));
-  const entry = entryQuery.data;
+  const entryQuery = useLedgerQuery(['entry', entryId], (ledger) => ledger.findEntry(entryId));
+  const entry = useLastKnownRecord(entryQuery.data);
 
   if (!entry) {
     return (

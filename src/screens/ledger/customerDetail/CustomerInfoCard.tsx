@@ -9,18 +9,21 @@ import { createStyles } from '@/theme/createStyles';
 import type { ForegroundColor } from '@/theme/foregroundColor';
 import { getPromiseStatus, type PromiseStatus } from '@domain/ledger/promise';
 
+/** On a small phone the header can truncate a longer name. */
+const MAX_HEADER_NAME_LENGTH = 28;
+
 const PROMISE_COLORS: Record<PromiseStatus, ForegroundColor> = {
   upcoming: 'text',
   today: 'amber',
   overdue: 'red',
 };
 
-interface CustomerFactsProps {
+interface CustomerInfoCardProps {
   customer: StoredCustomer;
 }
 
-/** The promised date, the last reminder and the note, if there is any of them. */
-export function CustomerFacts({ customer }: CustomerFactsProps) {
+/** A long name in full, the promised date, the last reminder and the note, if there is any of them. */
+export function CustomerInfoCard({ customer }: CustomerInfoCardProps) {
   const { t } = useTranslation();
   const { formatShortDate, formatRelativeDay } = useFormatters();
   const styles = useStyles();
@@ -28,12 +31,14 @@ export function CustomerFacts({ customer }: CustomerFactsProps) {
   const promiseStatus = getPromiseStatus(customer, today);
   const lastReminderDate = useLastReminderDate(customer.id);
   const reminderDate = customer.balance > 0 ? lastReminderDate : null;
-  if (!promiseStatus && !reminderDate && !customer.note) return null;
+  const hasLongName = customer.name.length > MAX_HEADER_NAME_LENGTH;
+  if (!hasLongName && !promiseStatus && !reminderDate && !customer.note) return null;
 
   return (
     <Card style={styles.card}>
+      {hasLongName && <InfoRow icon="person-outline" color="text" text={customer.name} />}
       {promiseStatus && customer.promisedDate ? (
-        <Fact
+        <InfoRow
           icon="calendar-outline"
           color={PROMISE_COLORS[promiseStatus]}
           text={t(`ledger.customer.promise.${promiseStatus}`, {
@@ -42,28 +47,28 @@ export function CustomerFacts({ customer }: CustomerFactsProps) {
         />
       ) : null}
       {reminderDate ? (
-        <Fact
+        <InfoRow
           icon="notifications-outline"
           text={t('ledger.customer.reminded', { day: formatRelativeDay(reminderDate, today) })}
         />
       ) : null}
-      {customer.note ? <Fact icon="reader-outline" text={customer.note} /> : null}
+      {customer.note ? <InfoRow icon="reader-outline" text={customer.note} /> : null}
     </Card>
   );
 }
 
-interface FactProps {
+interface InfoRowProps {
   icon: IconName;
   text: string;
   color?: ForegroundColor;
 }
 
-function Fact({ icon, text, color = 'textSecondary' }: FactProps) {
+function InfoRow({ icon, text, color = 'textSecondary' }: InfoRowProps) {
   const styles = useStyles();
   return (
-    <View style={styles.fact}>
+    <View style={styles.row}>
       <Icon name={icon} size={18} color={color} />
-      <Text color={color} style={styles.factText}>
+      <Text color={color} style={styles.rowText}>
         {text}
       </Text>
     </View>
@@ -72,6 +77,6 @@ function Fact({ icon, text, color = 'textSecondary' }: FactProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  factText: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  rowText: { flex: 1 },
 }));
