@@ -12,7 +12,10 @@ const SAME_NAMES = `
   mazumder মজুমদার, bhuiya ভূঁইয়া, jahangir জাহাঙ্গীর, sanjay সঞ্জয়, bidyut বিদ্যুৎ,
   siddique সিদ্দিক, haque হক, farooq ফারুক, emran ইমরান, omar ওমর, sumaiya সুমাইয়া,
   mostafa মোস্তফা, delwar দেলোয়ার, rubel রুবেল, jyoti জ্যোতি, akhter আক্তার, sheikh শেখ,
-  mazhar মাজহার, kawsar কাউসার, shoaib শোয়েব, iqbal ইকবাল, rizwan রিজওয়ান, store স্টোর`
+  mazhar মাজহার, kawsar কাউসার, shoaib শোয়েব, iqbal ইকবাল, rizwan রিজওয়ান, store স্টোর,
+  begum বেগম, huq হক, quasem কাশেম, anamul এনামুল, ridoy হৃদয়, bhuiyan ভূঁইয়া, mia মিঞা,
+  bacchu বাচ্চু, sunny সানি, lucky লাকি, md. মোঃ, md মোহাম্মদ, mohammed মো., mst মোছাঃ, sk শেখ,
+  abdur আঃ`
   .split(',')
   .map((pair) => pair.trim().split(' '));
 
@@ -36,6 +39,15 @@ test.each([
   ['mamun', 'মান্নান'],
 ])('%s and %s share no sound key', (latin, bangla) => {
   expect(hasCommonKey(latin, bangla)).toBe(false);
+});
+
+test.each([
+  ['nurjahan', 'নূর জাহান'],
+  ['shahalam', 'শাহ আলম'],
+  ['abdurrahim', 'আব্দুর রহিম'],
+  ['জসিমউদ্দিন', 'Md Jashim Uddin'],
+])('the compound %s shares a sound key with %s', (compound, separateWords) => {
+  expect(hasCommonKey(compound, separateWords)).toBe(true);
 });
 
 test('a word of many ambiguous letters has a bounded number of keys', () => {

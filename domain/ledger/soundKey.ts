@@ -3,7 +3,7 @@
  * `rhim`. Sounds that spellings confuse share a letter. The sound "a" is dropped after the first
  * letter, because Bangla does not write it. A letter with several readings gives several keys.
  */
-import { SOUNDS_BY_SPELLING } from './soundRules';
+import { EXPANSIONS_BY_ABBREVIATION, SOUNDS_BY_SPELLING } from './soundRules';
 
 const MAX_KEYS_PER_WORD = 16;
 
@@ -45,12 +45,28 @@ function computeWordKeys(word: string): string[] {
 const keysByWord = new Map<string, string[]>();
 
 function getWordKeys(word: string): string[] {
-  const keys = keysByWord.get(word) ?? computeWordKeys(word);
+  const cachedKeys = keysByWord.get(word);
+  if (cachedKeys) return cachedKeys;
+  const keys = [word, ...(EXPANSIONS_BY_ABBREVIATION.get(word) ?? [])].flatMap(computeWordKeys);
   keysByWord.set(word, keys);
   return keys;
 }
 
-/** The sound keys of each word of `searchKey`, which is the output of `toSearchKey`. */
+/** Applies `simplifySounds` to the boundary only, since both keys are already simplified. */
+function joinKeys(left: string, right: string): string {
+  const firstSound = right.charAt(0);
+  return left + (firstSound === 'a' || left.endsWith(firstSound) ? right.slice(1) : right);
+}
+
+/**
+ * The sound keys of each word of `searchKey`, which is the output of `toSearchKey`. They include
+ * the word joined to the next one, so that "nurjahan" matches নূর জাহান.
+ */
 export function getSoundKeys(searchKey: string): string[][] {
-  return (searchKey.match(WORD) ?? []).map(getWordKeys).filter((keys) => keys.length > 0);
+  const wordKeys = (searchKey.match(WORD) ?? []).map(getWordKeys).filter((keys) => keys.length > 0);
+  return wordKeys.map((keys, index) => {
+    const nextKeys = wordKeys[index + 1] ?? [];
+    const joinedKeys = keys.flatMap((key) => nextKeys.map((nextKey) => joinKeys(key, nextKey)));
+    return [...keys, ...joinedKeys.slice(0, MAX_KEYS_PER_WORD)];
+  });
 }

@@ -26,13 +26,16 @@ const BANGLA_RULES: SoundRule[] = [
   [`য${NUKTA}`, 'i', 'a'],
   [`ড${NUKTA} ঢ${NUKTA}`, 'r', 'd'],
   ['ক্ষ', 'k', 'ks'],
+  ['হৃ', 'hri', 'ri'],
+  ['ঞা', 'a', 'na'],
   ['ঁ', '', 'n'],
   // As the last consonant of a conjunct these are often silent.
   [`${HASANTA}য`, '', 'i', 'j'],
   [`${HASANTA}ব`, 'b', ''],
   [`${HASANTA}ম`, 'm', ''],
   ['অ আ া', 'a'],
-  ['ই ঈ ি ী এ ে', 'i'],
+  ['ই ঈ ি ী ে', 'i'],
+  ['এ', 'i', 'a'],
   ['উ ঊ ু ূ', 'u'],
   ['ঋ ৃ', 'ri'],
   ['ও ো', 'a', 'u'],
@@ -43,7 +46,7 @@ const BANGLA_RULES: SoundRule[] = [
 const LATIN_RULES: SoundRule[] = [
   ['k kh c q que#', 'k'],
   ['g gh', 'g'],
-  ['ch chh', 'c'],
+  ['ch chh cch', 'c'],
   ['j jh z', 'j'],
   ['t th', 't'],
   ['d dh', 'd'],
@@ -52,6 +55,12 @@ const LATIN_RULES: SoundRule[] = [
   ['s sh', 's'],
   ['ce ci cy', 'si', 'sa'],
   ['x', 'ks'],
+  ['qua', 'ka'],
+  ['iyan#', 'in', 'i'],
+  // English spellings of the inherent vowel, as in "begum", "huq" and "sunny".
+  ['um#', 'um', 'am'],
+  ['uq uck uque#', 'uk', 'ak'],
+  ['unny', 'uni', 'ani'],
   ['h#', 'h', ''],
   ['ee', 'i'],
   ['oo', 'u'],
@@ -60,8 +69,21 @@ const LATIN_RULES: SoundRule[] = [
   ...[...'ahilmnpru0123456789'].map((character): SoundRule => [character, character]),
 ];
 
-export const SOUNDS_BY_SPELLING = new Map(
-  [...BANGLA_RULES, ...LATIN_RULES].flatMap(([spellings, ...sounds]) =>
-    spellings.split(' ').map((spelling) => [spelling, sounds] as const)
-  )
-);
+/** The abbreviations that begin many names, separated by spaces, and the words they stand for. */
+const ABBREVIATIONS: SoundRule[] = [
+  ['md mohd মো মোঃ মুঃ', 'mohammad'],
+  ['mst most মোছা মোছাঃ মোসা মোসাঃ', 'mosammat'],
+  ['sk', 'sheikh'],
+  ['আঃ', 'abdul', 'abdur', 'abdus'],
+];
+
+function indexBySpelling(rules: SoundRule[]): Map<string, string[]> {
+  return new Map(
+    rules.flatMap(([spellings, ...sounds]) =>
+      spellings.split(' ').map((spelling) => [spelling, sounds] as const)
+    )
+  );
+}
+
+export const SOUNDS_BY_SPELLING = indexBySpelling([...BANGLA_RULES, ...LATIN_RULES]);
+export const EXPANSIONS_BY_ABBREVIATION = indexBySpelling(ABBREVIATIONS);
