@@ -7,7 +7,7 @@ import { runReportQuery } from '@/services/reports/runReportQuery';
 import { buildStatement } from '@/services/statements/buildStatement';
 import type { StatementRequest } from '@/services/statements/statementMarkup';
 import { findCustomer } from '@/storage/ledger/customerQueries';
-import { findFirstEntryDate, getStatementSummary } from '@/storage/reports/statementQueries';
+import { getAllTimeRange, getStatementSummary } from '@/storage/reports/statementQueries';
 import type { CalendarDate } from '@domain/dates';
 import { useSharePdf } from '../documents/useSharePdf';
 import { useLedger } from '../ledger/useLedger';
@@ -28,7 +28,7 @@ export function useStatementPreview(
     if (!customer) return null;
     const range =
       period === 'allTime'
-        ? { from: (await findFirstEntryDate(executor, customerId)) ?? today, to: today }
+        ? await getAllTimeRange(executor, customerId, today)
         : getPeriodRange(period, today);
     return { customer, range, summary: await getStatementSummary(executor, { customerId, range }) };
   });

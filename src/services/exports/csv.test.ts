@@ -11,7 +11,7 @@ function exportCell(note: CsvCell) {
 }
 
 test.each(['=1+1', '+A1', '-2+3', '@SUM(A1)', '\t=1+1', '=1+1\nsecond line', 'ï¼1+1', '="0123"'])(
-  'the formula %j is marked as text',
+  'the formula %j is escaped as text',
   (text) => {
     expect(exportCell(text)).toBe(`'${text}`);
   }
@@ -20,7 +20,7 @@ test.each(['=1+1', '+A1', '-2+3', '@SUM(A1)', '\t=1+1', '=1+1\nsecond line', 'ï¼
 test.each(['029661234', '1712345678901', '+441632960961', '1/2', '12E5', '2026-08', '1234 5678'])(
   'the text %j is not converted to a number or a date',
   (text) => {
-    expect(exportCell(text)).toBe(`="${text}"`);
+    expect(exportCell(text)).toBe(`'${text}`);
   }
 );
 

@@ -11,9 +11,9 @@ const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
 
 /**
  * Text that a spreadsheet would convert to a number or a date, losing leading zeros and digits
- * past the 15th. A formula's string literal holds at most 255 characters.
+ * past the 15th.
  */
-const NUMBER_LIKE_TEXT = /^\+?\d[\d.,:/%eE +-]{0,250}$/;
+const NUMBER_LIKE_TEXT = /^\d[\d.,:/%eE +-]*$/;
 
 /** The hyphen already keeps `01712-345678` as text. */
 const FORMATTED_MOBILE_NUMBER = /^01\d{3}-\d{6}$/;
@@ -27,13 +27,13 @@ export type CsvCell = string | Poisha | { literal: string | number | null } | nu
 export type CsvColumn = keyof typeof statements.export.columns;
 
 // Papa Parse's `escapeFormulae` is not used, since it would also turn `-12.50` into text.
-function protectText(text: string): string {
-  if (NUMBER_LIKE_TEXT.test(text) && !FORMATTED_MOBILE_NUMBER.test(text)) return `="${text}"`;
-  return FORMULA_START.test(text) ? `'${text}` : text;
+function escapeText(text: string): string {
+  const isNumberLike = NUMBER_LIKE_TEXT.test(text) && !FORMATTED_MOBILE_NUMBER.test(text);
+  return isNumberLike || FORMULA_START.test(text) ? `'${text}` : text;
 }
 
 function formatCell(cell: CsvCell | undefined) {
-  if (typeof cell === 'string') return protectText(cell);
+  if (typeof cell === 'string') return escapeText(cell);
   if (typeof cell === 'number') return poishaToDecimal(cell);
   return cell?.literal;
 }

@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, lte, max, min, sql } from 'drizzle-orm';
 import type { CalendarDate, DateRange } from '@domain/dates';
 import type { LedgerExecutor } from '../ledger/executor';
 import { entries, signedAmount } from '../ledger/tables';
@@ -30,15 +30,17 @@ export async function getStatementSummary(
   return getAggregateRow(rows);
 }
 
-export async function findFirstEntryDate(
+/** Covers `today` and every entry. On a phone whose clock is slow, an entry can be after `today`. */
+export async function getAllTimeRange(
   executor: LedgerExecutor,
-  customerId: string
-): Promise<CalendarDate | null> {
-  const [firstEntry] = await executor
-    .select({ date: entries.date })
-    .from(entries)
-    .where(eq(entries.customerId, customerId))
-    .orderBy(entries.date)
-    .limit(1);
-  return firstEntry?.date ?? null;
+  customerId: string,
+  today: CalendarDate
+): Promise<DateRange> {
+  const { firstDate, lastDate } = getAggregateRow(
+    await executor
+      .select({ firstDate: min(entries.date), lastDate: max(entries.date) })
+      .from(entries)
+      .where(eq(entries.customerId, customerId))
+  );
+  return { from: firstDate ?? today, to: lastDate && lastDate > today ? lastDate : today };
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { buildStatement } from '@/services/statements/buildStatement';
 import type { StatementRequest } from '@/services/statements/statementMarkup';
 import { ROWS_PER_BATCH } from '@/storage/reports/entryBatches';
+import { getAllTimeRange } from '@/storage/reports/statementQueries';
 import {
   type CustomerSpec,
   entriesArbitrary,
@@ -131,4 +132,18 @@ test('a Bangla statement has no Latin letter or digit of its own', async () => {
 
   expect(body).toContain('৳১,২৩,৪৫৬.৫০');
   expect(body.replace(/<[^>]*>/g, '')).not.toMatch(/[a-z\d]/i);
+});
+
+test("the all-time range covers an entry dated after the phone's today", async () => {
+  const entries = [
+    { poisha: 100, date: '2026-07-01' },
+    { poisha: 100, date: TODAY },
+  ];
+  const { ledger, customerIds } = await openLedgerWith([{ entries }]);
+
+  const range = await ledger.runQuery((executor) =>
+    getAllTimeRange(executor, customerIds[0], '2026-08-01')
+  );
+
+  expect(range).toEqual({ from: '2026-07-01', to: TODAY });
 });
