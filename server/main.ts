@@ -1,6 +1,7 @@
 import { assertPepperMatches } from './accounts/assertPepperMatches';
 import { createSecretHasher } from './accounts/secrets';
 import { createApp } from './app';
+import { assertDatabaseReachable } from './assertDatabaseReachable';
 import { startChangeListener } from './changes/changeListener';
 import { ConfigError, loadEnvironment, parseServerConfig } from './config';
 import { connectDatabase } from './db/database';
@@ -18,6 +19,7 @@ async function serveUntilShutdown(): Promise<void> {
   const providers = await loadProviders(config.providersModule, logger);
   const database = connectDatabase(config.databaseUrl, logger);
   const secretHasher = createSecretHasher(config.secretPepper);
+  await assertDatabaseReachable(database);
   await migrateDatabase(database);
   await assertPepperMatches(database.executor, secretHasher);
 

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { getConnectionFailureReason } from '@server/assertDatabaseReachable';
 import { ConfigError, loadEnvironment } from '@server/config';
 import pg from 'pg';
 
@@ -12,7 +13,7 @@ const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 /** Its message is the one line that tells the developer what to set. */
 class DatabaseSetupError extends ConfigError {
   constructor(cause: unknown) {
-    const reason = (cause instanceof Error && cause.message) || 'connection refused';
+    const reason = getConnectionFailureReason(cause);
     super(
       `Cannot use PostgreSQL (${reason}): start it, or set DATABASE_URL to ` +
         `postgresql://USER:PASSWORD@HOST/${DEV_DATABASE_NAME} with a role that can create databases.`
@@ -61,7 +62,9 @@ async function hasDatabase(databaseUrl: string): Promise<boolean> {
 }
 
 async function createDatabase(adminUrl: string, name: string): Promise<void> {
-  await runStatement(adminUrl, `create database ${pg.escapeIdentifier(name)}`).catch((error) => {
+  // A server installed without a locale defaults to SQL_ASCII, which treats Bangla text as bytes.
+  const statement = `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`;
+  await runStatement(adminUrl, statement).catch((error) => {
     throw new DatabaseSetupError(error);
   });
 }

@@ -45,6 +45,10 @@ async function serveUntilShutdown(databaseUrl: string): Promise<void> {
   for (const { description, phone, password, pin } of accounts) {
     console.log(`  ${description}: ${phone}, password ${password}, PIN ${pin}`);
   }
+  // The support commands have no default address. The local server's URL contains no password.
+  if (!process.env.DATABASE_URL) {
+    console.log(`  Support commands: DATABASE_URL=${databaseUrl} npm run support`);
+  }
   await shutdownSignal;
   await server.stop();
 }

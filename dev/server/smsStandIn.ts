@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CodeMessage, SmsProvider } from '@server/providers/sms';
 
-const MAX_STORED_MESSAGE_COUNT = 1000;
 const MAX_LISTED_MESSAGE_COUNT = 50;
 
 interface ReceivedSms extends CodeMessage {
@@ -15,18 +14,19 @@ export interface SmsStandIn extends SmsProvider {
 }
 
 export function createSmsStandIn(onMessage?: (message: CodeMessage) => void): SmsStandIn {
-  let messages: ReceivedSms[] = [];
+  const messages: ReceivedSms[] = [];
 
   function listMessages(phone?: string): ReceivedSms[] {
     return messages
       .filter(({ to }) => phone === undefined || to === phone)
-      .slice(0, MAX_LISTED_MESSAGE_COUNT);
+      .slice(-MAX_LISTED_MESSAGE_COUNT)
+      .reverse();
   }
 
   return {
     listMessages,
     async sendCode(message) {
-      messages = [{ id: randomUUID(), ...message }, ...messages].slice(0, MAX_STORED_MESSAGE_COUNT);
+      messages.push({ id: randomUUID(), ...message });
       onMessage?.(message);
     },
     getLatestCode(phone) {

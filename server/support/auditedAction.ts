@@ -14,7 +14,7 @@ export interface ActionResult extends Pick<AuditRow, 'userId' | 'details'> {
   message: string;
   rows?: object[];
   /** Makes the command exit with status 1. */
-  needsAttention?: boolean;
+  isFailure?: boolean;
 }
 
 export interface Invocation extends Pick<AuditRow, 'operator' | 'command' | 'note'> {

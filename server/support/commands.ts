@@ -103,7 +103,7 @@ const COMMANDS: SupportCommand[] = [
     description: 'after a restore, make every phone send its ledger again',
     async run({ executor }) {
       await startSyncEpoch(executor);
-      return { message: 'Each phone will send its whole ledger at its next sync.' };
+      return { message: 'Each phone will send its full ledger at its next sync.' };
     },
   },
   {

@@ -1,4 +1,5 @@
 import { CommanderError } from 'commander';
+import { assertDatabaseReachable } from '../assertDatabaseReachable';
 import { ConfigError, loadEnvironment, parseDatabaseUrl } from '../config';
 import { connectDatabase } from '../db/database';
 import { RequestError } from '../http/errors';
@@ -6,20 +7,21 @@ import { createLogger } from '../http/logger';
 import { type Invocation, runAuditedAction } from './auditedAction';
 import { createSupportProgram } from './commands';
 
-async function runAndPrint(invocation: Invocation): Promise<void> {
+async function runInvocation(invocation: Invocation): Promise<void> {
   const database = connectDatabase(parseDatabaseUrl(loadEnvironment()), createLogger('error'));
   try {
+    await assertDatabaseReachable(database);
     const result = await runAuditedAction(database, invocation, new Date());
     console.log(result.message);
     if (result.rows?.length) console.table(result.rows);
-    if (result.needsAttention) process.exitCode = 1;
+    if (result.isFailure) process.exitCode = 1;
   } finally {
     await database.pool.end();
   }
 }
 
 try {
-  await createSupportProgram(runAndPrint).parseAsync();
+  await createSupportProgram(runInvocation).parseAsync();
 } catch (error) {
   if (error instanceof CommanderError) process.exit(error.exitCode);
   const isExpected = error instanceof RequestError || error instanceof ConfigError;

@@ -44,7 +44,7 @@ export async function checkWallets({ executor }: ActionContext): Promise<ActionR
   return {
     message: `Wallets that differ from their journal: ${mismatches.length}`,
     details: { mismatchCount: mismatches.length },
-    needsAttention: mismatches.length > 0,
+    isFailure: mismatches.length > 0,
     rows: mismatches.map(({ userId, balance, journalSum }) => ({
       userId,
       balance: poishaToDecimal(balance),

@@ -42,7 +42,7 @@ test('a command leaves an audit row', async () => {
   ]);
 });
 
-test('an unknown number is refused', async () => {
+test('an unknown number is rejected', async () => {
   await expect(runCommand('freeze', generatePhone())).rejects.toThrow('No account has the number');
 });
 
@@ -102,7 +102,7 @@ describe('a freeze', () => {
     expect(await listNotificationKinds(account)).toContain('accountFrozen');
   });
 
-  test('outlasts a cancelled deletion request', async () => {
+  test('persists after a cancelled deletion request', async () => {
     await account.api.post('/account/deletion-request', { pin: account.pin });
     await runCommand('cancel-deletion', account.phone);
     expect((await account.api.get('/account')).body.status).toBe('locked');
@@ -160,7 +160,7 @@ test('check-wallets reports only a wallet that differs from its journal', async 
     update wallets set balance = 1 where user_id = '${account.userId}';
     alter table wallets enable trigger user`);
   expect(await runCommand('check-wallets')).toMatchObject({
-    needsAttention: true,
+    isFailure: true,
     rows: [{ userId: account.userId, balance: '1.00', journalSum: '500.00' }],
   });
 });
