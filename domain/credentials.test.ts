@@ -21,7 +21,7 @@ test.each(['012345', '০১২৩৪৫', ' 012 345 ', '\u2068012-345\u2069'])(
 );
 
 test.each([{}, { pin: '1234', password: 'abcdefg1' }])(
-  'refuses the credential %j',
+  'rejects the credential %j',
   (credential) => {
     expect(credentialSchema.safeParse(credential).success).toBe(false);
   }

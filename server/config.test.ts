@@ -28,7 +28,7 @@ test.each([
   ['TRUSTED_PROXY_COUNT', 'true'],
   ['TLS_CERT_FILE', import.meta.filename],
   ['PORT', '70000'],
-])('refuses and names an invalid %s (case %#)', (name, value) => {
+])('rejects and names an invalid %s (case %#)', (name, value) => {
   expect(() => parseServerConfig({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(name);
 });
 

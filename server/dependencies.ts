@@ -24,7 +24,7 @@ export interface ServerSettings {
   addressLimits: { authRequestsPerMinute: number; codesPerHour: number };
 }
 
-/** Everything that an entry point hands to the server. */
+/** Injected by the entry point. */
 export interface ServerDependencies {
   database: Database;
   changeListener: ChangeListener;

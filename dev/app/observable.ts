@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { createEmitter } from '@/utils/createEmitter';
 
 export interface Observable<Value> {
   getValue(): Value;
@@ -9,18 +10,15 @@ export interface Observable<Value> {
 /** State that the stand-ins write outside React, and that the frame and the panel render. */
 export function createObservable<Value>(initialValue: Value): Observable<Value> {
   let currentValue = initialValue;
-  const listeners = new Set<() => void>();
+  const { emit, subscribe } = createEmitter();
 
   return {
     getValue: () => currentValue,
     setValue(value) {
       currentValue = value;
-      for (const listener of [...listeners]) listener();
+      emit();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 

@@ -15,7 +15,7 @@ interface SmsMessage {
   code: string;
 }
 
-/** Newest first. Null until the first reply, whose messages are too old for a banner. */
+/** Newest first. Null until the first response, whose messages are too old for a banner. */
 export const smsInbox = createObservable<SmsMessage[] | null>(null);
 
 async function refreshSmsInbox(): Promise<void> {

@@ -56,6 +56,11 @@ export const renewSessionRequestSchema = credentialSchema.safeExtend({
   device: deviceIdentitySchema,
 });
 
+export const logoutRequestSchema = z.object({ token: tokenSchema });
+
+export const deletionCheckRequestSchema = z.object({ accountId: idSchema });
+export const deletionCheckResponseSchema = z.object({ deleted: z.boolean() });
+
 export const startResetRequestSchema = z.object({
   phone: accountPhoneSchema,
   device: deviceIdentitySchema,

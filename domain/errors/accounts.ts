@@ -3,7 +3,7 @@ export const ACCOUNT_ERROR_STATUSES = {
   session_expired: 401,
   /** `details.attemptsLeft`, unless the number has no account. */
   wrong_password: 403,
-  /** `details.attemptsLeft`. */
+  /** `details.attemptsLeft`. At 0 the PIN is disabled. */
   wrong_pin: 403,
   /** `details.retryAfterSeconds`. */
   locked: 423,
@@ -15,6 +15,7 @@ export const ACCOUNT_ERROR_STATUSES = {
   expired_code: 410,
   /** `details.retryAfterSeconds`. */
   resend_too_soon: 429,
+  /** `details.retryAfterSeconds` if an hourly limit applies. Otherwise no resend is left. */
   resend_limit: 429,
   sms_unavailable: 424,
   phone_taken: 409,

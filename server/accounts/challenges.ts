@@ -6,7 +6,7 @@ import { getFirstRow } from '../db/rows';
 import type { SecretHasher } from './secrets';
 import { type ChallengeRow, challenges } from './tables';
 
-/** Counted from the last send. It outlasts the code, so that an expired code can be resent. */
+/** From the last send. Longer than `CODE_LIFETIME_MS`, so that an expired code can be resent. */
 const CHALLENGE_LIFETIME_MS = HOUR_MS;
 
 export function matchUnexpiredChallenges(now: Date): SQL {

@@ -2,10 +2,10 @@ import type { PaymentBlock } from '@domain/contracts/accounts';
 import { RequestError } from '../http/errors';
 import type { UserRow } from './tables';
 
-type PaymentStanding = Pick<UserRow, 'status' | 'paymentsHeldUntil'>;
+type PaymentRestrictions = Pick<UserRow, 'status' | 'paymentsHeldUntil'>;
 
 export function getPaymentBlock(
-  { status, paymentsHeldUntil }: PaymentStanding,
+  { status, paymentsHeldUntil }: PaymentRestrictions,
   now: Date
 ): PaymentBlock | null {
   if (status === 'locked') return { reason: 'frozen', until: null };
@@ -16,8 +16,8 @@ export function getPaymentBlock(
   return null;
 }
 
-export function assertPaymentsAllowed(standing: PaymentStanding, now: Date): void {
-  const block = getPaymentBlock(standing, now);
+export function assertPaymentsAllowed(restrictions: PaymentRestrictions, now: Date): void {
+  const block = getPaymentBlock(restrictions, now);
   if (block === null) return;
   const { reason, until } = block;
   throw new RequestError('payments_blocked', `Payments are blocked: ${reason}`, {

@@ -41,11 +41,17 @@ async function consumeCodeLimits(
   { address }: RequestOrigin
 ): Promise<void> {
   const { codesPerHour } = dependencies.settings.addressLimits;
-  for (const limit of [
+  const limits = [
     { name: 'codes per address', subject: address, maxCount: codesPerHour },
     { name: 'codes per number', subject: phone, maxCount: MAX_CODES_PER_NUMBER_PER_HOUR },
-  ]) {
-    await consumeRateLimit(dependencies, { ...limit, windowMs: HOUR_MS }, executor);
+  ];
+  try {
+    for (const limit of limits) {
+      await consumeRateLimit(dependencies, { ...limit, windowMs: HOUR_MS }, executor);
+    }
+  } catch (error) {
+    if (!(error instanceof RequestError)) throw error;
+    throw new RequestError('resend_limit', error.message, error.details);
   }
 }
 

@@ -7,7 +7,7 @@ import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
 import type { AccountDevice } from './activity';
-import { getSession, type Session } from './authentication';
+import { getSession } from './authentication';
 import { generateToken, hashToken } from './secrets';
 import { devices, sessions } from './tables';
 import { getUser, lockSessionUser } from './users';
@@ -47,14 +47,16 @@ export async function revokeOtherSessions(
     .where(and(eq(sessions.deviceId, deviceId), ne(sessions.tokenHash, tokenHash)));
 }
 
-export function signOut({ database }: ServerDependencies, session: Session): Promise<void> {
+/** Accepts an expired token, whose device would otherwise keep its push token and could renew. */
+export function signOut({ database }: ServerDependencies, token: string): Promise<void> {
   return database.runTransaction(async (executor) => {
+    const session = await getSession(executor, hashToken(token));
     await lockSessionUser(executor, session);
     await signOutDevices(executor, session.userId, eq(devices.id, session.deviceId));
   });
 }
 
-/** Leaves the old session to the clean-up job, so that a retry after a lost reply succeeds. */
+/** Leaves the old session to the clean-up job, so that a retry after a lost response succeeds. */
 export async function renewSession(
   dependencies: ServerDependencies,
   { token, device, ...credential }: RenewSessionRequest

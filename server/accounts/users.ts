@@ -1,6 +1,6 @@
 import { DELETION_DEADLINE_DAYS, type User } from '@domain/contracts/accounts';
 import { addMilliseconds, DAY_MS } from '@domain/duration';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
 import { getFirstRow } from '../db/rows';
 import { RequestError } from '../http/errors';
@@ -22,6 +22,11 @@ function selectUsers(executor: QueryExecutor, condition: SQL) {
 export async function findUserByPhone(executor: QueryExecutor, phone: string) {
   const [user] = await selectUsers(executor, eq(users.phone, phone));
   return user;
+}
+
+/** False for an unknown id, so that restoring an old backup never makes a phone erase its queue. */
+export async function isUserDeleted(executor: QueryExecutor, userId: string): Promise<boolean> {
+  return (await executor.$count(users, and(eq(users.id, userId), isNotNull(users.deletedAt)))) > 0;
 }
 
 /**

@@ -31,11 +31,10 @@ function createLockoutError(attempts: CredentialAttemptsRow, now: Date): Request
 }
 
 function createFailureError(attempts: CredentialAttemptsRow, now: Date): RequestError {
+  const attemptsLeft = Math.max(MAX_FAILED_ATTEMPT_COUNT - attempts.failureCount, 0);
+  if (attempts.scope === 'pin') return new RequestError('wrong_pin', 'Wrong PIN', { attemptsLeft });
   if (isLockedOut(attempts)) return createLockoutError(attempts, now);
-  const attemptsLeft = MAX_FAILED_ATTEMPT_COUNT - attempts.failureCount;
-  return attempts.scope === 'pin'
-    ? new RequestError('wrong_pin', 'Wrong PIN', { attemptsLeft })
-    : new RequestError('wrong_password', 'Wrong password', { attemptsLeft });
+  return new RequestError('wrong_password', 'Wrong password', { attemptsLeft });
 }
 
 /** Waits while the remaining attempts are all in progress, since one of them may be correct. */

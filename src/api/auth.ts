@@ -44,8 +44,10 @@ export const renewSession = (request: RenewSessionRequest) =>
 export const verifyCredential = (credential: Credential, timeoutMs?: number) =>
   postJson<User>('/auth/unlock', credential, { timeout: timeoutMs });
 
-export const revokeSession = (token: string) =>
-  postJson('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } });
+export const revokeSession = (token: string) => postJson('/auth/logout', { token });
+
+export const checkDeletion = (accountId: string) =>
+  postJson<{ deleted: boolean }>('/auth/deletion-check', { accountId });
 
 export const setPin = (request: SetPinRequest) => postJson<User>('/auth/pin', request);
 

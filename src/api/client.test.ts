@@ -44,6 +44,12 @@ test.each([
   expect((await getFailure(failure)).code).toBe(expectedCode);
 });
 
+test('the last wrong PIN rejects with pin_disabled', async () => {
+  const error = { code: 'wrong_pin', message: '', details: { attemptsLeft: 0 } };
+  const response = { status: 403, data: { error } };
+  expect((await getFailure({ response })).code).toBe('pin_disabled');
+});
+
 test('an error holds neither the request body nor the token', async () => {
   const error = await getFailure({ response: unauthorizedResponse });
   expect(JSON.stringify([error, error.message, error.cause])).not.toMatch(/4821|first-token/);

@@ -27,7 +27,7 @@ interface ApiClientOptions {
   getLanguage: () => Language;
   onServerReached: () => void;
   onTransientError: () => void;
-  /** Called when the server refuses the current token. */
+  /** Called when the server rejects the current token. */
   onUnauthorized: (error: ApiError) => void;
 }
 

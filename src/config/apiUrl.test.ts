@@ -6,7 +6,7 @@ test('accepts an https address', () => {
 });
 
 test.each([undefined, '', 'http://api.example.com', 'api.example.com', 'https://'])(
-  'refuses %j',
+  'rejects %j',
   (apiUrl) => {
     expect(() => requireHttpsUrl(apiUrl)).toThrow('EXPO_PUBLIC_API_URL');
   }

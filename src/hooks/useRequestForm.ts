@@ -10,7 +10,7 @@ export interface RequestFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
   sendRequest: (values: Output) => Promise<unknown>;
-  /** Refusals that belong under a field. Any other failure is returned as `requestError`. */
+  /** Error codes shown under a field. Any other failure is returned as `requestError`. */
   errorFields?: Partial<Record<ErrorCode, FieldPath<Input>>>;
 }
 

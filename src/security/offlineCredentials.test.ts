@@ -57,7 +57,7 @@ test('needs the server after five failed attempts', async () => {
   expect(await getCheckResult(correctPassword)).toBe('offline_attempt_limit');
 });
 
-test('counts an attempt that the server refused', async () => {
+test('counts an attempt that the server rejected', async () => {
   await submitWrongPins(4);
   await openCredentials().recordFailedAttempt();
   expect(await getCheckResult(correctPin)).toBe('offline_attempt_limit');
@@ -76,7 +76,7 @@ test('acceptance by the server resets the count', async () => {
   expect(await getCheckResult(correctPin)).toBe('accepted');
 });
 
-test('refuses a PIN that the server has disabled', async () => {
+test('rejects a PIN that the server has disabled', async () => {
   expect(await getCheckResult(correctPin, { ...account, pinDisabled: true })).toBe('pin_disabled');
 });
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext } from 'react';
 import { configureApiClient } from '@/api/client';
@@ -7,11 +8,14 @@ import { detectLanguage } from '@/i18n/detectLanguage';
 import { i18n, resolveLanguage } from '@/i18n/i18n';
 import { readClocks } from '@/security/lockTimeout';
 import { createOfflineCredentials } from '@/security/offlineCredentials';
+import { expoSqliteDriver } from '@/storage/ledger/expoSqliteDriver';
+import { deleteSyncedReplica } from '@/storage/ledger/LedgerDatabase';
 import { activityRecorded, sessionExpired } from '@/store/sessionSlice';
 import { createAppStore, waitForRehydration } from '@/store/store';
 import { reachabilityMonitor } from './connectivity/watchConnectivity';
 import type { Device } from './device/types';
 import { createSessionManager } from './session/sessionManager';
+import { createSignOutCleanup } from './session/signOutCleanup';
 
 /** Builds the objects that last as long as the app, and starts loading the saved state. */
 export function createAppRuntime(device: Device, apiUrl: string) {
@@ -19,7 +23,18 @@ export function createAppRuntime(device: Device, apiUrl: string) {
   const { store } = persistedStore;
   const queryClient = createQueryClient(device.crashReporter.reportError);
   const offlineCredentials = createOfflineCredentials(device.secureStore, randomUUID);
-  const sessionManager = createSessionManager({ device, store, queryClient, offlineCredentials });
+  const signOutCleanup = createSignOutCleanup({
+    device,
+    store,
+    deleteReplica: (accountId) => deleteSyncedReplica(expoSqliteDriver, accountId),
+  });
+  const sessionManager = createSessionManager({
+    device,
+    store,
+    queryClient,
+    offlineCredentials,
+    signOutCleanup,
+  });
 
   configureApiClient({
     apiUrl,
@@ -41,6 +56,9 @@ export function createAppRuntime(device: Device, apiUrl: string) {
     await sessionManager.restoreSession();
     // Decides the lock before the first screen renders.
     store.dispatch(activityRecorded(readClocks()));
+    onlineManager.subscribe((isOnline) => {
+      if (isOnline) void signOutCleanup.runPendingTasks();
+    });
   }
 
   return {

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CustomerRecord, EntryRecord, RejectionCode } from '@domain/contracts/ledger';
 import type { Poisha } from '@domain/money';
+import { accountDeleted } from './sessionSlice';
 
 export type LedgerChange =
   | { kind: 'customer'; record: CustomerRecord & { seenBalance?: Poisha } }
@@ -81,5 +82,11 @@ export const ledgerQueueSlice = createSlice({
     queueRolledBack(state, { payload }: AccountAction<{ queue: AccountQueue }>) {
       state.accounts[payload.accountId] = payload.queue;
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(accountDeleted, (state, { payload: accountId }) => {
+      const otherQueues = Object.entries(state.accounts).filter(([id]) => id !== accountId);
+      state.accounts = Object.fromEntries(otherQueues);
+    });
   },
 });

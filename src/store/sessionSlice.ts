@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { type ClockReading, hasLockTimedOut } from '@/security/lockTimeout';
 import type { User } from '@domain/contracts/accounts';
 import type { Poisha } from '@domain/money';
@@ -13,6 +13,8 @@ export interface SessionState {
   lastActive: ClockReading | null;
   /** True if the server, and not the user, ended the last session. */
   wasRevoked: boolean;
+  /** Ids of signed-out accounts whose ledger replica is not deleted yet. */
+  orphanedReplicaIds: string[];
 }
 
 const initialState: SessionState = {
@@ -20,22 +22,34 @@ const initialState: SessionState = {
   lockReason: null,
   lastActive: null,
   wasRevoked: false,
+  orphanedReplicaIds: [],
 };
+
+/** Support has deleted the account with this id. Every slice must drop its data. */
+export const accountDeleted = createAction<string>('session/accountDeleted');
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_state, action: PayloadAction<User>) => ({
+    signedIn: ({ orphanedReplicaIds }, { payload: account }: PayloadAction<User>) => ({
       ...initialState,
-      account: action.payload,
+      account,
+      orphanedReplicaIds: orphanedReplicaIds.filter((id) => id !== account.id),
     }),
-    signedOut: (_state, action: PayloadAction<{ wasRevoked: boolean }>) => ({
+    signedOut: (
+      { account, orphanedReplicaIds },
+      action: PayloadAction<{ wasRevoked: boolean }>
+    ) => ({
       ...initialState,
       ...action.payload,
+      orphanedReplicaIds: account ? [...orphanedReplicaIds, account.id] : orphanedReplicaIds,
     }),
+    replicaDeleted(state, { payload: accountId }: PayloadAction<string>) {
+      state.orphanedReplicaIds = state.orphanedReplicaIds.filter((id) => id !== accountId);
+    },
     accountLoaded(state, action: PayloadAction<User>) {
-      // A reply can arrive after its account has signed out.
+      // A response can arrive after its account has signed out.
       if (state.account?.id === action.payload.id) state.account = action.payload;
     },
     walletBalanceLoaded(state, action: PayloadAction<{ accountId: string; balance: Poisha }>) {
@@ -60,6 +74,7 @@ export const sessionSlice = createSlice({
 export const {
   signedIn,
   signedOut,
+  replicaDeleted,
   accountLoaded,
   walletBalanceLoaded,
   activityRecorded,

@@ -31,7 +31,7 @@ export function createAppStore(backend: KeyValueStorage) {
 
   const store = configureStore({
     reducer,
-    // These development checks traverse the whole ledger queue on every action.
+    // These development checks traverse the entire ledger queue on every action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
     devTools: false,

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PayeeKind } from '@domain/contracts/payees';
 import type { Poisha } from '@domain/money';
+import { accountDeleted } from './sessionSlice';
 
 /** A payment that may have reached the server. It holds too little to be sent again. */
 export interface UnresolvedPayment {
@@ -34,6 +35,11 @@ export const unresolvedPaymentsSlice = createSlice({
       state.payments = state.payments.filter(({ idempotencyKey }) => idempotencyKey !== key);
       state.activeKeys = state.activeKeys.filter((activeKey) => activeKey !== key);
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(accountDeleted, (state, { payload: accountId }) => {
+      state.payments = state.payments.filter((payment) => payment.accountId !== accountId);
+    });
   },
   selectors: {
     selectAbandonedPayment: ({ payments, activeKeys }, accountId: string) =>

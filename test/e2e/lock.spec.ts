@@ -98,3 +98,16 @@ test.describe('after 30 days', () => {
     await expect(phone.getText('This phone', { exact: true })).toBeVisible();
   });
 });
+
+test('a forgotten password leads from the lock to sign-in', async ({ account, phone }) => {
+  const unlock = new UnlockPage(phone);
+  await phone.openApp(account);
+  await unlock.spendMinutesInBackground(15);
+  await unlock.usePasswordButton.click();
+
+  await phone.getButton('Forgot password?').click();
+  await expect(phone.getText('To reset your password, sign out')).toBeVisible();
+  await new SettingsPage(phone).pressDialogButton('settings.signOut.label');
+
+  await expect(phone.getField('Mobile number')).toBeVisible();
+});

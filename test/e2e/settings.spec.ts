@@ -73,6 +73,24 @@ test('changing the password signs out the other phone only', async ({
   await expect(phone.getTab('Settings')).toBeVisible();
 });
 
+test('Retry confirms a password change whose response was lost', async ({
+  account,
+  phone,
+  page,
+}) => {
+  await phone.openApp(account);
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  await page.route('**/auth/password', dropResponse, { times: 1 });
+
+  await new SettingsPage(phone).changePassword(account.password, 'replacement 42');
+  await phone.getButton('Retry').click();
+
+  await expect(phone.getText('Password changed', { exact: true })).toBeVisible();
+});
+
 test('removing a device ends its session', async ({ server, account, phone }) => {
   const lostPhone = await server.addDevice(account, 'Lost phone');
   const settings = new SettingsPage(phone);

@@ -1,6 +1,6 @@
 type RequestHeaders = Record<string, string>;
 
-/** An HTTP client that resolves with every status, so that tests can assert refusals. */
+/** An HTTP client that resolves with every status, so that tests can assert rejections. */
 export function createApiClient(baseUrl: string, token?: string) {
   async function sendRequest(
     method: string,

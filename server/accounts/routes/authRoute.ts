@@ -31,14 +31,24 @@ const limitByAddress = createMiddleware<ServerEnv>(async (context, next) => {
 export function defineAuthRoute<
   Path extends string,
   Body extends z.ZodType,
-  Reply extends z.ZodType,
->({ path, summary, body, reply }: { path: Path; summary: string; body: Body; reply: Reply }) {
+  ResponseBody extends z.ZodType,
+>({
+  path,
+  summary,
+  body,
+  response,
+}: {
+  path: Path;
+  summary: string;
+  body: Body;
+  response: ResponseBody;
+}) {
   return {
     method: 'post' as const,
     path,
     summary,
     middleware: limitByAddress,
     request: { body: defineJsonBody(body) },
-    responses: defineJsonResponses(reply),
+    responses: defineJsonResponses(response),
   };
 }

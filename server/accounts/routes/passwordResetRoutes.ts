@@ -14,21 +14,21 @@ const startResetRoute = defineAuthRoute({
   path: '/auth/password-reset',
   summary: 'Start a password reset and send its code',
   body: startResetRequestSchema,
-  reply: challengeResponseSchema,
+  response: challengeResponseSchema,
 });
 
 const verifyResetRoute = defineAuthRoute({
   path: '/auth/password-reset/verify',
   summary: 'Exchange the code for a reset token',
   body: verifyCodeRequestSchema,
-  reply: verifyResetResponseSchema,
+  response: verifyResetResponseSchema,
 });
 
 const completeResetRoute = defineAuthRoute({
   path: '/auth/password-reset/complete',
   summary: 'Set the new password and sign in',
   body: completeResetRequestSchema,
-  reply: sessionResponseSchema,
+  response: sessionResponseSchema,
 });
 
 export const passwordResetRoutes = createRouter()

@@ -1,10 +1,12 @@
 import { profileUpdateSchema, userSchema } from '@domain/contracts/accounts';
+import { deletionCheckRequestSchema, deletionCheckResponseSchema } from '@domain/contracts/auth';
 import { credentialSchema } from '@domain/contracts/credentials';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../../http/router';
 import { definePrivateRoute } from '../privateRoute';
 import { updateProfile } from '../profile';
 import { requestDeletion } from '../requestDeletion';
-import { getUser } from '../users';
+import { getUser, isUserDeleted } from '../users';
+import { defineAuthRoute } from './authRoute';
 
 const getAccountRoute = definePrivateRoute({
   method: 'get',
@@ -29,6 +31,13 @@ const requestDeletionRoute = definePrivateRoute({
   responses: defineJsonResponses(userSchema),
 });
 
+const deletionCheckRoute = defineAuthRoute({
+  path: '/auth/deletion-check',
+  summary: 'Check whether an account was deleted, so that a phone can erase its unsynced data',
+  body: deletionCheckRequestSchema,
+  response: deletionCheckResponseSchema,
+});
+
 export const profileRoutes = createRouter()
   .openapi(getAccountRoute, async (context) => {
     const { database, clock } = context.var.dependencies;
@@ -43,4 +52,9 @@ export const profileRoutes = createRouter()
     const { dependencies, session } = context.var;
     const credential = context.req.valid('json');
     return context.json(await requestDeletion(dependencies, session, credential), 200);
+  })
+  .openapi(deletionCheckRoute, async (context) => {
+    const { executor } = context.var.dependencies.database;
+    const deleted = await isUserDeleted(executor, context.req.valid('json').accountId);
+    return context.json({ deleted }, 200);
   });

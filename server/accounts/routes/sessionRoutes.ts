@@ -3,7 +3,11 @@ import {
   setPinRequestSchema,
   userSchema,
 } from '@domain/contracts/accounts';
-import { renewSessionRequestSchema, sessionResponseSchema } from '@domain/contracts/auth';
+import {
+  logoutRequestSchema,
+  renewSessionRequestSchema,
+  sessionResponseSchema,
+} from '@domain/contracts/auth';
 import { emptyResponseSchema } from '@domain/contracts/common';
 import { credentialSchema } from '@domain/contracts/credentials';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../../http/router';
@@ -18,7 +22,7 @@ const renewRoute = defineAuthRoute({
   path: '/auth/renew',
   summary: 'Renew an expired session with the PIN or password',
   body: renewSessionRequestSchema,
-  reply: sessionResponseSchema,
+  response: sessionResponseSchema,
 });
 
 const unlockRoute = definePrivateRoute({
@@ -29,11 +33,11 @@ const unlockRoute = definePrivateRoute({
   responses: defineJsonResponses(userSchema),
 });
 
-const logoutRoute = definePrivateRoute({
-  method: 'post',
+const logoutRoute = defineAuthRoute({
   path: '/auth/logout',
-  summary: 'Sign this device out and keep it trusted',
-  responses: defineJsonResponses(emptyResponseSchema),
+  summary: "Sign a token's device out and keep it trusted",
+  body: logoutRequestSchema,
+  response: emptyResponseSchema,
 });
 
 const setPinRoute = definePrivateRoute({
@@ -64,7 +68,7 @@ export const sessionRoutes = createRouter()
     return context.json(await getUser(database.executor, session.userId, clock.now()), 200);
   })
   .openapi(logoutRoute, async (context) => {
-    await signOut(context.var.dependencies, context.var.session);
+    await signOut(context.var.dependencies, context.req.valid('json').token);
     return context.json({}, 200);
   })
   .openapi(setPinRoute, async (context) => {

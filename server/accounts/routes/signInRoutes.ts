@@ -19,35 +19,35 @@ const phoneCheckRoute = defineAuthRoute({
   path: '/auth/phone-check',
   summary: 'Check whether a number has an account',
   body: phoneCheckRequestSchema,
-  reply: phoneCheckResponseSchema,
+  response: phoneCheckResponseSchema,
 });
 
 const registerRoute = defineAuthRoute({
   path: '/auth/register',
   summary: 'Start a registration and send its code',
   body: registerRequestSchema,
-  reply: challengeResponseSchema,
+  response: challengeResponseSchema,
 });
 
 const loginRoute = defineAuthRoute({
   path: '/auth/login',
   summary: 'Sign in, or send a code if the device is not trusted',
   body: loginRequestSchema,
-  reply: loginResponseSchema,
+  response: loginResponseSchema,
 });
 
 const resendCodeRoute = defineAuthRoute({
   path: '/auth/otp/send',
   summary: "Replace a challenge's code and send it",
   body: resendCodeRequestSchema,
-  reply: challengeResponseSchema,
+  response: challengeResponseSchema,
 });
 
 const verifyCodeRoute = defineAuthRoute({
   path: '/auth/otp/verify',
   summary: 'Verify a code, trust the device and sign in',
   body: verifyCodeRequestSchema,
-  reply: sessionResponseSchema,
+  response: sessionResponseSchema,
 });
 
 export const signInRoutes = createRouter()

@@ -1,5 +1,5 @@
 import { AxiosError, isAxiosError } from 'axios';
-import { errorResponseSchema } from '@domain/contracts/common';
+import { type ErrorResponse, errorResponseSchema } from '@domain/contracts/common';
 import { ApiError, type ErrorCode } from './ApiError';
 
 const TRANSPORT_ERROR_CODES: Partial<Record<string, ErrorCode>> = {
@@ -7,6 +7,11 @@ const TRANSPORT_ERROR_CODES: Partial<Record<string, ErrorCode>> = {
   [AxiosError.ETIMEDOUT]: 'timeout',
   [AxiosError.ERR_CANCELED]: 'cancelled',
 };
+
+/** The last wrong PIN disables the PIN, so a screen must treat it as `pin_disabled`. */
+function getEffectiveCode({ code, details }: ErrorResponse['error']): ErrorCode {
+  return code === 'wrong_pin' && details?.attemptsLeft === 0 ? 'pin_disabled' : code;
+}
 
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError('unknown_error');
@@ -16,7 +21,9 @@ export function toApiError(error: unknown): ApiError {
 
   const { status, data } = error.response;
   const body = errorResponseSchema.safeParse(data).data;
-  if (body) return new ApiError(body.error.code, { status, details: body.error.details });
+  if (body) {
+    return new ApiError(getEffectiveCode(body.error), { status, details: body.error.details });
+  }
 
   // A proxy's error page, or a code that is newer than this build.
   return new ApiError(status >= 500 ? 'service_unavailable' : 'unknown_error', { status });

@@ -4,10 +4,12 @@ import { useSignOut } from '@/hooks/session/useSignOut';
 
 interface SignOutDialogProps {
   visible: boolean;
+  /** Replaces the default explanation. */
+  message?: string;
   onClose: () => void;
 }
 
-export function SignOutDialog({ visible, onClose }: SignOutDialogProps) {
+export function SignOutDialog({ visible, message, onClose }: SignOutDialogProps) {
   const { t } = useTranslation();
   const { syncAndSignOut, forceSignOut, cancelSignOut, unsyncedCount } = useSignOut();
 
@@ -25,7 +27,7 @@ export function SignOutDialog({ visible, onClose }: SignOutDialogProps) {
         }
       : {
           title: t('settings.signOut.title'),
-          message: t('settings.signOut.message'),
+          message: message ?? t('settings.signOut.message'),
           confirm: { label: t('settings.signOut.label'), onPress: syncAndSignOut },
         };
 

@@ -20,12 +20,21 @@ function toChallengeState({
 }
 
 /** True if the server accepts no further code or resend for the challenge. */
-export function isFinalRefusal(error: unknown): boolean {
+export function isFinalRejection(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
   const { code, details } = error;
   return (
     (code === 'wrong_code' && details.attemptsLeft === 0) ||
     (code === 'expired_code' && details.resendsLeft === 0)
+  );
+}
+
+/** With `retryAfterSeconds`, the limit is the hourly one and the challenge is still open. */
+function isOutOfResends(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.code === 'resend_limit' &&
+    error.details.retryAfterSeconds === undefined
   );
 }
 
@@ -36,6 +45,9 @@ export function useChallenge(challenge: ChallengeResponse) {
   const resend = useMutation({
     mutationFn: () => resendCode(challenge.challengeId),
     onSuccess: (response) => setState(toChallengeState(response)),
+    onError(error) {
+      if (isOutOfResends(error)) setState((current) => ({ ...current, resendsLeft: 0 }));
+    },
   });
 
   return {

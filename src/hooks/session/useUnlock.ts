@@ -46,10 +46,11 @@ export function useUnlock() {
     try {
       await verifyOnServer(credential);
     } catch (error) {
-      if (isTransientError(error))
+      if (isTransientError(error)) {
         return offlineCredentials.checkCredential(credential, savedAccount);
-      // Going offline after five refusals must not grant five more attempts.
-      await offlineCredentials.recordFailedAttempt();
+      }
+      // Going offline after five rejections must not grant five more attempts.
+      if (getErrorCode(error) !== 'unauthorized') await offlineCredentials.recordFailedAttempt();
       throw error;
     }
   }

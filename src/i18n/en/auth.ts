@@ -82,5 +82,7 @@ export const auth = {
     submit: 'Unlock',
     usePassword: 'Use password instead',
     usePin: 'Use PIN instead',
+    forgotPassword:
+      'To reset your password, sign out, enter your number and tap “Forgot password?”. Your khata stays safe.',
   },
 };

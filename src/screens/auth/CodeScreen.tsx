@@ -13,7 +13,7 @@ import {
   Text,
   useToast,
 } from '@/components/ui';
-import { isFinalRefusal, useChallenge } from '@/hooks/session/useChallenge';
+import { isFinalRejection, useChallenge } from '@/hooks/session/useChallenge';
 import { useSignIn } from '@/hooks/session/useSignIn';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -25,7 +25,7 @@ const FLOW_STEPS = {
   newDevice: undefined,
 };
 
-function isCodeRefusal(error: unknown): boolean {
+function isCodeRejection(error: unknown): boolean {
   const code = getErrorCode(error);
   return code === 'wrong_code' || code === 'expired_code';
 }
@@ -47,7 +47,7 @@ export function CodeScreen({ navigation, route: { params } }: SignInScreenProps<
       else await verifySignInCode(request, params.password);
     },
     onError(error) {
-      if (isCodeRefusal(error)) setEnteredCode('');
+      if (isCodeRejection(error)) setEnteredCode('');
     },
   });
 
@@ -62,11 +62,8 @@ export function CodeScreen({ navigation, route: { params } }: SignInScreenProps<
   }
 
   const isExpired = expiresInMs === 0;
-  const hasEnded =
-    isFinalRefusal(verification.error) ||
-    isFinalRefusal(resend.error) ||
-    (isExpired && resendsLeft === 0);
-  const isRefused = isCodeRefusal(verification.error);
+  const hasEnded = isFinalRejection(verification.error) || (isExpired && resendsLeft === 0);
+  const isCodeRejected = isCodeRejection(verification.error);
 
   return (
     <ScrollScreen
@@ -95,7 +92,9 @@ export function CodeScreen({ navigation, route: { params } }: SignInScreenProps<
           <CodeBoxes
             label={t('auth.fields.code')}
             value={enteredCode}
-            error={isRefused && enteredCode === '' ? getErrorMessage(verification.error) : null}
+            error={
+              isCodeRejected && enteredCode === '' ? getErrorMessage(verification.error) : null
+            }
             onChangeText={setEnteredCode}
             onComplete={verifyCode}
           />
@@ -109,7 +108,7 @@ export function CodeScreen({ navigation, route: { params } }: SignInScreenProps<
             </Text>
           )}
           <RequestErrorBanner
-            error={isRefused ? null : verification.error}
+            error={isCodeRejected ? null : verification.error}
             onRetry={() => verifyCode(verification.variables ?? enteredCode)}
           />
           <RequestErrorBanner error={resend.error} />

@@ -35,10 +35,10 @@ export function UnlockScreen() {
   const { mutate, mutateAsync, reset, isPending, error } = useUnlock();
   const canUsePin = pinSet && !pinDisabled;
   const [method, setMethod] = useState<'pin' | 'password'>(canUsePin ? 'pin' : 'password');
-  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const [dialog, setDialog] = useState<'signOut' | 'forgotPassword' | null>(null);
 
   // Back must not reach the hidden navigator.
-  useAndroidBack(!isSignOutVisible, () => BackHandler.exitApp());
+  useAndroidBack(dialog === null, () => BackHandler.exitApp());
   useLayoutEffect(() => {
     if (method === 'pin') Keyboard.dismiss();
   }, [method]);
@@ -67,7 +67,7 @@ export function UnlockScreen() {
               variant="onHeader"
               size="small"
               label={t('settings.signOut.label')}
-              onPress={() => setIsSignOutVisible(true)}
+              onPress={() => setDialog('signOut')}
             />
           }
         />
@@ -100,7 +100,18 @@ export function UnlockScreen() {
           onPress={toggleMethod}
         />
       )}
-      <SignOutDialog visible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+      {method === 'password' && (
+        <Button
+          variant="text"
+          label={t('auth.password.forgot')}
+          onPress={() => setDialog('forgotPassword')}
+        />
+      )}
+      <SignOutDialog
+        visible={dialog !== null}
+        message={dialog === 'forgotPassword' ? t('auth.unlock.forgotPassword') : undefined}
+        onClose={() => setDialog(null)}
+      />
     </ScrollScreen>
   );
 }

@@ -22,14 +22,14 @@ function checkPhone(forwardedFor) {
   );
 }
 
-test('an address over its limit is refused until the window passes', async () => {
+test('an address over its limit is rejected until the window passes', async () => {
   const responses = await sendInParallel(10, () => checkPhone('192.0.2.1'));
   expect(countOutcomes(responses)).toEqual({ ok: 3, rate_limited: 7 });
   server.clock.advance(MINUTE_MS);
   expect((await checkPhone('192.0.2.1')).status).toBe(200);
 });
 
-test('a refusal gives the time left', async () => {
+test('a rejection gives the time left', async () => {
   const responses = await sendInSequence(4, () => checkPhone('192.0.2.1'));
   expect(responses[3].body.error.details.retryAfterSeconds).toBeCloseTo(60, -1);
 });
@@ -61,5 +61,5 @@ test('codes are limited per address across numbers', async () => {
   const responses = await sendInSequence(3, () =>
     server.api.post('/auth/register', { ...fields, phone: generatePhone() })
   );
-  expect(countOutcomes(responses)).toEqual({ ok: 2, rate_limited: 1 });
+  expect(countOutcomes(responses)).toEqual({ ok: 2, resend_limit: 1 });
 });

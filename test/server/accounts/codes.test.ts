@@ -31,7 +31,7 @@ beforeEach(async () => {
 });
 afterEach(() => vi.restoreAllMocks());
 
-test('a reply holds the countdowns and no code', async () => {
+test('a response holds the countdowns and no code', async () => {
   expect((await resendCodeAfterInterval()).body).toEqual({
     challengeId,
     expiresInSeconds: 300,
@@ -73,7 +73,7 @@ test('a resend replaces the previous code', async () => {
   expect((await verifyCode(previousCode)).errorCode).toBe('wrong_code');
 });
 
-test('a resend within 60 seconds is refused with the time left', async () => {
+test('a resend within 60 seconds is rejected with the time left', async () => {
   expect((await resendCode()).body.error).toMatchObject({
     code: 'resend_too_soon',
     details: { retryAfterSeconds: expect.closeTo(60, -1) },
@@ -89,7 +89,7 @@ test('parallel resends send one SMS', async () => {
   expect(server.sms.listMessages(phone)).toHaveLength(2);
 });
 
-test('the fourth resend is refused', async () => {
+test('the fourth resend is rejected', async () => {
   expect(countOutcomes(await sendInSequence(4, resendCodeAfterInterval))).toEqual({
     ok: 3,
     resend_limit: 1,
@@ -117,23 +117,23 @@ test('a number gets at most 10 codes in any hour', async () => {
   server.clock.advance(HOUR_MS / 2);
   expect(countOutcomes(await sendInParallel(12, sendRegistration))).toEqual({
     ok: 9,
-    rate_limited: 3,
+    resend_limit: 3,
   });
 
   await server.advanceClock(HOUR_MS / 2);
   expect(countOutcomes(await sendInSequence(2, sendRegistration))).toEqual({
     ok: 1,
-    rate_limited: 1,
+    resend_limit: 1,
   });
 });
 
-test('a resend that the SMS provider refuses keeps the previous code valid', async () => {
+test('a resend that the SMS provider rejects keeps the previous code valid', async () => {
   vi.spyOn(server.sms, 'sendCode').mockRejectedValueOnce(new Error('Gateway is down'));
   expect((await resendCodeAfterInterval()).errorCode).toBe('sms_unavailable');
   expect((await verifyCode(getLatestCode())).status).toBe(200);
 });
 
-test('a resend that the SMS provider refuses is not counted', async () => {
+test('a resend that the SMS provider rejects is not counted', async () => {
   vi.spyOn(server.sms, 'sendCode').mockRejectedValueOnce(new Error('Gateway is down'));
   await resendCodeAfterInterval();
   expect((await resendCode()).body.resendsLeft).toBe(2);

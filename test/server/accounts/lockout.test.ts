@@ -31,7 +31,7 @@ describe('sign-in', () => {
     ]);
   });
 
-  test('the correct password is refused until the lockout ends', async () => {
+  test('the correct password is rejected until the lockout ends', async () => {
     await sendInSequence(5, sendWrongLogin);
     server.clock.advance(14 * MINUTE_MS);
     expect((await sendLogin(server.api, account)).errorCode).toBe('locked');
@@ -88,7 +88,7 @@ describe('a signed-in device', () => {
     expect((await sendUnlock({ pin: '১৪৭০' })).status).toBe(200);
   });
 
-  test('an account without a PIN refuses every PIN', async () => {
+  test('an account without a PIN rejects every PIN', async () => {
     account = await server.createAccount({ pin: null });
     expect(countOutcomes(await sendInSequence(6, sendWrongPin))).toEqual({ pin_not_set: 6 });
   });
@@ -103,7 +103,7 @@ describe('a signed-in device', () => {
     expect((await sendUnlock({ pin: account.pin })).status).toBe(200);
   });
 
-  test('an attempt that outlasts its timeout and five wrong ones is refused', async () => {
+  test('a correct PIN that times out during five wrong ones is rejected', async () => {
     vi.spyOn(server.dependencies.secretHasher, 'verifySecret').mockImplementationOnce(async () => {
       await sendInSequence(5, () => {
         server.clock.advance(MINUTE_MS);
@@ -147,7 +147,7 @@ describe('in parallel on two instances', () => {
       getApi(index).post('/auth/unlock', { pin: WRONG_PIN })
     );
     expect(verifySecret).toHaveBeenCalledTimes(5);
-    expect(countOutcomes(responses)).toEqual({ wrong_pin: 4, pin_disabled: 46 });
+    expect(countOutcomes(responses)).toEqual({ wrong_pin: 5, pin_disabled: 45 });
   });
 
   test('30 correct PINs all pass, even with one attempt left', async () => {

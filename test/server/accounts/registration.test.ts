@@ -56,11 +56,11 @@ test.each([
   ['a 65-character password', { password: `${'a'.repeat(64)}1` }],
   ['a password without a digit', { password: 'onlyletters' }],
   ['a password without a letter', { password: '1234567890' }],
-])('refuses %s', async (_description, fields) => {
+])('rejects %s', async (_description, fields) => {
   expect((await sendRegistration(fields)).errorCode).toBe('invalid_request');
 });
 
-test('refuses a registered number without sending an SMS', async () => {
+test('rejects a registered number without sending an SMS', async () => {
   const { phone } = await server.createAccount();
   expect((await sendRegistration({ phone })).errorCode).toBe('phone_taken');
   expect(server.sms.listMessages(phone)).toHaveLength(1);

@@ -48,7 +48,7 @@ test('another device cannot renew the token', async () => {
   expect(response.errorCode).toBe('unauthorized');
 });
 
-test('a renewal can be repeated after a lost reply', async () => {
+test('a renewal can be repeated after a lost response', async () => {
   server.clock.advance(30 * DAY_MS);
   await sendRenewal({ pin: account.pin });
   await server.advanceClock(DAY_MS);
@@ -63,18 +63,24 @@ test('the clean-up job deletes a session a week after its replacement', async ()
 });
 
 test('a signed-out session can be neither used nor renewed', async () => {
-  await account.api.post('/auth/logout');
+  await server.api.post('/auth/logout', { token: account.token });
   expect((await account.api.get('/account')).errorCode).toBe('unauthorized');
   expect((await sendRenewal({ pin: account.pin })).errorCode).toBe('unauthorized');
 });
 
+test('signing out revokes an expired session', async () => {
+  server.clock.advance(30 * DAY_MS);
+  await server.api.post('/auth/logout', { token: account.token });
+  expect((await sendRenewal({ pin: account.pin })).errorCode).toBe('unauthorized');
+});
+
 test('signing out keeps the device trusted', async () => {
-  await account.api.post('/auth/logout');
+  await server.api.post('/auth/logout', { token: account.token });
   expect((await sendLogin(server.api, account)).body).toHaveProperty('token');
 });
 
 test('signing out leaves other devices signed in', async () => {
   const second = await server.addDevice(account);
-  await account.api.post('/auth/logout');
+  await server.api.post('/auth/logout', { token: account.token });
   expect((await second.api.get('/account')).status).toBe(200);
 });

@@ -46,7 +46,7 @@ describe('changing the password', () => {
     expect(response.errorCode).toBe('expired_code');
   });
 
-  test('refuses a sign-in that was verifying the old password', async () => {
+  test('rejects a sign-in that was verifying the old password', async () => {
     vi.spyOn(server.dependencies.secretHasher, 'verifySecret').mockImplementationOnce(async () => {
       await changePassword();
       return true;
@@ -70,7 +70,7 @@ describe('setting the PIN', () => {
     expect((await setPin('1357', WRONG_PASSWORD)).errorCode).toBe('wrong_password');
   });
 
-  test.each(['123', '12345', 'abcd', ''])('refuses "%s"', async (pin) => {
+  test.each(['123', '12345', 'abcd', ''])('rejects "%s"', async (pin) => {
     expect((await setPin(pin)).errorCode).toBe('invalid_request');
   });
 

@@ -15,7 +15,7 @@ let owner;
 beforeAll(async () => {
   owner = await createPopulatedAccount(server);
   const signedOutDevice = await server.addDevice(owner);
-  await signedOutDevice.api.post('/auth/logout');
+  await server.api.post('/auth/logout', { token: signedOutDevice.token });
   server.clock.advance(SESSION_LIFETIME_MS);
   Object.assign(tokens, { revoked: signedOutDevice.token, expired: owner.token });
 });
@@ -36,7 +36,7 @@ describe.each(PRIVATE_ROUTES)('%s', (route) => {
     ['unknown', 'unauthorized'],
     ['revoked', 'unauthorized'],
     ['expired', 'session_expired'],
-  ])('refuses a token that is %s', async (tokenState, errorCode) => {
+  ])('rejects a token that is %s', async (tokenState, errorCode) => {
     expect(await sendOwnerRequest(route, tokens[tokenState])).toMatchObject({
       status: 401,
       errorCode,
@@ -62,7 +62,7 @@ test.each(PRIVATE_ROUTES.filter((route) => route.includes('{')))(
 );
 
 test.each(['POST /recharges', 'POST /bills'])(
-  "%s refuses another account's customer",
+  "%s rejects another account's customer",
   async (route) => {
     expect((await sendAsAnotherAccount(route)).errorCode).toBe('unknown_customer');
   }

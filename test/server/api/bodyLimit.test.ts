@@ -27,7 +27,7 @@ test.each([
   expect(await postPaddedBody('/auth/phone-check', MAX_REQUEST_BODY_BYTES + 1, headers)).toBe(413);
 });
 
-test('a connection is reusable after a large body is refused unread', async () => {
+test('a connection is reusable after a large body is rejected unread', async () => {
   expect(await postPaddedBody('/sync/ledger', MAX_REQUEST_BODY_BYTES / 2)).toBe(401);
   expect(await postPaddedBody('/auth/phone-check', 0)).toBe(200);
 });

@@ -78,7 +78,7 @@ describe.each(Object.keys(ROUTE_REQUESTS))('%s', (route) => {
     expect(responses.filter((response) => !isHandled(response))).toEqual([]);
   });
 
-  test('refuses an oversized body', async () => {
+  test('rejects an oversized body', async () => {
     const request = {
       ...(await buildValidRequest()),
       rawBody: 'x'.repeat(MAX_REQUEST_BODY_BYTES + 1),

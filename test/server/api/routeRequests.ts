@@ -43,6 +43,8 @@ export const PUBLIC_REQUESTS = {
   'POST /auth/otp/send': buildSignInChallenge,
   'POST /auth/otp/verify': buildSignInChallenge,
   'POST /auth/renew': ({ token, device, pin }) => ({ body: { token, device, pin } }),
+  'POST /auth/logout': ({ token }) => ({ body: { token } }),
+  'POST /auth/deletion-check': ({ userId }) => ({ body: { accountId: userId } }),
   'POST /auth/password-reset': ({ phone, device }) => ({ body: { phone, device } }),
   'POST /auth/password-reset/verify': async ({ phone, device }, server) => ({
     body: await startChallenge(server, '/auth/password-reset', { phone, device }),
@@ -59,7 +61,6 @@ export const PUBLIC_REQUESTS = {
 
 export const PRIVATE_REQUESTS = {
   'POST /auth/unlock': ({ pin }) => ({ body: { pin } }),
-  'POST /auth/logout': buildEmptyRequest,
   'POST /auth/pin': ({ password, pin }) => ({ body: { password, pin } }),
   'POST /auth/password': ({ password }) => ({ body: { password, newPassword: NEW_PASSWORD } }),
   'GET /account': buildEmptyRequest,

@@ -18,7 +18,7 @@ const server = setUpTestServer({
 let account;
 let longSecrets;
 
-/** Matches a PIN or code only as a whole value, since its digits can occur in any id or hash. */
+/** Matches a PIN or code only as a complete value, since its digits can occur in any id or hash. */
 function getDigitSecretPattern() {
   const codes = server.sms.listMessages(account.phone).map(({ code }) => code);
   return new RegExp(`(?<![\\w+/$-])(${[PIN, ...codes].join('|')})(?![\\w+/$-])`);
@@ -40,7 +40,7 @@ async function provokeSmsError() {
   await sendLogin(server.api, account, { device: generateDevice() });
 }
 
-/** PostgreSQL's report of a failed constraint quotes the whole row. */
+/** PostgreSQL's report of a failed constraint quotes the entire row. */
 async function provokeDatabaseErrors() {
   for (const table of ['users', 'sessions', 'ledger_entries', 'transactions']) {
     await server.queryRows(`alter table ${table} add check (false) not valid`);

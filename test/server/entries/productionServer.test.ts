@@ -122,14 +122,14 @@ test('it serves HTTPS with its own certificate', async () => {
   expect(response.resume().statusCode).toBe(200);
 });
 
-test('it refuses to start without TLS or a declared proxy', async () => {
+test('it fails to start without TLS or a declared proxy', async () => {
   expect(await runBuild(['main.mjs'], { TRUSTED_PROXY_COUNT: '' }).exit).toEqual({
     exitCode: 1,
     output: expect.stringContaining('TLS_CERT_FILE: Required'),
   });
 });
 
-test('it refuses to start with an incomplete provider adapter', async () => {
+test('it fails to start with an incomplete provider adapter', async () => {
   await writeFile(
     join(BUILD_DIRECTORY, 'incomplete.mjs'),
     'export const createProviders = () => ({ sms: {} });'
@@ -140,7 +140,7 @@ test('it refuses to start with an incomplete provider adapter', async () => {
   });
 });
 
-test('it refuses to start with another pepper than the database was set up with', async () => {
+test('it fails to start with another pepper than the database was set up with', async () => {
   await startServer();
   expect(await runBuild(['main.mjs'], { SECRET_PEPPER: 'x'.repeat(32) }).exit).toEqual({
     exitCode: 1,
@@ -148,7 +148,7 @@ test('it refuses to start with another pepper than the database was set up with'
   });
 });
 
-test('a refused support command prints one line and exits with status 1', async () => {
+test('a rejected support command prints one line and exits with status 1', async () => {
   await startServer();
   expect(await runBuild(['support.mjs', 'freeze', '01700000000']).exit).toEqual({
     exitCode: 1,

@@ -16,7 +16,7 @@ async function queueThreeEntries() {
 
 test('L7: changes that got a 401 are sent after signing in again', async () => {
   const { account, phone } = await queueThreeEntries();
-  await account.api.post('/auth/logout');
+  await server.api.post('/auth/logout', { token: account.token });
   await phone.ledger.syncNow();
   expect(phone.ledger.getStatus()).toMatchObject({
     syncErrorCode: 'unauthorized',

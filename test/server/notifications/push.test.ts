@@ -41,7 +41,7 @@ test('concurrent job runs push a notification once', async () => {
 });
 
 test('a signed-out device gets no push', async () => {
-  await account.api.post('/auth/logout');
+  await server.api.post('/auth/logout', { token: account.token });
   await notifyAndPush();
   expect(sendPush).not.toHaveBeenCalled();
 });

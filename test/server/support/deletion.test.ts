@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@domain/duration';
 import { dumpRows } from '@test/support/databaseDump';
 import { createPopulatedAccount, findOccurrences } from '@test/support/populatedAccount';
@@ -85,7 +86,7 @@ describe('a deletion request', () => {
   });
 });
 
-describe('completion is refused', () => {
+describe('completion is rejected', () => {
   test('without a request', async () => {
     await expect(completeDeletion()).rejects.toThrow('no open deletion request');
   });
@@ -142,5 +143,25 @@ describe('after completion', () => {
     const { api, userId } = await server.createAccount({ phone: account.phone });
     expect(userId).not.toBe(account.userId);
     expect((await api.get('/transactions')).body.items).toEqual([]);
+  });
+});
+
+describe('the deletion check', () => {
+  const checkDeletion = async (accountId) =>
+    (await server.api.post('/auth/deletion-check', { accountId })).body;
+
+  test('is false while the request is open', async () => {
+    await requestDeletion();
+    expect(await checkDeletion(account.userId)).toEqual({ deleted: false });
+  });
+
+  test('is true after completion', async () => {
+    await requestDeletion();
+    await completeDeletion();
+    expect(await checkDeletion(account.userId)).toEqual({ deleted: true });
+  });
+
+  test('is false for an unknown id', async () => {
+    expect(await checkDeletion(randomUUID())).toEqual({ deleted: false });
   });
 });

@@ -3,8 +3,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createStyles } from '@/theme/createStyles';
+import { CODE_LENGTH } from '@domain/credentials';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../basics/Text';
-import { CODE_LENGTH, getNextCode } from './codeInput';
+import { getNextCode } from './codeInput';
 import { FieldError } from './FieldError';
 import { useShakeStyle } from './useShakeStyle';
 

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { createStyles } from '@/theme/createStyles';
+import { PIN_LENGTH } from '@domain/credentials';
 import { Spinner } from '../states/Spinner';
 import { FieldError } from './FieldError';
 import { Keypad } from './Keypad';
 import { useShakeStyle } from './useShakeStyle';
-
-const PIN_LENGTH = 4;
 
 interface PinPadProps {
   /** Called with Latin digits. The pad is busy until a returned promise settles, then clears. */

@@ -27,7 +27,7 @@ export interface SheetSurfaceProps {
   children: ReactNode;
 }
 
-/** Text fields need no special input here: `UiProvider` keeps the whole host above the keyboard. */
+/** Text fields need no special input here: `UiProvider` keeps the host above the keyboard. */
 export function SheetSurface({ title, onClose, dismissible = true, children }: SheetSurfaceProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { QueryClient } from '@tanstack/react-query';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { configureApiClient } from '@/api/client';
+import { createOfflineCredentials } from '@/security/offlineCredentials';
+import { createSessionManager } from '@/services/session/sessionManager';
+import { createSignOutCleanup } from '@/services/session/signOutCleanup';
+import { ledgerQueueSlice } from '@/store/ledgerQueueSlice';
+import { createAppStore, waitForRehydration } from '@/store/store';
+import { paymentStarted } from '@/store/unresolvedPaymentsSlice';
+import { createMemoryStorage } from '@test/support/ledger/memoryStorage';
+import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
+import { runSupportCommand } from '../support/runSupportCommand';
+
+const server = setUpTestServer(FAST_HASHING);
+let account;
+let asyncStorageValues;
+let secureStoreValues;
+let deleteReplica;
+
+beforeEach(async () => {
+  account = await server.createAccount();
+  asyncStorageValues = new Map();
+  secureStoreValues = new Map();
+  deleteReplica = vi.fn().mockResolvedValue(undefined);
+});
+
+/** Builds the app's session services on the saved storage, as a launch does. */
+async function launchApp({ isOnline = true } = {}) {
+  const { store, persistor } = createAppStore(createMemoryStorage(asyncStorageValues));
+  await waitForRehydration({ persistor });
+  const device = {
+    secureStore: createMemoryStorage(secureStoreValues),
+    crashReporter: { setUserId: vi.fn(), reportError: vi.fn() },
+    documents: { deleteOutputFiles: vi.fn() },
+  };
+  const offlineCredentials = createOfflineCredentials(device.secureStore, randomUUID);
+  const signOutCleanup = createSignOutCleanup({ device, store, deleteReplica });
+  const services = { device, store, offlineCredentials, signOutCleanup };
+  const sessionManager = createSessionManager({ ...services, queryClient: new QueryClient() });
+  configureApiClient({
+    // axios fails an unsupported protocol without a response, like a network error.
+    apiUrl: isOnline ? server.url : 'offline://',
+    getToken: sessionManager.getToken,
+    getLanguage: () => 'en',
+    onServerReached: vi.fn(),
+    onTransientError: vi.fn(),
+    onUnauthorized: vi.fn(),
+  });
+  const runPendingTasks = vi.spyOn(signOutCleanup, 'runPendingTasks');
+
+  async function waitUntilIdle() {
+    await Promise.all(runPendingTasks.mock.results.map(({ value }) => value));
+    await persistor.flush();
+  }
+
+  await sessionManager.restoreSession();
+  await waitUntilIdle();
+  return {
+    ...services,
+    sessionManager,
+    async signIn({ api, token, password } = account) {
+      const { body: user } = await api.get('/account');
+      await sessionManager.startSession({ token, user }, { password });
+      await waitUntilIdle();
+    },
+    async signOut() {
+      await sessionManager.signOut();
+      await waitUntilIdle();
+    },
+  };
+}
+
+async function signInAndOut(launchOptions?) {
+  const app = await launchApp(launchOptions);
+  await app.signIn();
+  await app.signOut();
+  return app;
+}
+
+async function signOutWithUnsyncedData() {
+  const app = await launchApp();
+  await app.signIn();
+  const accountId = account.userId;
+  const changes = [{ kind: 'customer', record: { id: randomUUID(), name: 'Rahim' } }];
+  app.store.dispatch(
+    ledgerQueueSlice.actions.changesQueued({ accountId, changes, resolvedIds: [] })
+  );
+  app.store.dispatch(paymentStarted({ accountId, target: '+8801712345678' }));
+  await app.signOut();
+}
+
+const getStoredText = (values) => [...values.values()].join();
+
+test('an offline sign-out is revoked at the next online launch', async () => {
+  await signInAndOut({ isOnline: false });
+  expect((await account.api.get('/account')).status).toBe(200);
+  await launchApp();
+  expect((await account.api.get('/account')).status).toBe(401);
+});
+
+test('a pending revocation does not end a later session of the account', async () => {
+  const app = await signInAndOut({ isOnline: false });
+  const laterSession = await server.signIn(account);
+  await app.signIn(laterSession);
+  await launchApp();
+  expect((await laterSession.api.get('/account')).status).toBe(200);
+});
+
+test('a token that the server has already revoked leaves the secure store', async () => {
+  await signInAndOut({ isOnline: false });
+  await runSupportCommand(server, 'remove-devices', account.phone);
+  await launchApp();
+  expect(getStoredText(secureStoreValues)).not.toContain(account.token);
+});
+
+test('a failed deletion of the replica is retried until it succeeds', async () => {
+  deleteReplica.mockRejectedValueOnce(new Error('Disk I/O error'));
+  await signInAndOut();
+  await launchApp();
+  await launchApp();
+  expect(deleteReplica.mock.calls).toEqual([[account.userId], [account.userId]]);
+});
+
+test('a PIN that the server accepts after sign-out is not cached', async () => {
+  const { sessionManager, offlineCredentials } = await signInAndOut();
+  const saveCredential = vi.spyOn(offlineCredentials, 'saveCredential');
+  sessionManager.cacheCredential({ pin: account.pin }, { id: account.userId });
+  expect(saveCredential).not.toHaveBeenCalled();
+});
+
+test('unsynced data is kept while the account exists', async () => {
+  await signOutWithUnsyncedData();
+  await launchApp();
+  expect(getStoredText(asyncStorageValues)).toContain('Rahim');
+});
+
+test('unsynced data is erased after support deletes the account', async () => {
+  await account.api.post('/account/deletion-request', { pin: account.pin });
+  await signOutWithUnsyncedData();
+  await runSupportCommand(server, 'complete-deletion', account.phone);
+  await launchApp();
+  expect(getStoredText(asyncStorageValues)).not.toMatch(/Rahim|1712345678/);
+});
