@@ -56,3 +56,12 @@ jest.mock('@shopify/flash-list', () => ({
 // The mocks that these two libraries ship load, and so transform, their whole source.
 jest.mock('react-native-reanimated', () => jest.requireActual('./reanimatedMock'));
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
+
+// No test reads a drawing, and these would add 240 modules to each test file.
+jest.mock('react-native-chart-kit/v2', () => ({ BarChart: 'BarChart' }));
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  default: 'Svg',
+  Path: 'Path',
+  SvgXml: 'SvgXml',
+}));
