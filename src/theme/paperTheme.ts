@@ -1,13 +1,14 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Not MD3LightTheme or MD3DarkTheme: Paper's Babel plugin bundles the whole library for those.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './theme';
 
 export function createPaperTheme({ isDark, colors, tones, fontFamilies }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       primaryContainer: tones.green.tint,
       onPrimaryContainer: tones.green.text,
@@ -21,7 +22,7 @@ export function createPaperTheme({ isDark, colors, tones, fontFamilies }: Theme)
       outlineVariant: colors.border,
       error: tones.red.text,
       backdrop: colors.scrim,
-      elevation: { ...baseTheme.colors.elevation, level3: colors.card },
+      elevation: { ...DefaultTheme.colors.elevation, level3: colors.card },
     },
   };
 }
