@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { RequestError } from '../http/errors';
 import { createRouter, defineJsonResponses } from '../http/router';
 import { callProvider } from '../providers/callProvider';
-import { refreshPayment, requeryPayment } from './requery';
+import { refreshPayment, requeryAfterCallback } from './requery';
 import { findTransactionByReference } from './transactionStore';
 
 const TRANSACTION_KIND_BY_PROVIDER = { airtime: 'recharge', bills: 'bill', checkout: 'topup' };
@@ -29,8 +29,9 @@ export const providerRoutes = createRouter().openapi(callbackRoute, async (conte
   const verified = await callProvider(dependencies.logger, `verify ${provider} callback`, () =>
     dependencies.providers[provider].verifyCallback(callback)
   );
-  if (verified === null)
+  if (verified === null) {
     throw new RequestError('invalid_signature', 'The callback is not verified');
+  }
 
   const transaction = await findTransactionByReference(
     dependencies.database.executor,
@@ -39,7 +40,7 @@ export const providerRoutes = createRouter().openapi(callbackRoute, async (conte
   if (transaction?.kind !== TRANSACTION_KIND_BY_PROVIDER[provider]) {
     throw new RequestError('not_found', `No ${provider} payment has this reference`);
   }
-  await requeryPayment(dependencies, transaction);
+  await requeryAfterCallback(dependencies, transaction);
   return context.json({}, 200);
 });
 

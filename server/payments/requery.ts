@@ -4,15 +4,31 @@ import { isUnsettled } from '@domain/payments/transactionRules';
 import { and, eq, isNull, lte, or } from 'drizzle-orm';
 import type { ServerDependencies } from '../dependencies';
 import { queryOutcome } from './providerOutcomes';
+import { CHECK_INTERVAL_MS } from './schedule';
 import { settlePayment } from './settle';
 import { type TransactionRow, transactions } from './tables';
 
+/** Queries the provider and applies its answer. Returns false if there was no outcome to apply. */
 export async function requeryPayment(
   dependencies: ServerDependencies,
   transaction: TransactionRow
-): Promise<void> {
+): Promise<boolean> {
   const outcome = await queryOutcome(dependencies, transaction);
   if (outcome !== null) await settlePayment(dependencies, transaction, outcome);
+  return outcome !== null;
+}
+
+/** A callback can be the only notice of a reversal, so the sweep repeats a query that fails. */
+export async function requeryAfterCallback(
+  dependencies: ServerDependencies,
+  transaction: TransactionRow
+): Promise<void> {
+  const hasOutcome = await requeryPayment(dependencies, transaction);
+  if (hasOutcome || isUnsettled(transaction.status)) return;
+  await dependencies.database.executor
+    .update(transactions)
+    .set({ nextCheckAt: addMilliseconds(dependencies.clock.now(), CHECK_INTERVAL_MS) })
+    .where(and(eq(transactions.id, transaction.id), eq(transactions.status, transaction.status)));
 }
 
 /** A re-query that a client prompts, throttled per payment across all instances. */

@@ -1,8 +1,9 @@
 import { addMilliseconds } from '@domain/duration';
+import { isUnsettled } from '@domain/payments/transactionRules';
 import { eq, getTableColumns, lte } from 'drizzle-orm';
 import type { ServerDependencies } from '../dependencies';
 import { requeryPayment } from './requery';
-import { CHECK_INTERVAL_MS, getCheckDeadline } from './schedule';
+import { CHECK_INTERVAL_MS, getCheckDeadline, getRecheckDeadline } from './schedule';
 import { settlePayment } from './settle';
 import { type TransactionRow, transactions } from './tables';
 
@@ -11,7 +12,7 @@ const SWEEP_BATCH_SIZE = 50;
 
 /**
  * Moving `nextCheckAt` is the claim: no other instance takes these rows, no lock is held during
- * the provider's query, and after a crash the rows are simply due again.
+ * the provider's query, and after a crash the rows are due again.
  */
 function claimDuePayments({ database: { executor }, clock }: ServerDependencies, dueBy: Date) {
   const due = executor
@@ -34,11 +35,18 @@ function claimDuePayments({ database: { executor }, clock }: ServerDependencies,
     .returning(getTableColumns(transactions));
 }
 
+function isLastCheck(transaction: TransactionRow, hasOutcome: boolean, now: Date): boolean {
+  if (isUnsettled(transaction.status)) return getCheckDeadline(transaction) <= now;
+  if (!hasOutcome) return getRecheckDeadline(transaction) <= now;
+  // A failed top-up can still be paid until the deadline.
+  return transaction.status !== 'failed' || getCheckDeadline(transaction) <= now;
+}
+
 async function checkPayment(dependencies: ServerDependencies, transaction: TransactionRow) {
   try {
-    await requeryPayment(dependencies, transaction);
-    if (getCheckDeadline(transaction) <= dependencies.clock.now()) {
-      await settlePayment(dependencies, transaction, { status: 'overdue' });
+    const hasOutcome = await requeryPayment(dependencies, transaction);
+    if (isLastCheck(transaction, hasOutcome, dependencies.clock.now())) {
+      await settlePayment(dependencies, transaction, { status: 'checks_ended' });
     }
   } catch (err) {
     dependencies.logger.error({ err, transactionId: transaction.id }, 'Payment check failed');

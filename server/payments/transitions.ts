@@ -13,7 +13,7 @@ interface SuccessOutcome {
 export type PaymentOutcome =
   | SuccessOutcome
   | { status: 'failed'; reason: FailureReason }
-  | { status: 'pending' | 'mismatch' | 'overdue' };
+  | { status: 'pending' | 'mismatch' | 'checks_ended' };
 
 /** Inferred from the absence of a record, so they never contradict a recorded success. */
 const INFERRED_FAILURE_REASONS: readonly FailureReason[] = ['not_received', 'expired'];
@@ -66,7 +66,7 @@ function applyMismatch(row: TransactionRow, now: Date): TransactionRow {
   return sendToSupport(changeStatus(row, 'pending', now), 'topup_mismatch', now);
 }
 
-function applyOverdue(row: TransactionRow, now: Date): TransactionRow {
+function endChecks(row: TransactionRow, now: Date): TransactionRow {
   if (row.nextCheckAt === null) return row;
   if (!isUnsettled(row.status)) return { ...row, nextCheckAt: null };
   return sendToSupport(changeStatus(row, 'pending', now), 'pending_too_long', now);
@@ -87,8 +87,8 @@ export function applyOutcome(
       return row.status === 'initiated' ? changeStatus(row, 'pending', now) : row;
     case 'mismatch':
       return applyMismatch(row, now);
-    case 'overdue':
-      return applyOverdue(row, now);
+    case 'checks_ended':
+      return endChecks(row, now);
   }
 }
 

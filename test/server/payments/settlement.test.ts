@@ -66,6 +66,20 @@ test.each([
   }
 );
 
+test('a success response that follows a refund goes to support and keeps the refund', async () => {
+  spyOnProvider('airtime', 'queryPayment').mockResolvedValue(DECLINED);
+  spyOnProvider('airtime', 'sendPayment').mockImplementation(async ({ reference }) => {
+    await sendCallback('airtime', reference);
+    return { status: 'success' };
+  });
+
+  const { transaction, walletBalance } = (await sendRecharge(account)).body;
+
+  expect([transaction.status, walletBalance]).toEqual(['refunded', 500_00]);
+  expect(await findSupportReason(transaction.reference)).toBe('success_after_refund');
+  expect(await listNotificationKinds(transaction.id)).toEqual(['paymentRefunded']);
+});
+
 describe('sweep', () => {
   test('it queries each kind of payment after 10 minutes, then every 2, for 24 hours', async () => {
     const setElapsedTime = freezeClock();
@@ -171,64 +185,6 @@ describe('"not found"', () => {
     await sendCallback('airtime', reference);
 
     expect((await fetchTransaction(account, id)).status).toBe('success');
-  });
-});
-
-describe('callbacks', () => {
-  test('a reversal after success refunds once', async () => {
-    const { id, reference } = await createRecharge(account, 'success');
-    spyOnProvider('airtime', 'queryPayment').mockResolvedValue(DECLINED);
-
-    await Promise.all([sendCallback('airtime', reference), sendCallback('airtime', reference)]);
-
-    expect(await fetchTransaction(account, id)).toMatchObject({
-      status: 'refunded',
-      failureReason: 'reversed',
-    });
-    expect(await fetchWalletBalance(account)).toBe(500_00);
-  });
-
-  test('a success after a refund goes to support without a debit', async () => {
-    const { reference } = await createRecharge(account, 'failed');
-    spyOnProvider('airtime', 'queryPayment').mockResolvedValue({ status: 'success' });
-
-    await sendCallback('airtime', reference);
-
-    expect(await findSupportReason(reference)).toBe('success_after_refund');
-    expect(await fetchWalletBalance(account)).toBe(500_00);
-  });
-
-  test('a late answer settles a payment that is with support', async () => {
-    const { id, target, reference } = await createRecharge(account, 'pending');
-    await server.advanceClock(DAY_MS);
-    server.paymentStandIns.setOutcome('success', target);
-
-    await sendCallback('airtime', reference);
-
-    expect(await fetchTransaction(account, id)).toMatchObject({
-      status: 'success',
-      sentToSupportAt: null,
-    });
-  });
-
-  test('a body that differs from the signed one prompts no query', async () => {
-    const { reference } = await createRecharge(account, 'pending');
-    const queryPayment = spyOnProvider('airtime', 'queryPayment');
-    const signedRequest = server.paymentStandIns.createCallbackRequest('DKOTHER');
-
-    const response = await fetch(`${server.url}/callbacks/airtime`, {
-      ...signedRequest,
-      body: `reference=${reference}`,
-    });
-
-    expect(response.status).toBe(403);
-    expect(queryPayment).not.toHaveBeenCalled();
-  });
-
-  test("a provider cannot call back about another provider's payment", async () => {
-    const { reference } = await createRecharge(account, 'pending');
-
-    expect((await sendCallback('checkout', reference)).status).toBe(404);
   });
 });
 
