@@ -18,8 +18,6 @@ const getSessionQuery = definePreparedQuery((executor) =>
       lastSeenAt: devices.lastSeenAt,
       userId: users.id,
       language: users.language,
-      status: users.status,
-      paymentsHeldUntil: users.paymentsHeldUntil,
     })
     .from(sessions)
     .innerJoin(devices, eq(devices.id, sessions.deviceId))

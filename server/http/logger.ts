@@ -4,14 +4,17 @@ import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 
 
 /** A provider adapter's error can quote a code, a phone number or a meter token. */
 const LONG_NUMBER = /\d{6,}/g;
+const STACK_FRAME = /^ +at .*/gm;
 
 function getSafeMessage(error: Error): string {
   if (error instanceof DrizzleQueryError) return `Query failed: ${error.query}`;
   return error.message.replace(LONG_NUMBER, '[number]');
 }
 
+/** Omits the message, which `stack` repeats as it was when the error was constructed. */
 function getStackFrames({ stack = '', message }: Error): string {
-  return stack.slice(stack.indexOf(message) + message.length).trim();
+  const messageEnd = stack.includes(message) ? stack.indexOf(message) + message.length : 0;
+  return (stack.slice(messageEnd).match(STACK_FRAME) ?? []).join('\n').trim();
 }
 
 /**

@@ -1,47 +1,56 @@
-import type { ChangeTopic } from '@domain/contracts/changes';
 import type { AccountNotificationKind, NotificationContent } from '@domain/contracts/notifications';
 import { and, eq, exists, isNotNull, sql } from 'drizzle-orm';
 import { devices } from '../accounts/tables';
 import { buildChangeInsert } from '../changes/publishChange';
 import { definePreparedQuery, type QueryExecutor } from '../db/database';
+import { createPlaceholder, type RowSource, SINGLE_ROW } from '../db/fragments';
 import { notifications } from './tables';
 
 interface NewNotification {
   userId: string;
   content: NotificationContent;
   at: Date;
-  transactionId?: string;
-  /** Published together with `notifications`, which saves a round trip. */
-  otherTopics?: ChangeTopic[];
 }
 
-const getInsertQuery = definePreparedQuery((executor) => {
-  const userId = sql.placeholder('userId');
+/**
+ * A CTE that stores a notification and queues its push message, once per row of `source`.
+ * Placeholders: `userId`, `content`, `transactionId` and `at`.
+ */
+export function buildNotificationInsert(executor: QueryExecutor, source: RowSource) {
   const pushDevices = executor
     .select({ id: devices.id })
     .from(devices)
-    .where(and(eq(devices.userId, userId), isNotNull(devices.pushToken)));
-  const insertedNotification = executor.$with('inserted_notification').as(
-    executor.insert(notifications).values({
-      userId,
-      content: sql.placeholder('content'),
-      transactionId: sql.placeholder('transactionId'),
-      pushPending: exists(pushDevices),
-      at: sql.placeholder('at'),
-    })
+    .where(and(eq(devices.userId, sql.placeholder('userId')), isNotNull(devices.pushToken)));
+  const values = {
+    id: sql`gen_random_uuid()`.as('id'),
+    userId: createPlaceholder('userId').as('user_id'),
+    content: createPlaceholder('content').as('content'),
+    transactionId: createPlaceholder('transactionId').as('transaction_id'),
+    read: sql`false`.as('read'),
+    pushPending: exists(pushDevices).as('push_pending'),
+    at: createPlaceholder('at').as('at'),
+  };
+  return executor
+    .$with('inserted_notification')
+    .as(executor.insert(notifications).select((builder) => builder.select(values).from(source)));
+}
+
+const getInsertQuery = definePreparedQuery((executor) => {
+  const insertedNotification = buildNotificationInsert(executor, SINGLE_ROW);
+  return buildChangeInsert(executor.with(insertedNotification), SINGLE_ROW).prepare(
+    'create_notification'
   );
-  return buildChangeInsert(executor.with(insertedNotification)).prepare('create_notification');
 });
 
-/** Stores a notification, queues its push message and publishes the change, in one statement. */
+/** Stores a notification that has no transaction and publishes the change, in one statement. */
 export async function createNotification(
   executor: QueryExecutor,
-  { transactionId, otherTopics = [], ...notification }: NewNotification
+  notification: NewNotification
 ): Promise<void> {
   await getInsertQuery(executor).execute({
     ...notification,
-    transactionId: transactionId ?? null,
-    topics: ['notifications', ...otherTopics],
+    transactionId: null,
+    topics: ['notifications'],
     sourceDeviceId: null,
   });
 }

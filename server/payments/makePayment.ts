@@ -6,19 +6,20 @@ import { publishChange } from '../changes/publishChange';
 import type { QueryExecutor } from '../db/database';
 import type { Clock, ServerDependencies } from '../dependencies';
 import { recordCreditSale } from '../ledger/creditSales';
-import type { DeliveryResult } from '../providers/delivery';
-import { appendJournalEntry, lockWallet } from '../wallet/wallets';
 import { callProvider } from '../providers/callProvider';
+import type { DeliveryResult } from '../providers/delivery';
+import { lockWallet } from '../wallet/wallets';
 import { formatCreditSaleNote } from './creditSaleNote';
-import { checkPaymentKey, type PaymentIdentity, type PaymentKey } from './idempotency';
-import { assertFeeUnchanged, assertNotDuplicate, assertSufficientBalance } from './paymentChecks';
-import { getPaymentState } from './paymentState';
+import type { PaymentIdentity, PaymentKey } from './idempotency';
+import { insertAndDebitPayment } from './insertTransaction';
+import { assertFeeUnchanged, assertNoDuplicate, assertSufficientBalance } from './paymentChecks';
+import { checkPreconditions } from './preconditions';
 import { toDeliveryOutcome } from './providerOutcomes';
 import { generateReference } from './reference';
 import type { PaymentState } from './serialization';
 import { settlePayment } from './settle';
 import type { TransactionRow } from './tables';
-import { insertTransaction } from './transactionStore';
+import { getPaymentState } from './transactionStore';
 
 export interface PaymentContext extends PaymentKey {
   language: Language;
@@ -32,7 +33,7 @@ type PaymentTerms = Pick<TransactionRow, 'fee' | 'operatorOrBillerName'> &
 interface PaymentOrder {
   request: PaymentRequest;
   identity: PaymentIdentity;
-  /** Runs under the wallet's lock and never for a replay. Throws to refuse the payment. */
+  /** Runs under the wallet's lock and never for a replay. Throws to reject the payment. */
   resolveTerms(executor: QueryExecutor): PaymentTerms | Promise<PaymentTerms>;
   sendToProvider(transaction: TransactionRow, signal: AbortSignal): Promise<DeliveryResult>;
 }
@@ -52,20 +53,18 @@ async function debitWallet(
   const identity = { ...order.identity, ...getCreditSaleFields(order.request) };
   const wallet = await lockWallet(executor, key.userId);
   const now = clock.now();
-  const replay = await checkPaymentKey(executor, key, identity, now);
-  if (replay) return { transaction: replay, walletBalance: wallet.balance, isReplay: true };
+  const { replayed, duplicate } = await checkPreconditions(executor, key, identity, now);
+  if (replayed) return { transaction: replayed, walletBalance: wallet.balance, isReplay: true };
 
   const payment = { ...identity, ...(await order.resolveTerms(executor)) };
-  const totalCharge = getTotalCharge(payment);
   assertFeeUnchanged(payment.fee, order.request.expectedFee);
-  if (!order.request.confirmDuplicate) await assertNotDuplicate(executor, key.userId, payment, now);
-  assertSufficientBalance(wallet.balance, totalCharge);
+  if (!order.request.confirmDuplicate) assertNoDuplicate(duplicate);
+  assertSufficientBalance(wallet.balance, getTotalCharge(payment));
 
-  const transaction = await insertTransaction(executor, {
+  const { transaction, walletBalance } = await insertAndDebitPayment(executor, wallet, {
     ...key,
     ...payment,
     reference: generateReference(),
-    status: 'pending',
     createdAt: now,
   });
   if (transaction.customerId !== null) {
@@ -78,12 +77,6 @@ async function debitWallet(
       now,
     });
   }
-  const walletBalance = await appendJournalEntry(executor, wallet, {
-    type: 'debit',
-    transactionId: transaction.id,
-    amount: totalCharge,
-    at: now,
-  });
   return { transaction, walletBalance, isReplay: false };
 }
 

@@ -1,8 +1,9 @@
 import type { QueryExecutor } from '../db/database';
 import { RequestError } from '../http/errors';
 import { settleInTransaction } from './settle';
+import { saveSettlement } from './settlementStore';
 import type { TransactionRow } from './tables';
-import { findTransactionByReference, saveSettlement } from './transactionStore';
+import { findTransactionByReference } from './transactionStore';
 import type { PaymentOutcome } from './transitions';
 
 interface ManualSettlement {
@@ -28,7 +29,7 @@ export async function settlePaymentManually(
     outcome === 'success'
       ? { status: 'success', ...receiptDetails }
       : { status: 'failed', reason: 'failed_by_support' };
-  const { transaction } = await settleInTransaction(executor, payment, paymentOutcome, now);
+  const { transaction } = await settleInTransaction(executor, payment.id, paymentOutcome, now);
   const closedCase = { ...transaction, sentToSupportAt: null };
   await saveSettlement(executor, closedCase);
   return closedCase;

@@ -1,44 +1,10 @@
-import { addMilliseconds } from '@domain/duration';
-import { type Poisha, poishaToDecimal, subtractPoisha } from '@domain/money';
-import { type AmountRange, DUPLICATE_WINDOW_MS, isAmountInRange } from '@domain/payments/limits';
-import { and, desc, eq, gt, ne, sql } from 'drizzle-orm';
-import { definePreparedQuery, type QueryExecutor } from '../db/database';
+import { type Poisha, subtractPoisha } from '@domain/money';
+import { type AmountRange, isAmountInRange } from '@domain/payments/limits';
 import { RequestError } from '../http/errors';
-import type { PaymentIdentity } from './idempotency';
-import { transactions } from './tables';
+import type { DuplicatePayment } from './preconditions';
 
-const getDuplicateQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ id: transactions.id, createdAt: transactions.createdAt })
-    .from(transactions)
-    .where(
-      and(
-        eq(transactions.userId, sql.placeholder('userId')),
-        eq(transactions.target, sql.placeholder('target')),
-        eq(transactions.amount, sql.placeholder('amount')),
-        gt(transactions.createdAt, sql.placeholder('windowStart')),
-        ne(transactions.status, 'refunded')
-      )
-    )
-    .orderBy(desc(transactions.createdAt))
-    .limit(1)
-    .prepare('find_duplicate_payment')
-);
-
-/** Call it while holding the wallet's lock. */
-export async function assertNotDuplicate(
-  executor: QueryExecutor,
-  userId: string,
-  { target, amount }: PaymentIdentity,
-  now: Date
-): Promise<void> {
-  const [duplicate] = await getDuplicateQuery(executor).execute({
-    userId,
-    target,
-    amount: poishaToDecimal(amount),
-    windowStart: addMilliseconds(now, -DUPLICATE_WINDOW_MS),
-  });
-  if (!duplicate) return;
+export function assertNoDuplicate(duplicate: DuplicatePayment | null): void {
+  if (duplicate === null) return;
   throw new RequestError(
     'duplicate_payment',
     'A recent payment has the same target and amount. Set confirmDuplicate to repeat it',

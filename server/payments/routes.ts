@@ -23,13 +23,12 @@ import { fetchBill } from './billLookup';
 import { payBill } from './bills';
 import { resolvePaymentKey } from './idempotency';
 import type { PaymentContext } from './makePayment';
-import { getPaymentState } from './paymentState';
 import { providerRoutes } from './providerRoutes';
 import { payRecharge } from './recharges';
 import { refreshPayment } from './requery';
 import { serializePaymentState, serializeTransaction } from './serialization';
 import { startTopup } from './topups';
-import { getTransaction } from './transactionStore';
+import { getPaymentState, getTransaction } from './transactionStore';
 
 /** A fetched bill shows its holder's name, so one account must not be able to enumerate them. */
 const BILL_FETCH_LIMIT = { name: 'bill fetch', maxCount: 300, windowMs: HOUR_MS };

@@ -1,15 +1,13 @@
-import type { PaymentNotificationContent } from '@domain/contracts/notifications';
-import type { TransactionStatus } from '@domain/contracts/transactions';
 import { getTotalCharge } from '@domain/payments/transactionRules';
 import { publishChange } from '../changes/publishChange';
 import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { refundCreditSale } from '../ledger/creditSales';
-import { createNotification } from '../notifications/createNotification';
 import { appendJournalEntry } from '../wallet/wallets';
 import type { PaymentState } from './serialization';
+import { createNotificationContent, getNotificationKind } from './settlementNotification';
+import { lockTransaction, saveSettlement, saveSettlementAndNotify } from './settlementStore';
 import type { TransactionRow } from './tables';
-import { lockTransaction, saveSettlement, type TransactionKey } from './transactionStore';
 import {
   applyOutcome,
   getCreditType,
@@ -17,83 +15,68 @@ import {
   restrictToClosedWallet,
 } from './transitions';
 
-type NotificationKind = PaymentNotificationContent['kind'];
-
-const NOTIFICATION_KIND_BY_STATUS: Partial<Record<TransactionStatus, NotificationKind>> = {
-  success: 'paymentSucceeded',
-  refunded: 'paymentRefunded',
-  failed: 'paymentFailed',
-};
-
-function getNotificationKind(before: TransactionRow, after: TransactionRow) {
-  if (after.status === 'pending' && after.supportReason !== before.supportReason) {
-    return 'paymentSentToSupport';
-  }
-  return after.status === before.status ? undefined : NOTIFICATION_KIND_BY_STATUS[after.status];
-}
-
-async function notifyAccount(
-  executor: QueryExecutor,
-  before: TransactionRow,
-  after: TransactionRow
-) {
-  const kind = getNotificationKind(before, after);
-  if (kind === undefined) return publishChange(executor, after.userId, 'wallet');
-
-  const { userId, amount, fee, target } = after;
-  const billerName = after.kind === 'bill' ? (after.operatorOrBillerName ?? undefined) : undefined;
-  return createNotification(executor, {
-    userId,
-    at: after.updatedAt,
-    transactionId: after.id,
-    otherTopics: ['wallet'],
-    content: { kind, params: { paymentKind: after.kind, amount, fee, target, billerName } },
-  });
-}
-
 /**
- * Applies `outcome` together with its journal entry, ledger change and notification. Every status
- * change holds the wallet's lock, so an outcome takes effect once however many callers report it.
+ * Applies `outcome` together with its journal entry, ledger change and notification. The wallet and
+ * the payment are locked first, so an outcome takes effect once however many callers report it.
  */
 export async function settleInTransaction(
   executor: QueryExecutor,
-  key: TransactionKey,
+  transactionId: string,
   outcome: PaymentOutcome,
   now: Date
 ): Promise<PaymentState> {
-  const { wallet, transaction: before } = await lockTransaction(executor, key.id);
+  const { wallet, transaction: before } = await lockTransaction(executor, transactionId);
   const after = applyOutcome(before, outcome, now);
-  const state = { transaction: after, walletBalance: wallet.balance };
-  if (after === before) return state;
+  let walletBalance = wallet.balance;
+  if (after === before) return { transaction: before, walletBalance };
   if (wallet.closedAt !== null) {
-    state.transaction = restrictToClosedWallet(before, after, now);
-    await saveSettlement(executor, state.transaction);
-    return state;
+    const transaction = restrictToClosedWallet(before, after, now);
+    await saveSettlement(executor, transaction);
+    return { transaction, walletBalance };
   }
 
-  await saveSettlement(executor, after);
   const creditType = getCreditType(before, after);
   if (creditType !== null) {
-    state.walletBalance = await appendJournalEntry(executor, wallet, {
+    walletBalance = await appendJournalEntry(executor, wallet, {
       type: creditType,
-      transactionId: key.id,
+      transactionId,
       amount: getTotalCharge(after),
       at: now,
     });
   }
   if (creditType === 'refund' && after.customerId !== null) {
-    await refundCreditSale(executor, { ownerId: key.userId, transactionId: key.id, now });
+    await refundCreditSale(executor, { ownerId: after.userId, transactionId, now });
   }
-  await notifyAccount(executor, before, after);
-  return state;
+
+  const notificationKind = getNotificationKind(before, after);
+  if (notificationKind === undefined) {
+    await saveSettlement(executor, after);
+    await publishChange(executor, after.userId, 'wallet');
+  } else {
+    const content = createNotificationContent(notificationKind, after);
+    await saveSettlementAndNotify(executor, before, after, content);
+  }
+  return { transaction: after, walletBalance };
 }
 
-export function settlePayment(
+/** The success of a debited payment: the most frequent outcome, and one that moves no money. */
+function isDeliveryConfirmed({ kind, status }: TransactionRow, outcome: PaymentOutcome): boolean {
+  return kind !== 'topup' && status === 'pending' && outcome.status === 'success';
+}
+
+/** `transaction` may be stale. A confirmed delivery takes the locks only if it is. */
+export async function settlePayment(
   { database, clock }: ServerDependencies,
-  key: TransactionKey,
+  transaction: TransactionRow,
   outcome: PaymentOutcome
 ): Promise<PaymentState> {
+  if (isDeliveryConfirmed(transaction, outcome)) {
+    const delivered = applyOutcome(transaction, outcome, clock.now());
+    const content = createNotificationContent('paymentSucceeded', delivered);
+    const state = await saveSettlementAndNotify(database.executor, transaction, delivered, content);
+    if (state !== null) return state;
+  }
   return database.runTransaction((executor) =>
-    settleInTransaction(executor, key, outcome, clock.now())
+    settleInTransaction(executor, transaction.id, outcome, clock.now())
   );
 }

@@ -116,7 +116,7 @@ export const transactions = pgTable(
   ]
 );
 
-/** Keys that a client gave up on before any payment used them. */
+/** Keys that a client resolved before any payment used them. */
 export const voidedIdempotencyKeys = pgTable(
   'voided_idempotency_keys',
   {
@@ -129,5 +129,5 @@ export const voidedIdempotencyKeys = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.idempotencyKey] })]
 );
 
-export type TransactionRow = typeof transactions.$inferSelect;
+export type TransactionRow = Omit<typeof transactions.$inferSelect, 'searchText'>;
 export type SupportReason = (typeof SUPPORT_REASONS)[number];

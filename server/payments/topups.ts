@@ -2,14 +2,15 @@ import type { Poisha } from '@domain/money';
 import { publishChange } from '../changes/publishChange';
 import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
+import { callProvider } from '../providers/callProvider';
 import { type CheckoutOrder, WALLET_CURRENCY } from '../providers/checkout';
 import { lockWallet } from '../wallet/wallets';
-import { callProvider } from '../providers/callProvider';
-import { checkPaymentKey, type PaymentIdentity } from './idempotency';
+import type { PaymentIdentity } from './idempotency';
+import { insertTopup } from './insertTransaction';
 import type { PaymentContext } from './makePayment';
+import { checkPreconditions } from './preconditions';
 import { generateReference } from './reference';
 import type { TransactionRow } from './tables';
-import { insertTransaction } from './transactionStore';
 
 const TOPUP_TARGET = 'wallet';
 
@@ -41,25 +42,25 @@ export async function startTopup(
 ): Promise<TransactionRow> {
   const { database, clock } = dependencies;
   const identity: PaymentIdentity = { kind: 'topup', target: TOPUP_TARGET, amount };
-  const replay = await checkPaymentKey(database.executor, key, identity, clock.now());
-  if (replay) return replay;
+  const { replayed } = await checkPreconditions(database.executor, key, identity, clock.now());
+  if (replayed) return replayed;
 
   const reference = generateReference();
   const session = await createCheckoutSession(dependencies, { reference, amount, language });
   return database.runTransaction(async (executor) => {
     await lockWallet(executor, key.userId);
-    const parallelTopup = await checkPaymentKey(executor, key, identity, clock.now());
+    const now = clock.now();
+    const { replayed: parallelTopup } = await checkPreconditions(executor, key, identity, now);
     if (parallelTopup) return parallelTopup;
 
     await publishChange(executor, key.userId, 'wallet');
-    return insertTransaction(executor, {
+    return insertTopup(executor, {
       ...key,
       ...identity,
       reference,
-      status: 'initiated',
       checkoutSessionId: session.sessionId,
       checkoutUrl: session.checkoutUrl,
-      createdAt: clock.now(),
+      createdAt: now,
     });
   });
 }

@@ -1,4 +1,4 @@
-import { type Poisha, toPoisha } from '@domain/money';
+import { addPoisha, type Poisha, toPoisha } from '@domain/money';
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../db/database';
 import { walletJournal, wallets } from './tables';
@@ -30,17 +30,19 @@ const getLockQuery = definePreparedQuery((executor) =>
   selectWallet(executor).for('no key update').prepare('lock_wallet')
 );
 
+/** Takes the placeholder values that `createJournalEntry` returns. */
+export function buildJournalInsert(executor: QueryExecutor) {
+  return executor.insert(walletJournal).values({
+    userId: sql.placeholder('userId'),
+    transactionId: sql.placeholder('transactionId'),
+    type: sql.placeholder('type'),
+    amount: sql.placeholder('signedAmount'),
+    at: sql.placeholder('at'),
+  });
+}
+
 const getAppendQuery = definePreparedQuery((executor) =>
-  executor
-    .insert(walletJournal)
-    .values({
-      userId: sql.placeholder('userId'),
-      transactionId: sql.placeholder('transactionId'),
-      type: sql.placeholder('type'),
-      amount: sql.placeholder('amount'),
-      at: sql.placeholder('at'),
-    })
-    .prepare('append_journal_entry')
+  buildJournalInsert(executor).prepare('append_journal_entry')
 );
 
 function requireWallet([wallet]: Wallet[], userId: string): Wallet {
@@ -64,13 +66,22 @@ export async function lockWallet(executor: QueryExecutor, userId: string): Promi
   return requireWallet(await getLockQuery(executor).execute({ userId }), userId);
 }
 
-/** The only way to move money. `lockedWallet` comes from `lockWallet`. Returns the new balance. */
+/** An entry's values and the balance after its insert. `lockedWallet` comes from `lockWallet`. */
+export function createJournalEntry(lockedWallet: Wallet, { amount, ...entry }: JournalEntry) {
+  const signedAmount = toPoisha(SIGN_BY_ENTRY_TYPE[entry.type] * amount);
+  return {
+    values: { ...entry, userId: lockedWallet.userId, signedAmount },
+    newBalance: addPoisha(lockedWallet.balance, signedAmount),
+  };
+}
+
+/** Returns the new balance. */
 export async function appendJournalEntry(
   executor: QueryExecutor,
   lockedWallet: Wallet,
   entry: JournalEntry
 ): Promise<Poisha> {
-  const amount = toPoisha(SIGN_BY_ENTRY_TYPE[entry.type] * entry.amount);
-  await getAppendQuery(executor).execute({ ...entry, userId: lockedWallet.userId, amount });
-  return toPoisha(lockedWallet.balance + amount);
+  const { values, newBalance } = createJournalEntry(lockedWallet, entry);
+  await getAppendQuery(executor).execute(values);
+  return newBalance;
 }

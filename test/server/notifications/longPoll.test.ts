@@ -3,6 +3,7 @@ import { LONG_POLL_TIMEOUT_MS } from '@domain/contracts/changes';
 import { publishChange } from '@server/changes/publishChange';
 import { createApiClient } from '@test/support/apiClient';
 import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
+import { fundWallet, sendRecharge } from '@test/support/testPayments';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { notifyRecharge } from './notificationFixtures';
 
@@ -59,7 +60,15 @@ test('a poll that times out returns no topics', async () => {
 
 test('a notification wakes a waiting poll', async () => {
   const { response } = await openPoll();
-  await notifyRecharge(server.dependencies.database.executor, account, { otherTopics: ['wallet'] });
+  await notifyRecharge(server.dependencies.database.executor, account);
+  expect((await response).body.topics).toEqual(['notifications']);
+});
+
+test('a successful recharge wakes a waiting poll', async () => {
+  await fundWallet(account, 500_00);
+  cursor = (await account.api.get('/changes')).body.cursor;
+  const { response } = await openPoll();
+  await sendRecharge(account, { pin: undefined, password: account.password });
   expect((await response).body.topics).toEqual(['wallet', 'notifications']);
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sendPushMessages } from '@server/notifications/sendPushMessages';
 import { setUpTestServer } from '@test/support/setUpTestServer';
+import { fundWallet } from '@test/support/testPayments';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { notifyRecharge } from './notificationFixtures';
 
@@ -18,20 +19,21 @@ beforeEach(async () => {
   await account.api.put('/account/push-token', { pushToken });
 });
 
-async function notifyAndPush(fields = {}) {
-  await notifyRecharge(server.dependencies.database.executor, account, fields);
+async function notifyAndPush() {
+  await notifyRecharge(server.dependencies.database.executor, account);
   await sendPushMessages(server.dependencies);
 }
 
 test("a notification is pushed in the account's language", async () => {
-  const transactionId = randomUUID();
   await account.api.patch('/account', { language: 'bn' });
-  await notifyAndPush({ transactionId });
-  expect(sendPush.mock.calls[0][0]).toMatchObject({
-    pushToken,
-    transactionId,
-    title: 'রিচার্জ সফল',
-  });
+  await notifyAndPush();
+  expect(sendPush.mock.calls[0][0]).toMatchObject({ pushToken, title: 'রিচার্জ সফল' });
+});
+
+test("a payment's push message identifies its transaction", async () => {
+  const { id: transactionId } = await fundWallet(account, 100_00);
+  await sendPushMessages(server.dependencies);
+  expect(sendPush.mock.calls[0][0]).toMatchObject({ transactionId });
 });
 
 test('concurrent job runs push a notification once', async () => {
