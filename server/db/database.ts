@@ -6,8 +6,9 @@ import type { Logger } from 'pino';
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
 const SESSION_SETTINGS = [
-  // Starting parallel workers takes longer than any one account's query.
+  // Starting parallel workers or compiling a plan takes longer than any one account's query.
   'set max_parallel_workers_per_gather = 0',
+  'set jit = off',
   // An instance that loses power or its network would otherwise hold a wallet's lock for hours.
   "set idle_in_transaction_session_timeout = '60s'",
 ].join('; ');

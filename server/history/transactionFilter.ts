@@ -3,13 +3,15 @@ import { TRANSACTION_KINDS } from '@domain/contracts/transactions';
 import { addDays, getDhakaDayStart } from '@domain/dates';
 import { parseMobileNumber } from '@domain/phone';
 import { toLatinDigits } from '@domain/text';
-import { and, type Column, eq, gte, inArray, like, lt, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, gte, inArray, like, lt, or, type SQL, sql } from 'drizzle-orm';
 import { transactions } from '../payments/tables';
 import type { transactionTotals } from './tables';
 
 const PUNCTUATION_OR_SPACE = /[^\p{L}\p{N}]/gu;
 const SEARCHABLE_TEXT = /^[A-Z0-9]+$/;
+const LETTER = /[A-Z]/;
 const SUBSCRIBER_DIGIT_COUNT = 10;
+const TRIGRAM_LENGTH = 3;
 
 /** Folds `search` as the `search_text` column is folded. Null if no transaction can match it. */
 function toSearchKey(search: string): string | null {
@@ -22,7 +24,13 @@ function toSearchKey(search: string): string | null {
 export function matchSearch(column: Column, search: string | undefined): SQL | undefined {
   if (!search) return undefined;
   const searchKey = toSearchKey(search);
-  return searchKey === null ? sql`false` : like(column, `%${searchKey}%`);
+  if (searchKey === null) return sql`false`;
+  // A trigram index finds a shorter key only at the start of a word. One or two digits need no
+  // index, because they occur in so many rows that a scan in time order soon fills a page.
+  if (searchKey.length < TRIGRAM_LENGTH && LETTER.test(searchKey)) {
+    return or(like(column, `${searchKey}%`), like(column, `% ${searchKey}%`));
+  }
+  return like(column, `%${searchKey}%`);
 }
 
 export function matchDateRange(column: Column, { from, to }: HistoryFilter): SQL | undefined {

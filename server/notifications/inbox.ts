@@ -1,9 +1,9 @@
 import { MAX_UNREAD_COUNT, type NotificationPage } from '@domain/contracts/notifications';
 import type { Language } from '@domain/language';
-import { and, count, desc, eq, not } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, not } from 'drizzle-orm';
 import type { Session } from '../accounts/authentication';
 import { publishChange } from '../changes/publishChange';
-import type { Database, QueryExecutor } from '../db/database';
+import type { QueryExecutor } from '../db/database';
 import { getFirstRow } from '../db/rows';
 import { RequestError } from '../http/errors';
 import { encodePageCursor, matchRowsAfter, type PageCursor } from '../http/pageCursor';
@@ -11,18 +11,20 @@ import { renderNotification } from './renderNotification';
 import { notifications } from './tables';
 
 const PAGE_SIZE = 30;
+const MARK_READ_BATCH_SIZE = 500;
 
-function matchUnread(userId: string) {
-  return and(eq(notifications.userId, userId), not(notifications.read));
+/** The order and the limit keep the planner on the unread index even when statistics are stale. */
+function selectUnreadIds(executor: QueryExecutor, userId: string, maxCount: number) {
+  return executor
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(eq(notifications.userId, userId), not(notifications.read)))
+    .orderBy(notifications.at)
+    .limit(maxCount);
 }
 
 export async function countUnread(executor: QueryExecutor, userId: string): Promise<number> {
-  const unread = executor
-    .select({ userId: notifications.userId })
-    .from(notifications)
-    .where(matchUnread(userId))
-    .limit(MAX_UNREAD_COUNT)
-    .as('unread');
+  const unread = selectUnreadIds(executor, userId, MAX_UNREAD_COUNT).as('unread');
   return getFirstRow(await executor.select({ rowCount: count() }).from(unread)).rowCount;
 }
 
@@ -54,21 +56,31 @@ export async function listNotifications(
   };
 }
 
-/** Marks one notification read, or all if `notificationId` is omitted. Returns the unread count. */
-export function markRead(
-  database: Database,
+export async function markNotificationRead(
+  executor: QueryExecutor,
   { userId, deviceId }: Session,
-  notificationId?: string
-): Promise<number> {
-  const condition =
-    notificationId === undefined
-      ? matchUnread(userId)
-      : and(eq(notifications.userId, userId), eq(notifications.id, notificationId));
+  notificationId: string
+): Promise<void> {
+  const { rowCount } = await executor
+    .update(notifications)
+    .set({ read: true })
+    .where(and(eq(notifications.userId, userId), eq(notifications.id, notificationId)));
+  if (rowCount === 0)
+    throw new RequestError('not_found', `No notification has the id ${notificationId}`);
+  await publishChange(executor, userId, 'notifications', deviceId);
+}
 
-  return database.runTransaction(async (executor) => {
-    const { rowCount } = await executor.update(notifications).set({ read: true }).where(condition);
-    if (rowCount !== 0) await publishChange(executor, userId, 'notifications', deviceId);
-    else if (notificationId) throw new RequestError('not_found', 'Unknown notification id');
-    return countUnread(executor, userId);
-  });
+export async function markAllNotificationsRead(
+  executor: QueryExecutor,
+  { userId, deviceId }: Session
+): Promise<void> {
+  const batchIds = selectUnreadIds(executor, userId, MARK_READ_BATCH_SIZE).for('no key update');
+  let result;
+  do {
+    result = await executor
+      .update(notifications)
+      .set({ read: true })
+      .where(inArray(notifications.id, batchIds));
+  } while (result.rowCount === MARK_READ_BATCH_SIZE);
+  await publishChange(executor, userId, 'notifications', deviceId);
 }

@@ -5,7 +5,12 @@ import { definePrivateRoute } from '../accounts/privateRoute';
 import { pageCursorSchema } from '../http/pageCursor';
 import { getRequestLanguage } from '../http/requestOrigin';
 import { createRouter, defineJsonResponses } from '../http/router';
-import { countUnread, listNotifications, markRead } from './inbox';
+import {
+  countUnread,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './inbox';
 
 const listRoute = definePrivateRoute({
   method: 'get',
@@ -52,10 +57,13 @@ export const notificationRoutes = createRouter()
   })
   .openapi(markReadRoute, async (context) => {
     const { dependencies, session } = context.var;
-    const { id } = context.req.valid('param');
-    return context.json({ unreadCount: await markRead(dependencies.database, session, id) }, 200);
+    const { executor } = dependencies.database;
+    await markNotificationRead(executor, session, context.req.valid('param').id);
+    return context.json({ unreadCount: await countUnread(executor, session.userId) }, 200);
   })
   .openapi(markAllReadRoute, async (context) => {
     const { dependencies, session } = context.var;
-    return context.json({ unreadCount: await markRead(dependencies.database, session) }, 200);
+    const { executor } = dependencies.database;
+    await markAllNotificationsRead(executor, session);
+    return context.json({ unreadCount: await countUnread(executor, session.userId) }, 200);
   });

@@ -19,7 +19,7 @@ export const notifications = pgTable(
   (table) => [
     index('notifications_page_index').on(table.userId, table.at, table.id),
     index('notifications_unread_index')
-      .on(table.userId)
+      .on(table.userId, table.at)
       .where(sql`not read`),
     index('notifications_push_index')
       .on(table.at)

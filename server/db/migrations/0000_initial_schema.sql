@@ -330,7 +330,7 @@ CREATE INDEX "ledger_entries_version_index" ON "ledger_entries" USING btree ("ow
 CREATE INDEX "ledger_entries_timeline_index" ON "ledger_entries" USING btree ("owner_id","customer_id","date","created_at","id") WHERE not "ledger_entries"."deleted";--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_transaction_index" ON "ledger_entries" USING btree ("transaction_id","owner_id") WHERE "ledger_entries"."transaction_id" is not null and not "ledger_entries"."deleted";--> statement-breakpoint
 CREATE INDEX "notifications_page_index" ON "notifications" USING btree ("user_id","at","id");--> statement-breakpoint
-CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","at") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_push_index" ON "notifications" USING btree ("at") WHERE push_pending;--> statement-breakpoint
 CREATE INDEX "payees_by_user" ON "payees" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "transactions_bill_paid_once" ON "transactions" USING btree ("operator_or_biller","target","bill_number") WHERE bill_number is not null and status in ('pending', 'success');--> statement-breakpoint

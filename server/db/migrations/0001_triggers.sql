@@ -28,9 +28,6 @@ FOR EACH STATEMENT EXECUTE FUNCTION reject_journal_change();
 CREATE FUNCTION adjust_transaction_totals(payment transactions, delta integer) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
-  IF payment.status IN ('initiated', 'pending') THEN
-    RETURN;
-  END IF;
   INSERT INTO transaction_totals AS totals
     (user_id, period, period_start, kind, status, operator_or_biller, transaction_count, total_charge)
   SELECT
@@ -46,10 +43,11 @@ END $$;
 --> statement-breakpoint
 CREATE FUNCTION update_transaction_totals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  IF TG_OP <> 'INSERT' THEN
+  -- OLD is null in an insert and NEW in a delete, which skips that branch.
+  IF OLD.status NOT IN ('initiated', 'pending') THEN
     PERFORM adjust_transaction_totals(OLD, -1);
   END IF;
-  IF TG_OP <> 'DELETE' THEN
+  IF NEW.status NOT IN ('initiated', 'pending') THEN
     PERFORM adjust_transaction_totals(NEW, 1);
   END IF;
   RETURN NULL;
@@ -67,3 +65,7 @@ CREATE EXTENSION IF NOT EXISTS btree_gin;
 -- Every search scans the pending list, so it is kept small (kB).
 CREATE INDEX transactions_search ON transactions USING gin (user_id, search_text gin_trgm_ops)
 WITH (gin_pending_list_limit = 256);
+--> statement-breakpoint
+-- A frequent search key is read in time order and a rare one through the trigram index. With the
+-- default 100 samples, the planner takes a key that matches 2% of the rows for a rare one.
+ALTER TABLE transactions ALTER COLUMN search_text SET STATISTICS 1000;
