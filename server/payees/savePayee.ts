@@ -1,8 +1,10 @@
 import type { Payee, SavePayeeRequest } from '@domain/contracts/payees';
 import { MAX_SAVED_PAYEE_COUNT } from '@domain/payments/limits';
+import { findByTarget } from '@domain/payments/paymentTarget';
 import { parseMobileNumber } from '@domain/phone';
 import { and, eq } from 'drizzle-orm';
 import { getBiller, getOperator, requireBillAccount } from '../catalog/catalog';
+import { publishChange } from '../changes/publishChange';
 import type { QueryExecutor } from '../db/database';
 import { getFirstRow } from '../db/rows';
 import type { ServerDependencies } from '../dependencies';
@@ -28,14 +30,9 @@ async function normalizeTarget(
   return phone;
 }
 
-function hasSameTarget(payee: PayeeRow, { kind, target, operatorOrBiller }: SavePayeeRequest) {
-  if (payee.kind !== kind || payee.target !== target) return false;
-  return kind === 'recharge' || payee.operatorOrBiller === operatorOrBiller;
-}
-
 /** The id of the row to overwrite, or undefined to add one. */
 function findReplacedId(savedPayees: PayeeRow[], payee: SavePayeeRequest, editedId?: string) {
-  const sameTargetId = savedPayees.find((saved) => hasSameTarget(saved, payee))?.id;
+  const sameTargetId = findByTarget(savedPayees, payee)?.id;
   if (editedId === undefined) {
     if (sameTargetId !== undefined || savedPayees.length < MAX_SAVED_PAYEE_COUNT)
       return sameTargetId;
@@ -72,6 +69,7 @@ export async function savePayee(
       })
       .onConflictDoUpdate({ target: payees.id, set: fields })
       .returning({ id: payees.id });
+    await publishChange(executor, userId, 'wallet');
     return getFirstRow(rows);
   });
 
@@ -89,4 +87,5 @@ export async function deletePayee(
     .delete(payees)
     .where(and(eq(payees.userId, userId), eq(payees.id, id)));
   if (rowCount === 0) throw createNotFoundError(id);
+  await publishChange(executor, userId, 'wallet');
 }

@@ -3,6 +3,8 @@ import { buildCustomer, buildEntry, pushChanges } from '@test/support/ledger/pla
 import { createRecharge, fundWallet } from '@test/support/testPayments';
 import { HistoryPage } from './pages/HistoryPage';
 import { HomePage } from './pages/HomePage';
+import { SettingsPage } from './pages/SettingsPage';
+import { SignInPages } from './pages/SignInPages';
 import { TransactionPage } from './pages/TransactionPage';
 import { expect, test } from './support/fixtures';
 
@@ -100,4 +102,43 @@ test('Home and an unopened History show their data offline after a restart', asy
   await phone.setSwitches({ isOffline: false });
   await expect(history.getTotal('spent')).toContainText('৳130');
   await expect(history.transactionRows).toHaveCount(3);
+});
+
+test('a number saved on another device appears on Home', async ({ phone, account }) => {
+  await phone.openApp(account);
+  await phone.getText('No transactions yet').waitFor();
+
+  await account.api.post('/payees', {
+    kind: 'recharge',
+    nickname: 'Amma',
+    target: '+8801711223344',
+    operatorOrBiller: 'grameenphone',
+  });
+
+  await expect(phone.getButton('Recharge Amma')).toBeVisible();
+});
+
+test('the next account on the phone sees no cached payment of the previous one', async ({
+  server,
+  phone,
+  page,
+  account,
+}) => {
+  const nextAccount = await server.createAccount();
+  const signIn = new SignInPages(phone);
+  await fundWallet(account, 500_00);
+  const { target } = await createRecharge(account, 'pending');
+  await phone.openApp(account);
+  await new HomePage(phone).checkPendingButton.waitFor();
+  await new SettingsPage(phone).signOut();
+
+  // Failed requests leave on screen whatever a cache still holds.
+  await page.route(/\/(transactions|history|payees)/, (route) => route.abort());
+  await signIn.signIn(nextAccount);
+  await signIn.enterReceivedCode(server, nextAccount.phone);
+  await expect(new HomePage(phone).balance).toContainText('৳0');
+  await phone.openTab('History');
+  await phone.getButton('Retry').waitFor();
+
+  await expect(page.getByText(formatPhone(target))).toHaveCount(0);
 });

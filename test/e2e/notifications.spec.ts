@@ -4,11 +4,13 @@ import {
   getTimeMinutesAgo,
   pushChanges,
 } from '@test/support/ledger/plainClient';
+import { sendInParallel } from '@test/support/responses';
 import { createRecharge, fundWallet } from '@test/support/testPayments';
 import { HomePage } from './pages/HomePage';
 import { NotificationsPage } from './pages/NotificationsPage';
 import { TransactionPage } from './pages/TransactionPage';
 import { expect, test } from './support/fixtures';
+import { scrollUntilVisible } from './support/scrollUntilVisible';
 
 const LAUNCHES_WITHOUT_PUSH = {
   'permission denied': { switches: { isNotificationsDenied: true } },
@@ -68,6 +70,18 @@ test('Mark all read clears the list and the bell', async ({ phone, account }) =>
   await expect(notifications.unreadRows).toHaveCount(0);
   await phone.goBack();
   await expect(home.bell).toHaveAccessibleName('Notifications');
+});
+
+test('scrolling loads the next page', async ({ phone, account }) => {
+  await fundWallet(account, 777_00);
+  await sendInParallel(35, () => fundWallet(account, 10_00));
+  const oldestRow = new NotificationsPage(phone).getRow('৳777 was added');
+  await phone.openApp(account);
+  await new HomePage(phone).bell.click();
+
+  await scrollUntilVisible(oldestRow);
+
+  await expect(oldestRow).toHaveCount(1);
 });
 
 test('a system notification opens its transaction', async ({ phone, page, account }) => {

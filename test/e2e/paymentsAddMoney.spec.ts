@@ -42,3 +42,26 @@ test('a declined checkout can be tried again with its amount', async ({
   await phone.getButton('Try again').click();
   await expect(addMoney.amountField).toHaveValue('500');
 });
+
+test('a checkout paid just before going offline is not reported as unpaid', async ({
+  account,
+  phone,
+  result,
+}) => {
+  const [{ reference }] = await listTransactions(account, 'topup');
+  await phone.setSwitches({ isOffline: true });
+  await account.api.post(`/dev/checkout/${reference}`, { outcome: 'success' });
+  await phone.closeSystemSheet();
+  await expect(result.getTitle('Checking your payment')).toBeVisible();
+
+  await phone.setSwitches({ isOffline: false });
+  await expect(result.getTitle('Money added')).toBeVisible();
+});
+
+test('a deletion request disables an unpaid checkout', async ({ account, phone }) => {
+  await phone.closeSystemSheet();
+  await account.api.post('/account/deletion-request', { pin: account.pin });
+
+  await expect(phone.getButton('Reopen checkout')).toBeDisabled();
+  await expect(phone.getText('you asked to delete this account')).toBeVisible();
+});

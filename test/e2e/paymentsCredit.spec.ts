@@ -65,9 +65,10 @@ test('New recharge after a credit sale starts from an empty, focused form', asyn
 }) => {
   await pushChanges(account.api, { customers: [buildCustomer({ name: 'Rahim', phone: NUMBER })] });
   await phone.openApp(account);
+  await phone.getText('Your khata').waitFor();
   await recharge.openFromHome();
   await recharge.fillForm(NUMBER, '100');
-  await phone.getText('Put it on the khata of Rahim?').click();
+  await recharge.creditSwitch.click();
   await recharge.continueButton.click();
   await expect(confirm.dialog).toContainText('৳100 goes on the khata of Rahim');
   await confirm.enterPin(account.pin);

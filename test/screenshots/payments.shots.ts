@@ -52,22 +52,26 @@ test('duplicate and unanswered', async ({
   page,
   recharge,
   confirm,
+  result,
   captureScreen,
 }) => {
+  const { target } = await createRecharge(account, 'pending');
   await phone.openApp(account);
-  await recharge.startRecharge(NUMBER, '100');
-  await createRecharge(account, 'success', { phone: NUMBER });
-  await confirm.enterPin(account.pin);
+  await recharge.startRecharge(target.replace('+880', ''), '100');
   await confirm.alert.waitFor();
+  await captureScreen('confirm-pending-warning');
+  await confirm.enterPin(account.pin);
+  await phone.getButton(phone.t('payments.confirm.duplicateConfirm')).waitFor();
   await captureScreen('confirm-duplicate');
   await dropNextRechargeResponse(page);
   await phone.getButton(phone.t('payments.confirm.duplicateConfirm')).click();
   await phone.getButton(phone.t('common.retry')).waitFor();
   await captureScreen('confirm-unanswered');
   await phone.getButton(phone.t('payments.confirm.stopAndCheck')).click();
-  await phone.getButton(phone.t('common.ok')).waitFor();
+  await phone.getButton(phone.t('payments.recovery.viewResult')).waitFor();
   await captureScreen('confirm-recovery');
-  await phone.getButton(phone.t('common.ok')).click();
+  await phone.getButton(phone.t('payments.recovery.viewResult')).click();
+  await result.newRechargeButton.click();
   await phone.setSwitches({ isOffline: true });
   await captureScreen('recharge-offline');
   await account.api.post('/account/deletion-request', { pin: account.pin });

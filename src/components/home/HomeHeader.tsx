@@ -55,8 +55,9 @@ export function HomeHeader() {
         <Button
           variant="onHeader"
           size="small"
-          icon={paymentBlock ? 'lock-closed-outline' : 'add'}
+          icon="add"
           label={t('home.addMoney')}
+          disabled={paymentBlock !== null}
           onPress={() => navigation.navigate('AddMoney')}
         />
       </HeaderPanel>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { NextStepCard } from '@/components/ui';
-import { useLatestPendingPayment } from '@/hooks/transactions/useLatestTransactions';
+import { usePendingPayments } from '@/hooks/transactions/useLatestTransactions';
 import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { getTotalCharge } from '@domain/payments/transactionRules';
@@ -10,10 +10,9 @@ export function PendingPaymentCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTaka } = useFormatters();
-  const { getTitle, getTarget, getStatusLabel } = useTransactionPresenter();
-  const { data: page } = useLatestPendingPayment();
-  const transaction = page?.items[0];
-  if (!page || !transaction) return null;
+  const { getTitle, formatTarget, getStatusLabel } = useTransactionPresenter();
+  const [transaction, ...olderTransactions] = usePendingPayments();
+  if (!transaction) return null;
 
   const isWithSupport = transaction.sentToSupportAt !== null;
   const seeAllAction = {
@@ -30,14 +29,14 @@ export function PendingPaymentCard() {
       icon={isWithSupport ? 'headset-outline' : 'time-outline'}
       status={t(isWithSupport ? 'home.pending.withSupport' : 'home.pending.status')}
       title={getTitle(transaction)}
-      detail={getTarget(transaction) ?? t('history.toWallet')}
+      detail={formatTarget(transaction)}
       amount={formatTaka(getTotalCharge(transaction))}
       action={{
         label: t('home.pending.check'),
         'aria-label': t('home.pending.checkLabel'),
         onPress: () => navigation.navigate('Result', { transactionId: transaction.id }),
       }}
-      footerActions={page.nextCursor === null ? [] : [seeAllAction]}
+      footerActions={olderTransactions.length > 0 ? [seeAllAction] : []}
     />
   );
 }

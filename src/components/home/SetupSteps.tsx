@@ -6,6 +6,7 @@ import { useToday } from '@/hooks/ledger/useToday';
 import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import { useRecentTransactions } from '@/hooks/transactions/useLatestTransactions';
 import { useAccount } from '@/hooks/useAccount';
+import { usePaymentBlock } from '@/hooks/usePaymentBlock';
 import { getSetupSteps } from './homeViewModel';
 
 const STEPS = {
@@ -14,14 +15,11 @@ const STEPS = {
   pin: { icon: 'keypad-outline', tone: 'amber', routeName: 'SetPin' },
 } as const;
 
-interface SetupStepsProps {
-  arePaymentsBlocked: boolean;
-}
-
-export function SetupSteps({ arePaymentsBlocked }: SetupStepsProps) {
+export function SetupSteps() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
+  const paymentBlock = usePaymentBlock();
   const today = useToday();
   const recentTransactions = useRecentTransactions().data?.items;
   const customerCount = useLedgerTotals().data?.customerCount;
@@ -35,7 +33,8 @@ export function SetupSteps({ arePaymentsBlocked }: SetupStepsProps) {
     account,
     recentTransactions,
     customerCount,
-    arePaymentsBlocked,
+    // Losing the connection disables a step but does not remove it.
+    arePaymentsBlocked: paymentBlock !== null && paymentBlock.reason !== 'offline',
     today,
   });
   if (steps.length === 0) return null;
@@ -51,7 +50,11 @@ export function SetupSteps({ arePaymentsBlocked }: SetupStepsProps) {
             tone={STEPS[step].tone}
             label={t(`home.setup.${step}.label`)}
             detail={t(`home.setup.${step}.detail`)}
-            onPress={() => navigation.navigate(STEPS[step].routeName)}
+            onPress={
+              step === 'wallet' && paymentBlock
+                ? undefined
+                : () => navigation.navigate(STEPS[step].routeName)
+            }
           />
         ))}
       </RowGroup>

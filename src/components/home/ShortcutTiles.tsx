@@ -1,27 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { type Appearance, KIND_APPEARANCE } from '@/components/transactions/transactionAppearance';
+import { KIND_APPEARANCE } from '@/components/transactions/transactionAppearance';
 import { Tiles } from '@/components/ui';
 import { usePaymentBlock } from '@/hooks/usePaymentBlock';
-
-/** A blocked tile still opens its screen, which explains the block. */
-const BLOCKED_APPEARANCE: Appearance = { icon: 'lock-closed-outline', tone: 'neutral' };
 
 export function ShortcutTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const blockedAppearance = usePaymentBlock() && BLOCKED_APPEARANCE;
+  const arePaymentsBlocked = usePaymentBlock() !== null;
 
   return (
     <Tiles
       tiles={[
         {
-          ...(blockedAppearance ?? KIND_APPEARANCE.recharge),
+          ...KIND_APPEARANCE.recharge,
+          disabled: arePaymentsBlocked,
           label: t('home.tiles.recharge'),
           onPress: () => navigation.navigate('Recharge'),
         },
         {
-          ...(blockedAppearance ?? KIND_APPEARANCE.bill),
+          ...KIND_APPEARANCE.bill,
+          disabled: arePaymentsBlocked,
           label: t('home.tiles.billPay'),
           onPress: () => navigation.navigate('BillPay'),
         },

@@ -12,9 +12,10 @@ import {
 } from '@/components/payments/form/paymentFields';
 import { Button, FormPhoneField, FormTextField, Text, useToast } from '@/components/ui';
 import { useBillers, useOperators } from '@/hooks/payments/useCatalog';
-import { useFormatTarget } from '@/hooks/payments/useFormatTarget';
+import { useDeferredAction } from '@/hooks/payments/useDeferredAction';
 import { usePayeeChanges } from '@/hooks/payments/usePayees';
 import { useRecipient } from '@/hooks/payments/useRecipient';
+import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useLanguage } from '@/i18n/useLanguage';
 import { MAX_NAME_LENGTH, nameSchema } from '@domain/contracts/common';
@@ -36,7 +37,7 @@ interface PayeeFormProps {
 export function PayeeForm({ draft, onDone }: PayeeFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatTarget = useFormatTarget();
+  const { formatTarget } = useTransactionPresenter();
   const { showToast } = useToast();
   const { savePayee } = usePayeeChanges();
   const { data: operators = [] } = useOperators();
@@ -62,6 +63,10 @@ export function PayeeForm({ draft, onDone }: PayeeFormProps) {
   const { control } = form;
   const targetInput = useWatch({ control, name: 'target' });
   const recipient = useRecipient(isNumber ? targetInput : '', operators, draft.operatorOrBiller);
+  // Saving earlier would store the prefix's operator for a ported number.
+  const { requestAction: requestSubmit, isDeferred } = useDeferredAction(submitForm, {
+    isReady: !recipient.isOperatorPending,
+  });
 
   async function saveValues({
     nickname,
@@ -88,7 +93,7 @@ export function PayeeForm({ draft, onDone }: PayeeFormProps) {
         autoCapitalize="words"
         autoFocus={draft.id === undefined}
         returnKeyType={draft.target ? 'done' : 'next'}
-        onSubmitEditing={draft.target ? submitForm : () => form.setFocus('target')}
+        onSubmitEditing={draft.target ? requestSubmit : () => form.setFocus('target')}
       />
       {isTargetEditable && isNumber && (
         <>
@@ -101,7 +106,7 @@ export function PayeeForm({ draft, onDone }: PayeeFormProps) {
           <OperatorField
             operators={operators}
             value={recipient.operator}
-            isRequired={recipient.phone !== null}
+            isRequired={recipient.phone !== null && !recipient.isOperatorPending}
             onChange={recipient.selectOperator}
           />
         </>
@@ -110,7 +115,7 @@ export function PayeeForm({ draft, onDone }: PayeeFormProps) {
         <BillAccountField control={control} name="target" biller={biller} returnKeyType="done" />
       )}
       <RequestErrorBanner error={requestError} />
-      <Button label={t('common.save')} busy={isPending} onPress={submitForm} />
+      <Button label={t('common.save')} busy={isPending || isDeferred} onPress={requestSubmit} />
     </>
   );
 }

@@ -8,18 +8,20 @@ interface RepeatTileProps {
   leading: ReactNode;
   name: string;
   detail: string;
+  disabled: boolean;
   onPress: () => void;
 }
 
-export function RepeatTile({ leading, name, detail, onPress }: RepeatTileProps) {
+export function RepeatTile({ leading, name, detail, disabled, onPress }: RepeatTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <Touchable
       aria-label={t('payees.rechargeLabel', { name })}
+      disabled={disabled}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, disabled && styles.disabled]}
     >
       {leading}
       <View style={styles.description}>
@@ -34,7 +36,7 @@ export function RepeatTile({ leading, name, detail, onPress }: RepeatTileProps) 
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, borders }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, borders, opacities }) => ({
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,5 +50,6 @@ const useStyles = createStyles(({ colors, spacing, radii, borders }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  disabled: { opacity: opacities.disabled },
   description: { flexShrink: 1 },
 }));

@@ -12,10 +12,11 @@ const STATUS_TONES = { pending: 'amber', unpaid: 'amber', paid: 'green' } as con
 
 interface SavedBillRowProps {
   payee: Payee;
+  disabled?: boolean;
   trailing?: ReactNode;
 }
 
-export function SavedBillRow({ payee, trailing }: SavedBillRowProps) {
+export function SavedBillRow({ payee, disabled, trailing }: SavedBillRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const payPayee = usePayPayee();
@@ -31,9 +32,9 @@ export function SavedBillRow({ payee, trailing }: SavedBillRowProps) {
       badge={
         status ? { label: t(`payees.status.${status}`), tone: STATUS_TONES[status] } : undefined
       }
-      hasChevron={!status && !trailing}
+      hasChevron={!status && !trailing && !disabled}
       trailing={trailing}
-      onPress={() => payPayee(payee)}
+      onPress={disabled ? undefined : () => payPayee(payee)}
     />
   );
 }

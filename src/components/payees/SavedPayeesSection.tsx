@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { getTransactionAppearance } from '@/components/transactions/transactionAppearance';
 import { Avatar, ChipRow, IconTile, RowGroup, SectionHeading } from '@/components/ui';
 import { useOperators } from '@/hooks/payments/useCatalog';
-import { useFormatTarget } from '@/hooks/payments/useFormatTarget';
 import { usePayees } from '@/hooks/payments/usePayees';
 import { usePayPayee, useRepeatPayment } from '@/hooks/payments/useRepeatPayment';
 import { useRecentTransactions } from '@/hooks/transactions/useLatestTransactions';
+import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
+import { usePaymentBlock } from '@/hooks/usePaymentBlock';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
 import { groupPayees, listRepeatablePayments } from './payeeViewModel';
@@ -21,8 +22,9 @@ export function SavedPayeesSection() {
   const { t } = useTranslation();
   const { formatTaka } = useFormatters();
   const language = useLanguage();
-  const formatTarget = useFormatTarget();
+  const { formatTarget } = useTransactionPresenter();
   const navigation = useNavigation();
+  const arePaymentsBlocked = usePaymentBlock() !== null;
   const payPayee = usePayPayee();
   const repeatPayment = useRepeatPayment();
   const { data: payees } = usePayees();
@@ -53,6 +55,7 @@ export function SavedPayeesSection() {
                   ? formatTaka(payee.lastPayment.amount)
                   : payee.operatorOrBillerName[language]
               }
+              disabled={arePaymentsBlocked}
               onPress={() => payPayee(payee)}
             />
           ))}
@@ -62,6 +65,7 @@ export function SavedPayeesSection() {
               leading={<IconTile round {...getTransactionAppearance(payment)} />}
               name={formatTarget(payment)}
               detail={formatTaka(payment.amount)}
+              disabled={arePaymentsBlocked}
               onPress={() => repeatPayment(payment)}
             />
           ))}
@@ -70,7 +74,7 @@ export function SavedPayeesSection() {
       {bills.length > 0 && (
         <RowGroup>
           {bills.slice(0, MAX_BILL_COUNT).map((payee) => (
-            <SavedBillRow key={payee.id} payee={payee} />
+            <SavedBillRow key={payee.id} payee={payee} disabled={arePaymentsBlocked} />
           ))}
         </RowGroup>
       )}

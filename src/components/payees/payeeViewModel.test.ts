@@ -1,12 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildTransaction } from '@test/support/buildTransaction';
 import { buildPayee } from '@test/support/paymentBuilders';
-import {
-  findPayee,
-  getSavedBillStatus,
-  groupPayees,
-  listRepeatablePayments,
-} from './payeeViewModel';
+import { getSavedBillStatus, groupPayees, listRepeatablePayments } from './payeeViewModel';
 
 const NUMBER = buildPayee();
 const BILL = buildPayee({ kind: 'bill', target: '123456', operatorOrBiller: 'link3' });
@@ -26,14 +21,6 @@ it('lists unpaid bills before paid ones', () => {
     numbers: [NUMBER],
     bills: [BILL, paidBill],
   });
-});
-
-it('finds a saved number on another operator', () => {
-  expect(findPayee([NUMBER], { ...NUMBER, operatorOrBiller: 'robi' })).toBe(NUMBER);
-});
-
-it('does not match the same identifier at another biller', () => {
-  expect(findPayee([BILL], { ...BILL, operatorOrBiller: 'btcl' })).toBeUndefined();
 });
 
 it('offers to repeat only the latest recharge of a number', () => {

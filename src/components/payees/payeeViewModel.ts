@@ -1,5 +1,6 @@
 import type { Payee } from '@domain/contracts/payees';
 import type { Transaction } from '@domain/contracts/transactions';
+import { findByTarget } from '@domain/payments/paymentTarget';
 
 export type SavedBillStatus = 'pending' | 'paid' | 'unpaid';
 
@@ -31,21 +32,8 @@ export function listRepeatablePayments(
   return transactions
     .filter(({ status, customerId }) => status === 'success' && customerId === null)
     .filter(({ kind, meterTokens }) => kind === 'recharge' || meterTokens.length > 0)
-    .filter((payment) => !findPayee(payees, payment))
+    .filter((payment) => !findByTarget(payees, payment))
     .filter(
       (payment, _, payments) => payments.find(({ target }) => target === payment.target) === payment
     );
-}
-
-/** A number is the same payee on any operator. A bill identifier is unique only per biller. */
-export function findPayee(
-  payees: readonly Payee[],
-  { kind, target, operatorOrBiller }: Pick<Transaction, 'kind' | 'target' | 'operatorOrBiller'>
-): Payee | undefined {
-  return payees.find(
-    (payee) =>
-      payee.kind === kind &&
-      payee.target === target &&
-      (kind === 'recharge' || payee.operatorOrBiller === operatorOrBiller)
-  );
 }

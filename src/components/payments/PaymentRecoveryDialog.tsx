@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui';
 import { useAbandonedPaymentResolution } from '@/hooks/payments/useAbandonedPayment';
-import { useFormatTarget } from '@/hooks/payments/useFormatTarget';
 import { useOpenResult } from '@/hooks/payments/useOpenResult';
+import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Transaction } from '@domain/contracts/transactions';
 
-function getVerdict(transaction: Transaction | null) {
+function getOutcomeName(transaction: Transaction | null) {
   if (!transaction) return 'voided';
   return transaction.status === 'refunded' ? 'refunded' : 'received';
 }
@@ -15,34 +15,30 @@ function getVerdict(transaction: Transaction | null) {
 export function PaymentRecoveryDialog() {
   const { t } = useTranslation();
   const { formatTaka } = useFormatters();
-  const formatTarget = useFormatTarget();
+  const { formatTarget } = useTransactionPresenter();
   const openResult = useOpenResult();
   const resolution = useAbandonedPaymentResolution();
   if (!resolution) return null;
 
   const { payment, transaction, acknowledgeResolution } = resolution;
-  const verdict = getVerdict(transaction);
+  const outcomeName = getOutcomeName(transaction);
 
-  function showResult(transactionId: string) {
+  // Any dismissal opens Result, so that the filled form of a completed payment cannot be sent again.
+  function closeDialog() {
     acknowledgeResolution();
-    openResult(transactionId);
+    if (transaction) openResult(transaction.id);
   }
 
   return (
     <Dialog
       visible
-      title={t(`payments.recovery.${verdict}Title`)}
-      message={t(`payments.recovery.${verdict}Message`, {
+      title={t(`payments.recovery.${outcomeName}Title`)}
+      message={t(`payments.recovery.${outcomeName}Message`, {
         amount: formatTaka(payment.amount),
         target: formatTarget(payment),
       })}
-      cancelLabel={t('common.ok')}
-      confirm={
-        transaction
-          ? { label: t('payments.recovery.viewResult'), onPress: () => showResult(transaction.id) }
-          : undefined
-      }
-      onClose={acknowledgeResolution}
+      cancelLabel={t(transaction ? 'payments.recovery.viewResult' : 'common.ok')}
+      onClose={closeDialog}
     />
   );
 }

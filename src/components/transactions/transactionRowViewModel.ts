@@ -40,7 +40,7 @@ export function buildTransactionRow(
   const presenter = createTransactionPresenter(language);
   const { kind, status, customerId } = transaction;
   const walletChange = getWalletChange(transaction);
-  const target = presenter.getTarget(transaction) ?? t('history.toWallet');
+  const target = presenter.formatTarget(transaction);
   // A shop's list is mostly recharges, and only the number tells them apart.
   const isRecharge = kind === 'recharge';
   // A badge takes the time's place under the amount.

@@ -19,5 +19,5 @@ export function useDeferredAction(
     runAction();
   }, [isRequested, isReady]);
 
-  return { requestAction: () => setIsRequested(true), isWaiting: isRequested && !isReady };
+  return { requestAction: () => setIsRequested(true), isDeferred: isRequested && !isReady };
 }

@@ -1,7 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createPayee, deletePayee, fetchPayees, updatePayee } from '@/api/payees';
 import { WALLET_QUERY_KEY } from '@/api/queryKeys';
-import { type Payee, payeeListSchema, type SavePayeeRequest } from '@domain/contracts/payees';
+import { refreshQueries } from '@/api/refreshQueries';
+import { payeeListSchema, type SavePayeeRequest } from '@domain/contracts/payees';
 import { useOfflinePersister } from '../useOfflinePersister';
 
 const PAYEES_QUERY_KEY = [...WALLET_QUERY_KEY, 'payees'];
@@ -16,25 +17,17 @@ export function usePayees() {
 
 export function usePayeeChanges() {
   const queryClient = useQueryClient();
-
-  // The cached list changes at once; the refetch restores the server's order.
-  function replaceCachedPayee(payeeId: string, replacements: Payee[]) {
-    queryClient.setQueryData<Payee[]>(PAYEES_QUERY_KEY, (payees = []) =>
-      payees.some(({ id }) => id === payeeId)
-        ? payees.flatMap((payee) => (payee.id === payeeId ? replacements : payee))
-        : [...payees, ...replacements]
-    );
-    void queryClient.invalidateQueries({ queryKey: PAYEES_QUERY_KEY });
-  }
+  // A response written to the cache could outlive a sign-out and reach the next account.
+  const refreshPayees = () => refreshQueries(queryClient, PAYEES_QUERY_KEY);
 
   return {
     async savePayee(request: SavePayeeRequest, payeeId?: string) {
-      const payee = await (payeeId ? updatePayee(payeeId, request) : createPayee(request));
-      replaceCachedPayee(payee.id, [payee]);
+      await (payeeId ? updatePayee(payeeId, request) : createPayee(request));
+      await refreshPayees();
     },
     async removePayee(payeeId: string) {
       await deletePayee(payeeId);
-      replaceCachedPayee(payeeId, []);
+      await refreshPayees();
     },
   };
 }

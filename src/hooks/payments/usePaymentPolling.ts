@@ -11,14 +11,17 @@ import { useIsOnline } from '../useIsOnline';
 const FAST_POLL_COUNT = 30;
 const SLOW_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
-/** Prompts provider queries for an unsettled payment while its screen is in view. */
-export function usePaymentPolling(transactionId: string, isUnsettled: boolean): void {
+/**
+ * Prompts provider queries for an unsettled payment while its screen is in view. Unless
+ * `isStatusVerified`, the payment may have settled without this phone knowing.
+ */
+export function usePaymentPolling(transactionId: string, isUnsettled: boolean) {
   const storePayment = useStorePayment();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isLocked = useIsLocked();
 
-  useQuery({
+  const { isSuccess } = useQuery({
     queryKey: ['paymentPolling', transactionId],
     async queryFn() {
       const response = await refreshPayment(transactionId);
@@ -32,4 +35,5 @@ export function usePaymentPolling(transactionId: string, isUnsettled: boolean): 
     refetchInterval: ({ state }) =>
       state.dataUpdateCount < FAST_POLL_COUNT ? REFRESH_THROTTLE_MS : SLOW_POLL_INTERVAL_MS,
   });
+  return { isStatusVerified: isOnline && isSuccess };
 }

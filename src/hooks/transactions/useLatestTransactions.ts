@@ -5,6 +5,7 @@ import { type HistoryFilter, transactionPageSchema } from '@domain/contracts/his
 import { useOfflinePersister } from '../useOfflinePersister';
 
 const RECENT_TRANSACTION_COUNT = 5;
+const MAX_PENDING_PAYMENT_COUNT = 100;
 
 function useLatestTransactions(filter: HistoryFilter, limit: number) {
   return useQuery({
@@ -16,5 +17,8 @@ function useLatestTransactions(filter: HistoryFilter, limit: number) {
 
 export const useRecentTransactions = () => useLatestTransactions({}, RECENT_TRANSACTION_COUNT);
 
-/** The page has a `nextCursor` if more than one payment is pending. */
-export const useLatestPendingPayment = () => useLatestTransactions({ status: ['pending'] }, 1);
+/** Newest first. */
+export function usePendingPayments() {
+  const { data } = useLatestTransactions({ status: ['pending'] }, MAX_PENDING_PAYMENT_COUNT);
+  return data?.items ?? [];
+}

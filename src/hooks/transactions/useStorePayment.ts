@@ -5,6 +5,7 @@ import { refreshQueries } from '@/api/refreshQueries';
 import type { Transaction } from '@domain/contracts/transactions';
 import type { Poisha } from '@domain/money';
 import { useAccountCache } from '../useAccountCache';
+import { useAppRuntime } from '../useAppRuntime';
 
 interface PaymentUpdate {
   transaction: Transaction;
@@ -14,7 +15,8 @@ interface PaymentUpdate {
 /** Applies a payment call's reply to the cache, without waiting for the long poll. */
 export function useStorePayment() {
   const queryClient = useQueryClient();
-  const { setWalletBalance } = useAccountCache();
+  const { store } = useAppRuntime();
+  const { setWalletBalance, refreshAccount } = useAccountCache();
 
   return useCallback(
     ({ transaction, walletBalance }: PaymentUpdate) => {
@@ -24,11 +26,16 @@ export function useStorePayment() {
       if (previous && previous.timeline.length > transaction.timeline.length) return;
 
       queryClient.setQueryData(queryKey, transaction);
-      if (walletBalance !== undefined) setWalletBalance(walletBalance);
+      const cachedBalance = store.getState().session.account?.walletBalance;
+      if (walletBalance !== undefined && walletBalance !== cachedBalance) {
+        setWalletBalance(walletBalance);
+        // The response may predate another transaction that the long poll has already reported.
+        void refreshAccount();
+      }
       if (previous?.status === transaction.status) return;
       void refreshQueries(queryClient, WALLET_QUERY_KEY);
       void refreshQueries(queryClient, NOTIFICATIONS_QUERY_KEY);
     },
-    [queryClient, setWalletBalance]
+    [queryClient, store, setWalletBalance, refreshAccount]
   );
 }

@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import {
   getTransactionQueryKey,
   HISTORY_FEED_QUERY_KEY,
@@ -12,8 +13,7 @@ import {
 import { fetchTransaction } from '@/api/transactions';
 import type { HistoryPage, TransactionPage } from '@domain/contracts/history';
 
-/** The newest version of the transaction that any loaded list holds. */
-function findListedTransaction(queryClient: QueryClient, transactionId: string) {
+function findListedVersions(queryClient: QueryClient, transactionId: string) {
   const listTransactions = queryClient
     .getQueriesData<TransactionPage>({ queryKey: TRANSACTION_LIST_QUERY_KEY })
     .flatMap(([, page]) => page?.items ?? []);
@@ -23,18 +23,22 @@ function findListedTransaction(queryClient: QueryClient, transactionId: string) 
     .flatMap((page) => page.items)
     .flatMap((item) => (item.itemType === 'transaction' ? [item.transaction] : []));
 
-  return [...listTransactions, ...feedTransactions]
-    .filter(({ id }) => id === transactionId)
-    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt))[0];
+  return [...listTransactions, ...feedTransactions].filter(({ id }) => id === transactionId);
 }
 
-/** Starts from a list's copy, so a row opens at once and offline. */
+/** The newest version among its own query and the loaded lists, so a row also opens offline. */
 export function useTransaction(transactionId: string) {
   const queryClient = useQueryClient();
-  return useQuery({
+  const listedVersions = useMemo(
+    () => findListedVersions(queryClient, transactionId),
+    [queryClient, transactionId]
+  );
+  const { data, error, refetch } = useQuery({
     queryKey: getTransactionQueryKey(transactionId),
     queryFn: ({ signal }) => fetchTransaction(transactionId, signal),
-    initialData: () => findListedTransaction(queryClient, transactionId),
-    initialDataUpdatedAt: 0,
   });
+  const [transaction] = [data, ...listedVersions]
+    .filter((version) => version !== undefined)
+    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt));
+  return { transaction, error, refetch };
 }

@@ -101,6 +101,7 @@ export const payments: typeof english = {
     setPin: 'দ্রুত পেমেন্টের জন্য পিন সেট করুন',
     shortfall: 'আপনার আছে {{balance}}, আরও {{shortfall}} লাগবে।',
     addShortfall: '{{amount}} যোগ করুন',
+    pendingWarning: 'এই নম্বরে আগের {{amount}} এখনো প্রক্রিয়াধীন। এটি হবে আরেকটি পেমেন্ট।',
     duplicateTitle: 'আবার পেমেন্ট করবেন?',
     duplicateMessage: '{{target}} নম্বরে {{time}}-এ {{amount}} পাঠিয়েছেন।',
     duplicateConfirm: 'হ্যাঁ, আবার পাঠান',
@@ -138,6 +139,8 @@ export const payments: typeof english = {
       bill: { success: 'পেমেন্ট সফল', pending: 'পেমেন্ট প্রক্রিয়াধীন', failed: 'পেমেন্ট ব্যর্থ' },
       topup: { success: 'টাকা যোগ হয়েছে', pending: 'টাকা যোগ প্রক্রিয়াধীন', failed: 'টাকা যোগ হয়নি' },
     },
+    unverifiedTitle: 'পেমেন্ট যাচাই করা হচ্ছে',
+    unverifiedMessage: 'টাকা দিয়ে থাকলে আবার দেবেন না। নিশ্চিত হলেই তা যোগ হবে।',
     unpaidTitle: 'পেমেন্ট শেষ হয়নি',
     unpaidMessage: 'এই টাকা আমরা এখনো পাইনি। দিয়ে থাকলে তা নিজে থেকেই এখানে দেখাবে।',
     pendingMessage:

@@ -99,6 +99,8 @@ export const payments = {
     setPin: 'Set a PIN to pay faster',
     shortfall: 'You have {{balance}} and need {{shortfall}} more.',
     addShortfall: 'Add {{amount}}',
+    pendingWarning:
+      'Your earlier {{amount}} to this number is still pending. This is a second payment.',
     duplicateTitle: 'Pay this again?',
     duplicateMessage: 'You already sent {{amount}} to {{target}} at {{time}}.',
     duplicateConfirm: 'Yes, pay again',
@@ -141,6 +143,8 @@ export const payments = {
       bill: { success: 'Payment successful', pending: 'Payment pending', failed: 'Payment failed' },
       topup: { success: 'Money added', pending: 'Add Money pending', failed: 'Money not added' },
     },
+    unverifiedTitle: 'Checking your payment',
+    unverifiedMessage: 'If you paid, do not pay again. The money is added once it is confirmed.',
     unpaidTitle: 'Checkout not finished',
     unpaidMessage:
       'We have not received this payment. If you did pay, it will show here by itself.',

@@ -27,7 +27,8 @@ export const receipts = {
     topup: 'Payment reference',
   },
   notices: {
-    initiated: 'The checkout has not been paid. No money has been added.',
+    initiated:
+      'This payment has not been received. If it was paid, the money is added as soon as the provider confirms it.',
     pending:
       'This payment is not confirmed yet. Please do not pay again: if it fails, the money returns to the wallet.',
     topupPending: 'This payment is not confirmed yet. The money is added as soon as it is.',

@@ -16,9 +16,9 @@ import { buildReceipt } from '@/services/transactions/receipt';
 export function TransactionDetailScreen({ route }: StackScreenProps<'TransactionDetail'>) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { getTitle, getTarget } = useTransactionPresenter();
+  const { getTitle, formatTarget } = useTransactionPresenter();
   const getErrorMessage = useErrorMessage();
-  const { data: transaction, error, refetch } = useTransaction(route.params.transactionId);
+  const { transaction, error, refetch } = useTransaction(route.params.transactionId);
 
   if (!transaction) {
     return (
@@ -37,12 +37,7 @@ export function TransactionDetailScreen({ route }: StackScreenProps<'Transaction
 
   return (
     <ScrollScreen
-      header={
-        <PushedHeader
-          title={getTitle(transaction)}
-          subtitle={getTarget(transaction) ?? t('history.toWallet')}
-        />
-      }
+      header={<PushedHeader title={getTitle(transaction)} subtitle={formatTarget(transaction)} />}
       footer={<TransactionActions transaction={transaction} />}
       offlineMessage={t('history.offline')}
       onRefresh={() => refetch()}

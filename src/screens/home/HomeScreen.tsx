@@ -6,7 +6,8 @@ import { RecentTransactions } from '@/components/home/RecentTransactions';
 import { SetupSteps } from '@/components/home/SetupSteps';
 import { ShortcutTiles } from '@/components/home/ShortcutTiles';
 import { SavedPayeesSection } from '@/components/payees/SavedPayeesSection';
-import { Banner, ScrollScreen } from '@/components/ui';
+import { PaymentBlockBanner } from '@/components/payments/PaymentBlockBanner';
+import { ScrollScreen } from '@/components/ui';
 import { useRefreshAll } from '@/hooks/changes/useRefreshAll';
 import { usePaymentBlock } from '@/hooks/usePaymentBlock';
 
@@ -16,16 +17,14 @@ export function HomeScreen() {
   const refreshAll = useRefreshAll();
   const paymentBlock = usePaymentBlock();
   // The offline banner already explains that block.
-  const hasLastingBlock = paymentBlock !== null && paymentBlock.reason !== 'offline';
+  const needsBlockBanner = paymentBlock !== null && paymentBlock.reason !== 'offline';
 
   return (
     <ScrollScreen header={<HomeHeader />} offlineMessage={t('home.offline')} onRefresh={refreshAll}>
-      {hasLastingBlock && (
-        <Banner tone="red" icon="lock-closed-outline" message={paymentBlock.message} />
-      )}
+      {needsBlockBanner && <PaymentBlockBanner block={paymentBlock} />}
       <ShortcutTiles />
       <PendingPaymentCard />
-      <SetupSteps arePaymentsBlocked={hasLastingBlock} />
+      <SetupSteps />
       <KhataSummary />
       <SavedPayeesSection />
       <RecentTransactions />

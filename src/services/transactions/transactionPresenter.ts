@@ -25,14 +25,27 @@ export function createTransactionPresenter(language: Language) {
   }
 
   /** A bill identifier keeps its Latin digits, as printed on the bill. */
-  function getTarget({ kind, target }: Transaction): string | null {
-    if (kind === 'topup') return null;
+  function formatTarget({ kind, target }: Pick<Transaction, 'kind' | 'target'>): string {
+    if (kind === 'topup') return t('history.toWallet');
     return kind === 'recharge' ? formatPhone(target) : target;
+  }
+
+  /** Null for a top-up, which has no number or account. */
+  function getTarget(transaction: Transaction): string | null {
+    return transaction.kind === 'topup' ? null : formatTarget(transaction);
   }
 
   function getFailureReason({ failureReason }: Transaction): string | null {
     return failureReason && t(`history.failureReasons.${failureReason}`);
   }
 
-  return { getKindLabel, getStatusLabel, getProviderName, getTitle, getTarget, getFailureReason };
+  return {
+    getKindLabel,
+    getStatusLabel,
+    getProviderName,
+    getTitle,
+    formatTarget,
+    getTarget,
+    getFailureReason,
+  };
 }

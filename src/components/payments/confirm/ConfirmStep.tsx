@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
-import { useFormatTarget } from '@/hooks/payments/useFormatTarget';
 import { useNewPaymentBlock } from '@/hooks/payments/useNewPaymentBlock';
 import type { PaymentConfirmation } from '@/hooks/payments/usePaymentConfirmation';
+import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/i18n/useFormatters';
 import { type ConfirmationState, getShortfall } from '@/services/payments/confirmationState';
 import { getTotalCharge } from '@domain/payments/transactionRules';
 import { PaymentBlockBanner } from '../PaymentBlockBanner';
 import { CredentialEntry } from './CredentialEntry';
+import { PendingPaymentWarning } from './PendingPaymentWarning';
 
 interface ConfirmStepProps extends ConfirmationState {
   confirmation: PaymentConfirmation;
@@ -19,7 +20,7 @@ interface ConfirmStepProps extends ConfirmationState {
 export function ConfirmStep({ order, step, confirmation }: ConfirmStepProps) {
   const { t } = useTranslation();
   const { formatTaka, formatTime } = useFormatters();
-  const formatTarget = useFormatTarget();
+  const { formatTarget } = useTransactionPresenter();
   const getErrorMessage = useErrorMessage();
   const navigation = useNavigation();
   const block = useNewPaymentBlock();
@@ -110,6 +111,7 @@ export function ConfirmStep({ order, step, confirmation }: ConfirmStepProps) {
 
   return (
     <>
+      <PendingPaymentWarning order={order} />
       {step.name === 'termsChanged' && (
         <Banner tone="amber" message={getErrorMessage(step.error)} />
       )}

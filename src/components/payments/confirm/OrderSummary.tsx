@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailRow, FittedText, Text } from '@/components/ui';
-import { useFormatTarget } from '@/hooks/payments/useFormatTarget';
+import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { PaymentOrder } from '@/services/payments/paymentOrder';
@@ -18,7 +18,7 @@ export function OrderSummary({ order, balanceBefore }: OrderSummaryProps) {
   const { t } = useTranslation();
   const { formatTaka, formatMonth } = useFormatters();
   const language = useLanguage();
-  const formatTarget = useFormatTarget();
+  const { formatTarget } = useTransactionPresenter();
   const styles = useStyles();
   const { kind, amount, fee, billMonth, creditSale } = order;
   const totalCharge = getTotalCharge(order);

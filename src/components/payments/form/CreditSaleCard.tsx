@@ -15,6 +15,7 @@ import {
 import { useCustomer } from '@/hooks/ledger/useCustomerQueries';
 import { useFormatBalance } from '@/hooks/ledger/useFormatBalance';
 import { useLedgerQuery } from '@/hooks/ledger/useLedgerQuery';
+import { useDeferredAction } from '@/hooks/payments/useDeferredAction';
 import { createStyles } from '@/theme/createStyles';
 import { MAX_SERVICE_CHARGE } from '@domain/payments/limits';
 import type { CreditSaleInput } from './paymentFields';
@@ -35,7 +36,7 @@ export function CreditSaleCard({ suggestedCustomerId, recipient }: CreditSaleCar
   const customer = useWatch({ control, name: 'customer' });
   const customerBalance = useCustomer(customer?.id ?? null).data?.balance;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { data: suggestedCustomer } = useLedgerQuery(
+  const { data: suggestedCustomer, isPending: isSuggestionPending } = useLedgerQuery(
     ['creditSaleSuggestion', suggestedCustomerId, recipient.phone],
     async (ledger) => {
       if (suggestedCustomerId) return ledger.findCustomer(suggestedCustomerId);
@@ -47,15 +48,14 @@ export function CreditSaleCard({ suggestedCustomerId, recipient }: CreditSaleCar
     setValue('customer', { id, name });
   }
 
-  function toggleCreditSale(isEnabled: boolean) {
-    if (!isEnabled) {
-      resetField('serviceCharge');
-      setValue('customer', null);
-    } else if (suggestedCustomer) {
-      selectCustomer(suggestedCustomer);
-    } else {
-      setIsPickerOpen(true);
-    }
+  const { requestAction: enableCreditSale } = useDeferredAction(
+    () => (suggestedCustomer ? selectCustomer(suggestedCustomer) : setIsPickerOpen(true)),
+    { isReady: !isSuggestionPending }
+  );
+
+  function disableCreditSale() {
+    resetField('serviceCharge');
+    setValue('customer', null);
   }
 
   const disabledHint = suggestedCustomer
@@ -69,7 +69,7 @@ export function CreditSaleCard({ suggestedCustomerId, recipient }: CreditSaleCar
           label={t('payments.credit.toggle')}
           hint={customer ? t('payments.credit.enabledHint') : disabledHint}
           value={customer !== null}
-          onChange={toggleCreditSale}
+          onChange={customer ? disableCreditSale : enableCreditSale}
         />
       </View>
       {customer && (

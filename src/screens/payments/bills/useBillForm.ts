@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { findPayee } from '@/components/payees/payeeViewModel';
 import {
   NO_CREDIT_SALE,
   toAmountFieldText,
@@ -16,6 +15,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { BillPrefill } from '@/navigation/params/payments';
 import type { Biller } from '@domain/contracts/paymentCatalog';
 import { parseBillAccount } from '@domain/payments/billAccount';
+import { findByTarget } from '@domain/payments/paymentTarget';
 import { canSkipForm, createBillSchema, getDefaultBillMonth } from './billViewModel';
 
 /** Submitting fetches the bill if the biller has one to fetch, and otherwise opens Confirm. */
@@ -36,7 +36,7 @@ export function useBillForm(biller: Biller, prefill: BillPrefill) {
   const account = parseBillAccount(accountInput, biller);
   const billMonth = month || undefined;
   const payee = account
-    ? findPayee(payees, { kind: 'bill', target: account, operatorOrBiller: biller.code })
+    ? findByTarget(payees, { kind: 'bill', target: account, operatorOrBiller: biller.code })
     : undefined;
   const lookup = useBillLookup(
     biller.fetchSupported && account ? { biller: biller.code, account, month: billMonth } : null

@@ -64,7 +64,7 @@ export function RechargeForm({ operators, prefill }: RechargeFormProps) {
       creditSale: toCreditSale(values),
     });
   });
-  const { requestAction: requestSubmit, isWaiting } = useDeferredAction(submitForm, {
+  const { requestAction: requestSubmit, isDeferred } = useDeferredAction(submitForm, {
     isReady: !recipient.isOperatorPending,
     isRequestedOnMount: prefill.openConfirm,
   });
@@ -73,7 +73,7 @@ export function RechargeForm({ operators, prefill }: RechargeFormProps) {
     <FormProvider {...form}>
       <PaymentScreen
         title={t('payments.recharge.title')}
-        submitAction={{ label: t('common.continue'), busy: isWaiting, onPress: requestSubmit }}
+        submitAction={{ label: t('common.continue'), busy: isDeferred, onPress: requestSubmit }}
       >
         <Card>
           <RecipientField recipient={recipient} autoFocus={!prefill.phone} />

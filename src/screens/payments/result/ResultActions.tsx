@@ -6,10 +6,12 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PaymentBlockBanner } from '@/components/payments/PaymentBlockBanner';
 import { Button, useToast } from '@/components/ui';
 import { useShareReceipt } from '@/hooks/documents/useShareReceipt';
 import { useTopup } from '@/hooks/payments/useTopup';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { usePaymentBlock } from '@/hooks/usePaymentBlock';
 import { getRepeatRoute, isPaymentFormRoute } from '@/navigation/paymentRoutes';
 import type { RootNavigation } from '@/navigation/types';
 import { createStyles } from '@/theme/createStyles';
@@ -18,6 +20,7 @@ import { listResultActions, type ResultAction } from './resultViewModel';
 
 interface ResultActionsProps {
   transaction: Transaction;
+  isStatusVerified: boolean;
   checkoutUrl: string | undefined;
 }
 
@@ -29,7 +32,7 @@ function useIsAbovePaymentForm(): boolean {
   });
 }
 
-export function ResultActions({ transaction, checkoutUrl }: ResultActionsProps) {
+export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: ResultActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
@@ -38,6 +41,13 @@ export function ResultActions({ transaction, checkoutUrl }: ResultActionsProps) 
   const shareReceipt = useShareReceipt();
   const { openCheckout } = useTopup();
   const isAbovePaymentForm = useIsAbovePaymentForm();
+  const paymentBlock = usePaymentBlock();
+  const actions = listResultActions(
+    { ...transaction, isStatusVerified },
+    checkoutUrl !== undefined
+  );
+  // The other actions open a form, which enforces the block itself.
+  const checkoutBlock = actions.includes('reopenCheckout') ? paymentBlock : null;
 
   function reopenForm() {
     const { name, params } = getRepeatRoute(transaction);
@@ -62,13 +72,14 @@ export function ResultActions({ transaction, checkoutUrl }: ResultActionsProps) 
 
   return (
     <>
+      {checkoutBlock && <PaymentBlockBanner block={checkoutBlock} />}
       <View style={styles.row}>
-        {listResultActions(transaction, checkoutUrl !== undefined).map((name) => (
+        {actions.map((name) => (
           <Button
             key={name}
-
             variant="outline"
             label={t(`payments.result.${name}`)}
+            disabled={checkoutBlock !== null}
             onPress={pressHandlers[name]}
             style={styles.action}
           />

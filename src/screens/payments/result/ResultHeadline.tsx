@@ -11,14 +11,15 @@ import { describeResult } from './resultViewModel';
 
 interface ResultHeadlineProps {
   transaction: Transaction;
+  isStatusVerified: boolean;
 }
 
-export function ResultHeadline({ transaction }: ResultHeadlineProps) {
+export function ResultHeadline({ transaction, isStatusVerified }: ResultHeadlineProps) {
   const { t } = useTranslation();
   const { formatTaka } = useFormatters();
   const styles = useStyles();
   const { getTarget, getProviderName, getFailureReason } = useTransactionPresenter();
-  const { outcome, titleKey, messageKey } = describeResult(transaction);
+  const { outcome, titleKey, messageKey } = describeResult({ ...transaction, isStatusVerified });
   const title = t(titleKey);
   const amount = formatTaka(transaction.amount);
   const recipient = [getTarget(transaction), getProviderName(transaction)]

@@ -18,9 +18,9 @@ export function ResultScreen({ navigation, route }: StackScreenProps<'Result'>) 
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { transactionId, checkoutUrl } = route.params;
-  const { data: transaction, error, refetch } = useTransaction(transactionId);
+  const { transaction, error, refetch } = useTransaction(transactionId);
   const isWaiting = transaction !== undefined && isUnsettled(transaction.status);
-  usePaymentPolling(transactionId, isWaiting);
+  const { isStatusVerified } = usePaymentPolling(transactionId, isWaiting);
 
   if (!transaction) {
     return (
@@ -34,9 +34,15 @@ export function ResultScreen({ navigation, route }: StackScreenProps<'Result'>) 
     <ScrollScreen
       contentStyle={styles.content}
       offlineMessage={isWaiting ? t('payments.result.offline') : null}
-      footer={<ResultActions transaction={transaction} checkoutUrl={checkoutUrl} />}
+      footer={
+        <ResultActions
+          transaction={transaction}
+          isStatusVerified={isStatusVerified}
+          checkoutUrl={checkoutUrl}
+        />
+      }
     >
-      <ResultHeadline transaction={transaction} />
+      <ResultHeadline transaction={transaction} isStatusVerified={isStatusVerified} />
       <MeterTokens tokens={transaction.meterTokens} />
       <CreditSaleNotice transaction={transaction} />
       <ResultDetails transaction={transaction} />

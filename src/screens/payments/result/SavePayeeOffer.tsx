@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PayeeDraft } from '@/components/payees/PayeeForm';
 import { PayeeSheet } from '@/components/payees/PayeeSheet';
-import { findPayee } from '@/components/payees/payeeViewModel';
 import { Card, IconTile, ListRow } from '@/components/ui';
 import { usePayees } from '@/hooks/payments/usePayees';
 import type { Transaction } from '@domain/contracts/transactions';
+import { findByTarget } from '@domain/payments/paymentTarget';
 
 interface SavePayeeOfferProps {
   transaction: Transaction;
@@ -21,7 +21,7 @@ export function SavePayeeOffer({ transaction }: SavePayeeOfferProps) {
 
   return (
     <>
-      {!findPayee(payees, transaction) && (
+      {!findByTarget(payees, transaction) && (
         <Card flush>
           <ListRow
             leading={<IconTile icon="star-outline" tone="amber" />}

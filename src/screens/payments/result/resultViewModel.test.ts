@@ -1,12 +1,13 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { describeResult, listResultActions } from './resultViewModel';
 
-const SUPPORT_CASE = { kind: 'recharge', sentToSupportAt: '2026-08-02T00:00:00Z' } as const;
+const RECHARGE = { kind: 'recharge', sentToSupportAt: null, isStatusVerified: true } as const;
+const SUPPORT_CASE = { ...RECHARGE, sentToSupportAt: '2026-08-02T00:00:00Z' } as const;
 
-it('shows a refunded payment as failed, with its money back', () => {
-  expect(describeResult({ kind: 'bill', status: 'refunded', sentToSupportAt: null })).toEqual({
+it('shows a refunded payment as failed, with its refund', () => {
+  expect(describeResult({ ...RECHARGE, status: 'refunded' })).toEqual({
     outcome: 'failed',
-    titleKey: 'payments.result.titles.bill.failed',
+    titleKey: 'payments.result.titles.recharge.failed',
     messageKey: 'payments.result.refundedMessage',
   });
 });
@@ -29,5 +30,22 @@ it.each([
   ['bill', 'pending', ['shareReceipt']],
   ['topup', 'initiated', ['reopenCheckout']],
 ] as const)('offers a %s with the status %s the actions %j', (kind, status, expectedActions) => {
-  expect(listResultActions({ kind, status, sentToSupportAt: null }, true)).toEqual(expectedActions);
+  expect(listResultActions({ ...RECHARGE, kind, status }, true)).toEqual(expectedActions);
+});
+
+describe('a checkout whose status is not verified', () => {
+  const topup = {
+    ...RECHARGE,
+    kind: 'topup',
+    status: 'initiated',
+    isStatusVerified: false,
+  } as const;
+
+  it('is not reported as unpaid', () => {
+    expect(describeResult(topup).titleKey).toBe('payments.result.unverifiedTitle');
+  });
+
+  it.each([true, false])('offers no second payment with hasCheckoutUrl %s', (hasCheckoutUrl) => {
+    expect(listResultActions(topup, hasCheckoutUrl)).toEqual([]);
+  });
 });

@@ -4,7 +4,9 @@ import type { Transaction, TransactionStatus } from '@domain/contracts/transacti
 export type ResultOutcome = 'success' | 'pending' | 'failed';
 export type ResultAction = 'shareReceipt' | 'newRecharge' | 'tryAgain' | 'reopenCheckout';
 
-type ResultSource = Pick<Transaction, 'kind' | 'status' | 'sentToSupportAt'>;
+interface ResultSource extends Pick<Transaction, 'kind' | 'status' | 'sentToSupportAt'> {
+  isStatusVerified: boolean;
+}
 
 const OUTCOMES: Record<TransactionStatus, ResultOutcome> = {
   initiated: 'pending',
@@ -23,8 +25,17 @@ const MESSAGE_KEYS = {
 } as const satisfies Record<TransactionStatus, TranslationKey | null>;
 
 /** Only a top-up whose checkout is unpaid is ever seen as `initiated`. */
-export function describeResult({ kind, status, sentToSupportAt }: ResultSource) {
+export function describeResult({ kind, status, sentToSupportAt, isStatusVerified }: ResultSource) {
   const outcome = OUTCOMES[status];
+  // The cached status predates the checkout, so it does not show that nothing was paid.
+  if (status === 'initiated' && !isStatusVerified) {
+    return {
+      outcome,
+      titleKey: 'payments.result.unverifiedTitle',
+      messageKey: 'payments.result.unverifiedMessage',
+    } as const;
+  }
+
   const awaitsSupport = sentToSupportAt !== null && outcome === 'pending';
   return {
     outcome,
@@ -38,9 +49,10 @@ export function describeResult({ kind, status, sentToSupportAt }: ResultSource) 
 
 /** The buttons above Done. */
 export function listResultActions(
-  { kind, status }: ResultSource,
+  { kind, status, isStatusVerified }: ResultSource,
   hasCheckoutUrl: boolean
 ): ResultAction[] {
+  if (status === 'initiated' && !isStatusVerified) return [];
   if (status === 'initiated') return [hasCheckoutUrl ? 'reopenCheckout' : 'tryAgain'];
   if (OUTCOMES[status] === 'failed') return ['shareReceipt', 'tryAgain'];
   return kind === 'recharge' ? ['shareReceipt', 'newRecharge'] : ['shareReceipt'];

@@ -1,0 +1,163 @@
+import { fetchWalletBalance, fundWallet, sendRecharge } from '@test/support/testPayments';
+import {
+  dropNextRechargeRequest,
+  dropNextRechargeResponse,
+  expect,
+  listTransactions,
+  test,
+} from './support/paymentFixtures';
+
+const NUMBER = '01712345678';
+
+test.beforeEach(({ account }) => fundWallet(account, 500_00));
+
+test('P1: Retry after a lost reply pays once', async ({
+  account,
+  phone,
+  page,
+  recharge,
+  confirm,
+  result,
+}) => {
+  await phone.openApp(account);
+  await dropNextRechargeResponse(page);
+  await recharge.startRecharge(NUMBER, '100');
+  await confirm.enterPin(account.pin);
+  await phone.getButton('Retry').click();
+
+  await expect(result.getTitle('Recharge successful')).toBeVisible();
+  await expect(result.balance).toContainText('৳400');
+  expect(await listTransactions(account, 'recharge')).toHaveLength(1);
+});
+
+test('P2: a payment cut off at Confirm is not sent on reconnect', async ({
+  account,
+  phone,
+  page,
+  recharge,
+  confirm,
+}) => {
+  await phone.openApp(account);
+  await page.route(
+    '**/recharges',
+    async (route) => {
+      await phone.setSwitches({ isOffline: true });
+      await route.abort();
+    },
+    { times: 1 }
+  );
+  await recharge.startRecharge(NUMBER, '100');
+  await confirm.enterPin(account.pin);
+  await expect(confirm.alert).toContainText('No answer yet');
+  await phone.getButton('Stop and check').click();
+  await expect(recharge.continueButton).toBeDisabled();
+
+  await phone.setSwitches({ isOffline: false });
+  await expect(page.getByRole('dialog', { name: 'Your last payment was not sent' })).toBeVisible();
+  expect(await listTransactions(account, 'recharge')).toEqual([]);
+});
+
+test('a restart reports an unanswered payment that reached the server', async ({
+  account,
+  phone,
+  page,
+  recharge,
+  confirm,
+  result,
+}) => {
+  await phone.openApp(account);
+  await dropNextRechargeResponse(page);
+  await recharge.startRecharge(NUMBER, '100');
+  await confirm.enterPin(account.pin);
+  await phone.getButton('Retry').waitFor();
+
+  await phone.restartApp();
+  await expect(page.getByRole('dialog', { name: 'Your last payment was sent' })).toContainText(
+    '৳100 to 01712-345678'
+  );
+  await phone.getButton('See result').click();
+  await expect(result.getTitle('Recharge successful')).toBeVisible();
+  expect(await fetchWalletBalance(account)).toBe(400_00);
+});
+
+test('a restart voids an unanswered payment, so its late request is refused', async ({
+  account,
+  phone,
+  page,
+  recharge,
+  confirm,
+}) => {
+  await phone.openApp(account);
+  await dropNextRechargeRequest(page);
+  await recharge.startRecharge(NUMBER, '100');
+  const [request] = await Promise.all([
+    page.waitForRequest('**/recharges'),
+    confirm.enterPin(account.pin),
+  ]);
+
+  await phone.restartApp();
+  await expect(page.getByRole('dialog', { name: 'Your last payment was not sent' })).toBeVisible();
+  const lateResponse = await sendRecharge(
+    account,
+    request.postDataJSON(),
+    request.headers()['idempotency-key']
+  );
+  expect(lateResponse.errorCode).toBe('idempotency_key_voided');
+});
+
+test('a double tap on Continue leaves the sheet open', async ({
+  account,
+  phone,
+  page,
+  recharge,
+  confirm,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await phone.openApp(account);
+  await recharge.openFromHome();
+  await recharge.fillForm(NUMBER, '100');
+  await recharge.continueButton.dblclick();
+
+  await phone.getButton('Use password').click();
+  await expect(confirm.passwordField).toBeVisible();
+});
+
+test('dismissing the report of a completed payment closes its form', async ({
+  account,
+  phone,
+  page,
+  recharge,
+  confirm,
+  result,
+}) => {
+  await phone.openApp(account);
+  await dropNextRechargeResponse(page);
+  await recharge.startRecharge(NUMBER, '100');
+  await confirm.enterPin(account.pin);
+  await phone.getButton('Stop and check').click();
+  await phone.getButton(phone.t('common.dismiss')).click({ position: { x: 5, y: 5 } });
+
+  await result.doneButton.click();
+  await expect(phone.getTab('Home')).toBeVisible();
+});
+
+test('a late response does not replace a newer balance', async ({
+  account,
+  phone,
+  page,
+  recharge,
+  confirm,
+  result,
+}) => {
+  await phone.openApp(account);
+  await page.route('**/recharges', async (route) => {
+    const response = await route.fetch();
+    await fundWallet(account, 300_00);
+    await page.getByText('Balance ৳700').waitFor();
+    await route.fulfill({ response });
+  });
+  await recharge.startRecharge(NUMBER, '100');
+  await confirm.enterPin(account.pin);
+
+  await expect(result.balance).toContainText('৳700');
+});
