@@ -38,7 +38,7 @@ export async function listBillers(executor: QueryExecutor): Promise<Biller[]> {
   return rows.map(toCatalogItem);
 }
 
-/** Also returns an inactive operator, because a replay of its payment must still be answered. */
+/** Also returns an inactive operator, because a replay of its payment must still succeed. */
 export async function getOperator(executor: QueryExecutor, code: string): Promise<OperatorRow> {
   const [operator] = await getOperatorQuery(executor).execute({ code });
   if (!operator) throw new RequestError('unknown_operator', `No operator has the code ${code}`);

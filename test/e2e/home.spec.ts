@@ -8,7 +8,7 @@ import { SignInPages } from './pages/SignInPages';
 import { TransactionPage } from './pages/TransactionPage';
 import { expect, test } from './support/fixtures';
 
-test('a new account is shown the way into payments, the khata and a PIN', async ({
+test('a new account gets setup steps for payments, the ledger and a PIN', async ({
   phone,
   server,
 }) => {

@@ -25,8 +25,29 @@ test('a fetched bill is paid with its late charge', async ({ account, bill, conf
   expect(await fetchWalletBalance(account)).toBe(5000_00 - body.bill.amount);
 });
 
-test('each account gets its own answer from the biller', async ({ phone, bill }) => {
-  const answersBySuffix = {
+test('a bill that changed after the fetch is shown and confirmed again', async ({
+  account,
+  page,
+  bill,
+  confirm,
+  result,
+}) => {
+  const request = { biller: 'desco-postpaid', account: generateBillAccount() };
+  const currentBill = (await account.api.post('/bills/fetch', request)).body.bill;
+  const json = { bill: { ...currentBill, amount: 100_00 } };
+  await page.route('**/bills/fetch', (route) => route.fulfill({ json }), { times: 1 });
+  await bill.openBiller('DESCO Postpaid');
+  await bill.fetchBill(request.account);
+  await bill.payButton.click();
+  await confirm.enterPin(account.pin);
+  await expect(confirm.getRow('Amount')).toContainText(formatTaka(currentBill.amount, 'en'));
+
+  await confirm.enterPin(account.pin);
+  await expect(result.balance).toContainText(formatTaka(5000_00 - currentBill.amount, 'en'));
+});
+
+test('each account gets its own result from the biller', async ({ phone, bill }) => {
+  const titlesBySuffix = {
     1111: 'Already paid',
     1234: 'Your bill',
     2222: 'No bill due',
@@ -35,9 +56,9 @@ test('each account gets its own answer from the biller', async ({ phone, bill })
   };
   await bill.openBiller('DESCO Postpaid');
 
-  for (const [suffix, answer] of Object.entries(answersBySuffix)) {
+  for (const [suffix, title] of Object.entries(titlesBySuffix)) {
     await bill.fetchBill(generateBillAccount(suffix));
-    await expect(phone.getText(answer, { exact: true })).toBeVisible();
+    await expect(phone.getText(title, { exact: true })).toBeVisible();
   }
   await expect(bill.payButton).toBeHidden();
 });

@@ -96,7 +96,7 @@ test.describe('with a balance of ৳500', () => {
     await expect(confirm.getRow('Mobile number')).toContainText('01712-345678');
   });
 
-  test('P4: the keypad works while the contact picker never answers', async ({
+  test('P4: the keypad works while the contact picker never resolves', async ({
     account,
     phone,
     page,

@@ -11,7 +11,7 @@ const NUMBER = '01712345678';
 
 test.beforeEach(({ account }) => fundWallet(account, 500_00));
 
-test('P1: Retry after a lost reply pays once', async ({
+test('P1: Retry after a lost response pays once', async ({
   account,
   phone,
   page,
@@ -57,7 +57,7 @@ test('P2: a payment cut off at Confirm is not sent on reconnect', async ({
   expect(await listTransactions(account, 'recharge')).toEqual([]);
 });
 
-test('a restart reports an unanswered payment that reached the server', async ({
+test('a restart reports an unresolved payment that reached the server', async ({
   account,
   phone,
   page,
@@ -80,7 +80,7 @@ test('a restart reports an unanswered payment that reached the server', async ({
   expect(await fetchWalletBalance(account)).toBe(400_00);
 });
 
-test('a restart voids an unanswered payment, so its late request is refused', async ({
+test('a restart voids an unresolved payment, so its late request is rejected', async ({
   account,
   phone,
   page,

@@ -46,7 +46,7 @@ test('recharge', async ({ account, phone, recharge, confirm, result, captureScre
   await captureScreen('result-save-number');
 });
 
-test('duplicate and unanswered', async ({
+test('duplicate and unknown outcome', async ({
   account,
   phone,
   page,
@@ -66,7 +66,7 @@ test('duplicate and unanswered', async ({
   await dropNextRechargeResponse(page);
   await phone.getButton(phone.t('payments.confirm.duplicateConfirm')).click();
   await phone.getButton(phone.t('common.retry')).waitFor();
-  await captureScreen('confirm-unanswered');
+  await captureScreen('confirm-outcome-unknown');
   await phone.getButton(phone.t('payments.confirm.stopAndCheck')).click();
   await phone.getButton(phone.t('payments.recovery.viewResult')).waitFor();
   await captureScreen('confirm-recovery');

@@ -63,7 +63,7 @@ function createMeterTokens({ biller, account, reference }: BillOrder): string[] 
   );
 }
 
-/** The last four characters of an account select its answer. Any other account has a bill due. */
+/** The last four characters of an account select its result. Any other account has a bill due. */
 export function createBillStandIn(
   outcomeSettings: OutcomeSettings,
   signer: CallbackSigner,

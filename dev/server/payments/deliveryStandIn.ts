@@ -8,7 +8,7 @@ interface DeliveryStandInOptions<Order> {
   outcomeSettings: OutcomeSettings;
   signer: CallbackSigner;
   getTarget(order: Order): string;
-  /** The final answer when the outcome is set to `success`. */
+  /** The final result when the outcome is set to `success`. */
   deliverOrder(order: Order): DeliveryResult;
 }
 
@@ -17,7 +17,7 @@ interface DeliveryRecord<Order> {
   result: DeliveryResult;
 }
 
-/** An in-memory airtime or bill provider. Once it has given a final answer, it repeats it. */
+/** An in-memory airtime or bill provider. Once it has given a final result, it repeats it. */
 export function createDeliveryStandIn<Order extends { reference: string }>({
   outcomeSettings,
   signer,

@@ -8,7 +8,7 @@ function toTargetKey(target: string): string {
   return parseMobileNumber(target) ?? target.toLowerCase();
 }
 
-/** How the airtime and bill stand-ins answer: per number or bill account, else the default. */
+/** How the airtime and bill stand-ins respond: per number or bill account, else the default. */
 export function createOutcomeSettings() {
   let defaultOutcome: ProviderOutcome = 'success';
   const outcomesByTarget = new Map<string, ProviderOutcome>();

@@ -23,7 +23,7 @@ export function SetupSteps() {
   const today = useToday();
   const recentTransactions = useRecentTransactions().data?.items;
   const customerCount = useLedgerTotals().data?.customerCount;
-  // On a new phone the ledger is empty until the first sync reply.
+  // On a new phone the ledger is empty until the first sync response.
   const isLedgerUnknown = useLedgerStatus(
     (status) => status.isRestoring && status.restoreProgress === null
   );

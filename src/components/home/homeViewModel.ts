@@ -28,7 +28,7 @@ interface AccountUsage {
 }
 
 /**
- * A new or unused account is shown the way into both payments and the khata. Later, an account
+ * A new or unused account gets setup steps for both payments and the ledger. Later, an account
  * that uses only one of them is no longer asked about the other.
  */
 export function getSetupSteps({

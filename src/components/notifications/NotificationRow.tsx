@@ -34,11 +34,11 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { formatTime } = useFormatters();
   const { kind, title, body, read, at } = notification;
   const time = formatTime(at);
-  const spokenParts = [!read && t('notifications.unread'), title, body, time];
+  const labelParts = [!read && t('notifications.unread'), title, body, time];
 
   return (
     <Touchable
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
       style={[styles.row, !read && styles.unreadRow]}
     >

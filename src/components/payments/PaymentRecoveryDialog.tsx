@@ -11,7 +11,7 @@ function getOutcomeName(transaction: Transaction | null) {
   return transaction.status === 'refunded' ? 'refunded' : 'received';
 }
 
-/** Reports, over any screen, what became of a payment that was left without an answer. */
+/** Reports, over any screen, the outcome of an abandoned payment. */
 export function PaymentRecoveryDialog() {
   const { t } = useTranslation();
   const { formatTaka } = useFormatters();

@@ -12,8 +12,12 @@ function getStepNames(statuses, fields = {}) {
   return buildTimelineSteps(transaction).map(({ name }) => name);
 }
 
-test('a pending payment ends with a waiting step', () => {
-  expect(getStepNames(['initiated', 'pending'])).toEqual(['initiated', 'pending', 'waiting']);
+test('a pending payment ends with the awaitingConfirmation step', () => {
+  expect(getStepNames(['initiated', 'pending'])).toEqual([
+    'initiated',
+    'pending',
+    'awaitingConfirmation',
+  ]);
 });
 
 test('a top-up has no debit step', () => {

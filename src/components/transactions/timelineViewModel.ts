@@ -3,7 +3,8 @@ import { isUnsettled } from '@domain/payments/transactionRules';
 import { type Appearance, STATUS_APPEARANCE } from './transactionAppearance';
 
 export interface TimelineStep extends Appearance {
-  name: TransactionStatus | 'topupPending' | 'topupSuccess' | 'withSupport' | 'waiting';
+  name:
+    TransactionStatus | 'topupPending' | 'topupSuccess' | 'withSupport' | 'awaitingConfirmation';
   /** Null for the step that has not happened yet. */
   at: string | null;
 }
@@ -32,6 +33,6 @@ export function buildTimelineSteps({
     steps.sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
   }
   return isUnsettled(status)
-    ? [...steps, { name: 'waiting', at: null, ...STATUS_APPEARANCE.pending }]
+    ? [...steps, { name: 'awaitingConfirmation', at: null, ...STATUS_APPEARANCE.pending }]
     : steps;
 }

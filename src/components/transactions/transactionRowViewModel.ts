@@ -45,7 +45,7 @@ export function buildTransactionRow(
   const isRecharge = kind === 'recharge';
   // A badge takes the time's place under the amount.
   const hasBadge = status !== 'success';
-  const facts = [
+  const subtitleParts = [
     isRecharge ? presenter.getProviderName(transaction) : target,
     customerId && t('history.onCredit'),
     hasBadge && timeLabel,
@@ -53,7 +53,7 @@ export function buildTransactionRow(
 
   return {
     title: isRecharge ? target : presenter.getTitle(transaction),
-    subtitle: facts.filter(Boolean).join(' · '),
+    subtitle: subtitleParts.filter(Boolean).join(' · '),
     value:
       walletChange === 0 ? formatTaka(getTotalCharge(transaction)) : formatSignedTaka(walletChange),
     valueColor: getValueColor(walletChange),

@@ -10,13 +10,13 @@ import { useIsOnline } from '../useIsOnline';
 
 const RESOLVE_RETRY_INTERVAL_MS = 3 * SECOND_MS;
 
-/** The oldest payment that was left without an answer by a restart or by the user. */
+/** The oldest payment whose outcome was unknown at a restart or when its sheet closed. */
 export function useAbandonedPayment() {
   const accountId = useAccount().id;
   return useAppSelector((state) => selectAbandonedPayment(state, accountId));
 }
 
-/** The server's verdict on the abandoned payment, or null while there is none to report. */
+/** The server's resolution of the abandoned payment, or null while there is none to report. */
 export function useAbandonedPaymentResolution() {
   const payment = useAbandonedPayment();
   const dispatch = useAppDispatch();
@@ -42,7 +42,7 @@ export function useAbandonedPaymentResolution() {
   return {
     payment,
     transaction: data.transaction,
-    /** The key stays saved until the user has seen the verdict. */
+    /** The key stays saved until the user has seen the resolution. */
     acknowledgeResolution: () => void dispatch(paymentResolved(payment.idempotencyKey)),
   };
 }

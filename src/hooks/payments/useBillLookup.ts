@@ -6,7 +6,7 @@ import type { BillFetchRequest } from '@domain/contracts/payments';
 export const BILL_QUERY_KEY = ['bill'];
 
 /**
- * Fetches the bill of `request` when asked. The answer is keyed by the request, so editing the
+ * Fetches the bill of `request` when asked. The result is keyed by the request, so editing the
  * account or month hides it, and a bill is never paid to another account.
  */
 export function useBillLookup(request: BillFetchRequest | null) {

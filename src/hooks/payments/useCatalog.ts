@@ -6,7 +6,7 @@ import { useOfflinePersister } from '../useOfflinePersister';
 
 export const CATALOG_QUERY_KEY = ['catalog'];
 
-// A stale fee or limit is harmless: the server refuses the payment and the catalog is refetched.
+// A stale fee or limit is harmless: the server rejects the payment and the catalog is refetched.
 const CACHE_OPTIONS = { staleTime: 10 * MINUTE_MS, gcTime: Infinity };
 
 export function useOperators() {

@@ -22,11 +22,11 @@ export function usePaymentConfirmation() {
     setIsSending(value);
   }
 
-  /** Resolves with the error if the server refused `credential`, otherwise with null. */
+  /** Resolves with the error if the server rejected `credential`, otherwise with null. */
   async function submitPayment(order: PaymentOrder, credential: Credential) {
     if (isSendingRef.current) return null;
     updateIsSending(true);
-    if (state?.step.name !== 'unanswered') setBalanceAtSend(walletBalance);
+    if (state?.step.name !== 'outcomeUnknown') setBalanceAtSend(walletBalance);
 
     const outcome = await sendPayment(order, credential);
     if (outcome.status === 'abandoned') return null;
@@ -39,7 +39,7 @@ export function usePaymentConfirmation() {
     const nextState = getStateAfterSend(order, credential, outcome);
     setState(nextState);
     updateIsSending(false);
-    return nextState.step.name === 'credentialRefused' ? nextState.step.error : null;
+    return nextState.step.name === 'credentialRejected' ? nextState.step.error : null;
   }
 
   function closeSheet() {
@@ -48,12 +48,12 @@ export function usePaymentConfirmation() {
     setState(null);
   }
 
-  // The live balance may already include this payment's debit while its reply is outstanding.
-  const isOutstanding = isSending || state?.step.name === 'unanswered';
+  // The live balance may already include this payment's debit while its response is outstanding.
+  const isUnresolved = isSending || state?.step.name === 'outcomeUnknown';
   return {
     state,
     isSending,
-    balanceBefore: isOutstanding ? balanceAtSend : walletBalance,
+    balanceBefore: isUnresolved ? balanceAtSend : walletBalance,
     openSheet: (order: PaymentOrder) =>
       setState((current) => current ?? { order, step: { name: 'ready' } }),
     closeSheet,

@@ -31,7 +31,7 @@ export function usePaymentSender() {
   }, []);
   useEffect(() => abandonPayment, [abandonPayment]);
 
-  // Any refusal other than a mistyped secret means that this phone's data is out of date.
+  // Any rejection other than a mistyped secret means that this phone's data is out of date.
   function refreshStaleData({ code, details }: ApiError) {
     if (code === 'wrong_pin' || code === 'wrong_password') return;
     if (code === 'insufficient_balance') setWalletBalance(toPoisha(Number(details.walletBalance)));
@@ -58,7 +58,7 @@ export function usePaymentSender() {
     });
     const outcome = await senderRef.current.sendPayment(order, credential);
     if (outcome.status === 'accepted') storePayment(outcome.response);
-    if (outcome.status === 'refused') refreshStaleData(outcome.error);
+    if (outcome.status === 'rejected') refreshStaleData(outcome.error);
     return outcome;
   }
 

@@ -23,7 +23,7 @@ export function useRecentNumbers(phoneInput: string) {
     queryKey: [...WALLET_QUERY_KEY, 'recentNumbers', search],
     queryFn: () => fetchRecentNumbers(search),
     placeholderData: keepPreviousData,
-    // A cached answer could predate the recharge that changed this number's operator.
+    // A cached result could predate the recharge that changed this number's operator.
     gcTime: search === undefined ? Infinity : 0,
   });
   return { recentNumbers: data, isLookupPending: isPending || isPlaceholderData };

@@ -13,17 +13,17 @@ export interface Checkout {
 export function useTopup() {
   const { checkoutBrowser } = useDevice();
   const storePayment = useStorePayment();
-  // Not saved to disk: a top-up whose reply is lost has no known checkout URL, so nobody can pay it.
-  const unansweredRequestRef = useRef<{ amount: Poisha; idempotencyKey: string } | null>(null);
+  // Not saved to disk: a top-up whose response is lost has no known checkout URL, so nobody can pay it.
+  const lastRequestRef = useRef<{ amount: Poisha; idempotencyKey: string } | null>(null);
 
   async function createCheckout(amount: Poisha): Promise<Checkout> {
-    const previousRequest = unansweredRequestRef.current;
+    const previousRequest = lastRequestRef.current;
     const idempotencyKey =
       previousRequest?.amount === amount ? previousRequest.idempotencyKey : randomUUID();
-    unansweredRequestRef.current = { amount, idempotencyKey };
+    lastRequestRef.current = { amount, idempotencyKey };
 
     const { transaction, checkoutUrl } = await startTopup({ amount }, idempotencyKey);
-    unansweredRequestRef.current = null;
+    lastRequestRef.current = null;
     storePayment({ transaction });
     return { transactionId: transaction.id, checkoutUrl };
   }

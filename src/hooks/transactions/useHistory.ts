@@ -24,7 +24,7 @@ const savedPagesSchema = createSavedPagesSchema(historyPageSchema);
 function useHistoryQueryOptions(filter: HistoryFilter) {
   const feedPersister = useOfflinePersister(savedPagesSchema);
   const totalsPersister = useOfflinePersister(historyTotalsSchema);
-  // Filters and searches are unbounded in number, so only the whole feed is saved.
+  // Filters and searches are unbounded in number, so only the unfiltered feed is saved.
   const isUnfiltered = Object.values(filter).every((value) => value === undefined);
 
   const feedOptions = createPagedQueryOptions(
@@ -57,7 +57,7 @@ export function useHistory(filter: HistoryFilter) {
   };
 }
 
-/** Keeps History's offline copy as current as Home's, even if its tab is never opened. */
+/** Keeps History's offline cache as current as Home's, even if its tab is never opened. */
 export function useHistoryPrefetch(): void {
   const queryClient = useQueryClient();
   const { feedOptions, totalsOptions } = useHistoryQueryOptions({});

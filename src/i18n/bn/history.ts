@@ -78,7 +78,7 @@ export const history: typeof english = {
       topupPending: 'যাচাইয়ের জন্য পাঠানো হয়েছে',
       topupSuccess: 'ওয়ালেটে যোগ হয়েছে',
       withSupport: 'সাপোর্টের কাছে পাঠানো হয়েছে',
-      waiting: 'নিশ্চিত হওয়ার অপেক্ষায়',
+      awaitingConfirmation: 'নিশ্চিত হওয়ার অপেক্ষায়',
     },
     ledgerEntry: 'খাতায় লেখা আছে',
     checkStatus: 'অবস্থা দেখুন',

@@ -105,8 +105,8 @@ export const payments: typeof english = {
     duplicateTitle: 'আবার পেমেন্ট করবেন?',
     duplicateMessage: '{{target}} নম্বরে {{time}}-এ {{amount}} পাঠিয়েছেন।',
     duplicateConfirm: 'হ্যাঁ, আবার পাঠান',
-    unansweredTitle: 'এখনো উত্তর আসেনি',
-    unansweredMessage:
+    outcomeUnknownTitle: 'এখনো উত্তর আসেনি',
+    outcomeUnknownMessage:
       'পেমেন্টটি হয়েছে কি না জানা যায়নি। নিশ্চিন্তে আবার চেষ্টা করুন, টাকা দুবার কাটবে না।',
     stopAndCheck: 'থামিয়ে যাচাই করুন',
     editPayment: 'ফর্মে ফিরে যান',

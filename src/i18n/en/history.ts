@@ -76,7 +76,7 @@ export const history = {
       topupPending: 'Sent for confirmation',
       topupSuccess: 'Added to your wallet',
       withSupport: 'Handed over to support',
-      waiting: 'Waiting for confirmation',
+      awaitingConfirmation: 'Waiting for confirmation',
     },
     ledgerEntry: 'Entry in your khata',
     checkStatus: 'Check status',

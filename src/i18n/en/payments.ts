@@ -104,8 +104,8 @@ export const payments = {
     duplicateTitle: 'Pay this again?',
     duplicateMessage: 'You already sent {{amount}} to {{target}} at {{time}}.',
     duplicateConfirm: 'Yes, pay again',
-    unansweredTitle: 'No answer yet',
-    unansweredMessage:
+    outcomeUnknownTitle: 'No answer yet',
+    outcomeUnknownMessage:
       'We could not confirm this payment. Retry is safe: you will not be charged twice.',
     stopAndCheck: 'Stop and check',
     editPayment: 'Back to the form',

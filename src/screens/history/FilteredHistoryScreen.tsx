@@ -13,7 +13,7 @@ export function FilteredHistoryScreen({ route }: StackScreenProps<'FilteredHisto
   const { title, filter } = route.params;
   const history = useHistory(filter);
   const { from, to } = filter;
-  const facts = [
+  const subtitleParts = [
     from && to && formatDateRange({ from, to }),
     history.totals && t('history.transactionCount', { count: history.totals.transactionCount }),
   ];
@@ -21,7 +21,7 @@ export function FilteredHistoryScreen({ route }: StackScreenProps<'FilteredHisto
   return (
     <Screen
       header={
-        <PushedHeader title={title} subtitle={facts.filter(Boolean).join(' · ')}>
+        <PushedHeader title={title} subtitle={subtitleParts.filter(Boolean).join(' · ')}>
           <TotalsStrip totals={history.totals} />
         </PushedHeader>
       }

@@ -44,7 +44,7 @@ export function HistoryScreen() {
   const totals = selection.type === 'event' ? undefined : history.totals;
   const isSearchOpen = searchText !== null;
   const hasSheetFilter = selection.period !== 'all' || selection.status !== 'all';
-  const subtitleFacts = [
+  const subtitleParts = [
     t(`history.filters.periods.${selection.period}`),
     totals && t('history.transactionCount', { count: totals.transactionCount }),
   ];
@@ -62,7 +62,7 @@ export function HistoryScreen() {
   const header = (
     <TabHeader
       title={t('history.title')}
-      subtitle={subtitleFacts.filter(Boolean).join(' · ')}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       actions={
         <>
           <HeaderButton

@@ -14,7 +14,7 @@ function setUpPoller(responses = []) {
   return { fetchChanges, onChange, ...createChangePoller({ fetchChanges, onChange }) };
 }
 
-test('only replies with topics are reported', async () => {
+test('only responses with topics are reported', async () => {
   const { onChange, startPolling } = setUpPoller([
     { cursor: 'a', topics: [] },
     { cursor: 'b', topics: ['wallet'] },
@@ -33,7 +33,7 @@ test('a restart resumes from the last cursor', async () => {
   expect(fetchChanges.mock.calls.map(([cursor]) => cursor)).toEqual([undefined, 'a', 'a']);
 });
 
-test('a reply that arrives after the stop is discarded', async () => {
+test('a response that arrives after the stop is discarded', async () => {
   const { fetchChanges, onChange, startPolling } = setUpPoller([
     { cursor: 'a', topics: ['wallet'] },
   ]);

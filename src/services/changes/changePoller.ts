@@ -3,7 +3,7 @@ import { SECOND_MS } from '@domain/duration';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
-/** A burst of changes during this interval arrives as one reply. */
+/** A burst of changes during this interval arrives as one response. */
 const POLL_INTERVAL_MS = 250;
 
 interface ChangePollerOptions {

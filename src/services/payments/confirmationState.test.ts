@@ -6,14 +6,14 @@ import { getShortfall, getStateAfterSend } from './confirmationState';
 
 const CREDENTIAL = { pin: '4821' };
 
-function getStateAfterRefusal(code: ErrorCode, details = {}, order = buildOrder()) {
+function getStateAfterRejection(code: ErrorCode, details = {}, order = buildOrder()) {
   const error = new ApiError(code, { status: 409, details });
-  return getStateAfterSend(order, CREDENTIAL, { status: 'refused', error });
+  return getStateAfterSend(order, CREDENTIAL, { status: 'rejected', error });
 }
 
 describe('getStateAfterSend', () => {
   it('applies a changed fee and asks for the credential again', () => {
-    const { order, step } = getStateAfterRefusal('fee_changed', { fee: 2_00 });
+    const { order, step } = getStateAfterRejection('fee_changed', { fee: 2_00 });
 
     expect(order.fee).toBe(2_00);
     expect(step).toEqual({ name: 'termsChanged', error: expect.any(ApiError) });
@@ -21,7 +21,7 @@ describe('getStateAfterSend', () => {
 
   it('applies a changed bill', () => {
     const details = { amount: 105_00, billNumber: 'B2' };
-    expect(getStateAfterRefusal('bill_changed', details)).toMatchObject({
+    expect(getStateAfterRejection('bill_changed', details)).toMatchObject({
       order: details,
       step: { name: 'termsChanged' },
     });
@@ -29,7 +29,7 @@ describe('getStateAfterSend', () => {
 
   it('does not extend a duplicate confirmation to a changed bill', () => {
     const confirmedOrder = buildOrder({ confirmDuplicate: true });
-    const { order } = getStateAfterRefusal(
+    const { order } = getStateAfterRejection(
       'bill_changed',
       { amount: 105_00, billNumber: 'B2' },
       confirmedOrder
@@ -39,13 +39,13 @@ describe('getStateAfterSend', () => {
   });
 
   it.each([
-    ['wrong_pin', 'credentialRefused'],
-    ['locked', 'credentialRefused'],
+    ['wrong_pin', 'credentialRejected'],
+    ['locked', 'credentialRejected'],
     ['duplicate_payment', 'duplicate'],
     ['insufficient_balance', 'ready'],
-    ['bill_already_paid', 'refused'],
-  ] as const)('answers %s with the %s step', (code, expectedStep) => {
-    expect(getStateAfterRefusal(code).step.name).toBe(expectedStep);
+    ['bill_already_paid', 'rejected'],
+  ] as const)('maps %s to the %s step', (code, expectedStep) => {
+    expect(getStateAfterRejection(code).step.name).toBe(expectedStep);
   });
 });
 

@@ -9,12 +9,12 @@ import type { SendOutcome, UnsentReason } from './paymentSender';
 /** A credential is held in memory only in the steps whose button sends the payment again. */
 type ConfirmationStep =
   | { name: 'ready' }
-  | { name: 'credentialRefused'; error: ApiError }
+  | { name: 'credentialRejected'; error: ApiError }
   | { name: 'termsChanged'; error: ApiError }
   | { name: 'unsent'; reason: UnsentReason }
   | { name: 'duplicate'; credential: Credential; previousPaymentAt: string }
-  | { name: 'unanswered'; credential: Credential }
-  | { name: 'refused'; error: ApiError };
+  | { name: 'outcomeUnknown'; credential: Credential }
+  | { name: 'rejected'; error: ApiError };
 
 export interface ConfirmationState {
   order: PaymentOrder;
@@ -32,7 +32,7 @@ const CREDENTIAL_ERROR_CODES: ErrorCode[] = [
   'session_expired',
 ];
 
-function applyRefusal(
+function applyRejection(
   order: PaymentOrder,
   credential: Credential,
   error: ApiError
@@ -66,7 +66,7 @@ function applyRefusal(
       return {
         order,
         step: {
-          name: CREDENTIAL_ERROR_CODES.includes(code) ? 'credentialRefused' : 'refused',
+          name: CREDENTIAL_ERROR_CODES.includes(code) ? 'credentialRejected' : 'rejected',
           error,
         },
       };
@@ -79,12 +79,12 @@ export function getStateAfterSend(
   outcome: UnsuccessfulOutcome
 ): ConfirmationState {
   switch (outcome.status) {
-    case 'refused':
-      return applyRefusal(order, credential, outcome.error);
+    case 'rejected':
+      return applyRejection(order, credential, outcome.error);
     case 'unsent':
       return { order, step: { name: 'unsent', reason: outcome.reason } };
-    case 'unanswered':
-      return { order, step: { name: 'unanswered', credential } };
+    case 'outcomeUnknown':
+      return { order, step: { name: 'outcomeUnknown', credential } };
   }
 }
 

@@ -15,11 +15,11 @@ export type UnsentReason = 'storageFailed' | 'customerNotSynced';
 export type SendOutcome =
   | { status: 'accepted'; response: PaymentResponse }
   /** The server charged nothing. */
-  | { status: 'refused'; error: ApiError }
+  | { status: 'rejected'; error: ApiError }
   /** No request left the phone. */
   | { status: 'unsent'; reason: UnsentReason }
   /** The server may or may not have charged the wallet. */
-  | { status: 'unanswered' }
+  | { status: 'outcomeUnknown' }
   /** `abandonPayment` was called first. Resolving the saved key reports the result. */
   | { status: 'abandoned' };
 
@@ -33,7 +33,7 @@ interface PaymentSenderOptions {
 }
 
 /** A 4xx without one of our codes comes from a proxy, and proves nothing about the payment. */
-function isRefusal(error: unknown): error is ApiError {
+function isRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && !isTransientError(error) && error.code !== 'unknown_error';
 }
 
@@ -64,7 +64,7 @@ export function createPaymentSender(options: PaymentSenderOptions) {
     try {
       return { status: 'accepted', response: await options.sendOrder(order, credential, key) };
     } catch (error) {
-      return isRefusal(error) ? { status: 'refused', error } : { status: 'unanswered' };
+      return isRejection(error) ? { status: 'rejected', error } : { status: 'outcomeUnknown' };
     }
   }
 
@@ -89,16 +89,16 @@ export function createPaymentSender(options: PaymentSenderOptions) {
     key: string
   ): Promise<SendOutcome> {
     const outcome = await postOrder(order, credential, key);
-    if (outcome.status !== 'refused') return outcome;
+    if (outcome.status !== 'rejected') return outcome;
 
-    // A refused retry says nothing about the earlier request, which may still be in flight.
+    // A rejected retry says nothing about the earlier request, which may still be in flight.
     try {
       const { transaction, walletBalance } = await options.resolveKey(key);
       return transaction
         ? { status: 'accepted', response: { transaction, walletBalance } }
         : outcome;
     } catch {
-      return { status: 'unanswered' };
+      return { status: 'outcomeUnknown' };
     }
   }
 
@@ -109,14 +109,14 @@ export function createPaymentSender(options: PaymentSenderOptions) {
         : sendWithSavedKey(order, credential, savedKey));
       if (isAbandoned) return { status: 'abandoned' };
 
-      if (savedKey !== null && outcome.status !== 'unanswered') {
+      if (savedKey !== null && outcome.status !== 'outcomeUnknown') {
         store.dispatch(paymentResolved(savedKey));
         savedKey = null;
       }
       return outcome;
     },
 
-    /** Stops all sending. An unanswered key stays saved, for the server to resolve. */
+    /** Stops all sending. An unresolved key stays saved, for the server to resolve. */
     abandonPayment(): void {
       isAbandoned = true;
       if (savedKey !== null) store.dispatch(paymentAbandoned(savedKey));

@@ -12,7 +12,7 @@ const ACCOUNT_ID = 'account';
 const CREDENTIAL = { password: 'planted-password-1' };
 const RESPONSE = { transaction: { id: 'transaction' }, walletBalance: 400_00 };
 const TIMEOUT = new ApiError('timeout');
-const REFUSAL = new ApiError('rate_limited', { status: 429 });
+const REJECTION = new ApiError('rate_limited', { status: 429 });
 
 async function setUpSender() {
   const storedValues = new Map<string, string>();
@@ -81,7 +81,7 @@ it('sends nothing for a customer that the server does not have', async () => {
   expect(sendOrder).not.toHaveBeenCalled();
 });
 
-it('stores no credential with an unanswered payment', async () => {
+it('stores no credential with an unresolved payment', async () => {
   const { sendOrder, sendPayment, getSentKeys, storedValues } = await setUpSender();
   sendOrder.mockRejectedValue(TIMEOUT);
   await sendPayment();
@@ -100,14 +100,14 @@ it.each([
   const { sendOrder, sendPayment, getSentKeys } = await setUpSender();
   sendOrder.mockRejectedValueOnce(error);
 
-  expect(await sendPayment()).toEqual({ status: 'unanswered' });
+  expect(await sendPayment()).toEqual({ status: 'outcomeUnknown' });
   expect(await sendPayment()).toMatchObject({ status: 'accepted' });
   expect(new Set(getSentKeys()).size).toBe(1);
 });
 
 it.each([
   ['accepted', async () => RESPONSE],
-  ['refused', () => Promise.reject(REFUSAL)],
+  ['rejected', () => Promise.reject(REJECTION)],
 ])('leaves nothing to resolve once a payment is %s', async (status, sendRequest) => {
   const { sendOrder, sendPayment, persistor, findPaymentAfterRestart } = await setUpSender();
   sendOrder.mockImplementation(sendRequest);
@@ -119,18 +119,18 @@ it.each([
 
 it.each([
   ['accepted', 'finds the first request', async () => RESPONSE],
-  ['refused', 'voids it', async () => ({ transaction: null })],
-  ['unanswered', 'fails', () => Promise.reject(TIMEOUT)],
-])('reports a refused retry as %s if resolving the key %s', async (status, _, resolveRequest) => {
+  ['rejected', 'voids it', async () => ({ transaction: null })],
+  ['outcomeUnknown', 'fails', () => Promise.reject(TIMEOUT)],
+])('reports a rejected retry as %s if resolving the key %s', async (status, _, resolveRequest) => {
   const { sendOrder, resolveKey, sendPayment } = await setUpSender();
-  sendOrder.mockRejectedValueOnce(TIMEOUT).mockRejectedValueOnce(REFUSAL);
+  sendOrder.mockRejectedValueOnce(TIMEOUT).mockRejectedValueOnce(REJECTION);
   resolveKey.mockImplementation(resolveRequest);
   await sendPayment();
 
   expect(await sendPayment()).toMatchObject({ status });
 });
 
-it('offers an unanswered payment for resolution only after it is abandoned', async () => {
+it('offers an unresolved payment for resolution only after it is abandoned', async () => {
   const { sendOrder, sendPayment, abandonPayment, store } = await setUpSender();
   sendOrder.mockRejectedValue(TIMEOUT);
   await sendPayment();
@@ -150,7 +150,7 @@ it('never sends an abandoned payment again', async () => {
   expect(sendOrder).toHaveBeenCalledOnce();
 });
 
-it('hides an unanswered payment from another account', async () => {
+it('hides an unresolved payment from another account', async () => {
   const { sendOrder, sendPayment, findPaymentAfterRestart } = await setUpSender();
   sendOrder.mockRejectedValue(TIMEOUT);
   await sendPayment();

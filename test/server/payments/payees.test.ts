@@ -48,7 +48,7 @@ describe('saved payees', () => {
     expect(await listPayees()).toMatchObject([{ id, target: '555512', billCategory: 'internet' }]);
   });
 
-  test("an edit to another payee's target is refused", async () => {
+  test("an edit to another payee's target is rejected", async () => {
     await savePayee(SAVED_NUMBER);
     const { id } = await savePayee(SAVED_BILL);
 

@@ -27,14 +27,14 @@ export function ConfirmStep({ order, step, confirmation }: ConfirmStepProps) {
   const { isSending, balanceBefore, submitPayment, closeSheet } = confirmation;
   const shortfall = getShortfall(order, balanceBefore);
 
-  if (step.name === 'unanswered') {
+  if (step.name === 'outcomeUnknown') {
     return (
       <>
         <Banner
           tone="amber"
           icon="time-outline"
-          title={t('payments.confirm.unansweredTitle')}
-          message={t('payments.confirm.unansweredMessage')}
+          title={t('payments.confirm.outcomeUnknownTitle')}
+          message={t('payments.confirm.outcomeUnknownMessage')}
         />
         <Button
           label={t('common.retry')}
@@ -53,7 +53,7 @@ export function ConfirmStep({ order, step, confirmation }: ConfirmStepProps) {
 
   if (block && !isSending) return <PaymentBlockBanner block={block} />;
 
-  if (step.name === 'refused') {
+  if (step.name === 'rejected') {
     return (
       <>
         <Banner tone="red" message={getErrorMessage(step.error)} />
@@ -121,7 +121,7 @@ export function ConfirmStep({ order, step, confirmation }: ConfirmStepProps) {
       <CredentialEntry
         submitLabel={t('payments.bill.pay', { amount: formatTaka(getTotalCharge(order)) })}
         isSending={isSending}
-        initialRefusal={step.name === 'credentialRefused' ? step.error : null}
+        initialRejection={step.name === 'credentialRejected' ? step.error : null}
         onSubmit={(credential) => submitPayment(order, credential)}
       />
     </>

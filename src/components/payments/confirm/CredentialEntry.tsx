@@ -14,16 +14,16 @@ import type { Credential } from '@domain/contracts/credentials';
 interface CredentialEntryProps {
   submitLabel: string;
   isSending: boolean;
-  /** Set if a retry was refused while this component was not mounted. */
-  initialRefusal: ApiError | null;
-  /** Resolves with the server's refusal of the credential, or null for any other outcome. */
+  /** Set if a retry was rejected while this component was not mounted. */
+  initialRejection: ApiError | null;
+  /** Resolves with the server's rejection of the credential, or null for any other outcome. */
   onSubmit: (credential: Credential) => Promise<ApiError | null>;
 }
 
 export function CredentialEntry({
   submitLabel,
   isSending,
-  initialRefusal,
+  initialRejection,
   onSubmit,
 }: CredentialEntryProps) {
   const { t } = useTranslation();
@@ -32,25 +32,25 @@ export function CredentialEntry({
   const getErrorMessage = useErrorMessage();
   const { pinSet, pinDisabled } = useAccount();
   const [prefersPassword, setPrefersPassword] = useState(false);
-  const [refusal, setRefusal] = useState(initialRefusal);
-  // The refusal arrives before the refetched account does.
-  const isPinDisabled = pinDisabled || refusal?.code === 'pin_disabled';
+  const [rejection, setRejection] = useState(initialRejection);
+  // The rejection arrives before the refetched account does.
+  const isPinDisabled = pinDisabled || rejection?.code === 'pin_disabled';
   const isPinUsable = pinSet && !isPinDisabled;
 
   async function submitPin(pin: string) {
-    setRefusal(null);
-    setRefusal(await onSubmit({ pin }));
+    setRejection(null);
+    setRejection(await onSubmit({ pin }));
   }
 
   async function submitPassword(password: string) {
-    setRefusal(null);
-    const passwordRefusal = await onSubmit({ password });
+    setRejection(null);
+    const passwordRejection = await onSubmit({ password });
     // The form shows a rejection under its field.
-    if (passwordRefusal) throw passwordRefusal;
+    if (passwordRejection) throw passwordRejection;
   }
 
   function switchCredentialType() {
-    setRefusal(null);
+    setRejection(null);
     setPrefersPassword(!prefersPassword);
   }
 
@@ -73,7 +73,7 @@ export function CredentialEntry({
         <PinPad
           compact
           busy={isSending}
-          error={refusal && getErrorMessage(refusal)}
+          error={rejection && getErrorMessage(rejection)}
           onComplete={submitPin}
         />
       </View>
@@ -83,7 +83,7 @@ export function CredentialEntry({
   return (
     <>
       {isPinDisabled && <Banner tone="amber" message={t('errors.codes.pin_disabled')} />}
-      {!isPinDisabled && <RequestErrorBanner error={refusal} />}
+      {!isPinDisabled && <RequestErrorBanner error={rejection} />}
       <PasswordForm submitLabel={submitLabel} onSubmit={submitPassword} />
       {isPinUsable && (
         <Button

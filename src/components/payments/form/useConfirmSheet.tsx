@@ -5,10 +5,10 @@ import type { PaymentOrder } from '@/services/payments/paymentOrder';
 import { ConfirmSheet } from '../confirm/ConfirmSheet';
 
 /** A payment form's confirm sheet and discard dialog. Render `formOverlays` in the screen. */
-export function useConfirmSheet(hasTypedText: boolean) {
+export function useConfirmSheet(hasUnsubmittedText: boolean) {
   const block = useNewPaymentBlock();
   const confirmation = usePaymentConfirmation();
-  const { discardDialog, allowLeaving } = useUnsavedChangesGuard(hasTypedText);
+  const { discardDialog, allowLeaving } = useUnsavedChangesGuard(hasUnsubmittedText);
 
   function openConfirmSheet(order: PaymentOrder) {
     // The keyboard's return key and a one-tap repeat both bypass the disabled button.

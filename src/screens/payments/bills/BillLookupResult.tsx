@@ -6,7 +6,7 @@ import type { BillLookup } from '@/hooks/payments/useBillLookup';
 import type { CalendarDate } from '@domain/dates';
 import { BillCard } from './BillCard';
 
-const BILLER_ANSWERS = [
+const LOOKUP_NOTICES = [
   { code: 'bill_already_paid', tone: 'green' },
   { code: 'no_bill_due', tone: 'green' },
   { code: 'bill_pending', tone: 'amber' },
@@ -22,16 +22,16 @@ interface BillLookupResultProps {
 export function BillLookupResult({ lookup, today }: BillLookupResultProps) {
   const { t } = useTranslation();
   const { bill, error, isLoading, submitLookup } = lookup;
-  const answer = BILLER_ANSWERS.find(({ code }) => code === getErrorCode(error));
+  const notice = LOOKUP_NOTICES.find(({ code }) => code === getErrorCode(error));
 
   if (isLoading) return <SkeletonRows rowCount={3} />;
   if (bill) return <BillCard bill={bill} today={today} />;
-  if (!answer) return <RequestErrorBanner error={error} onRetry={submitLookup} />;
+  if (!notice) return <RequestErrorBanner error={error} onRetry={submitLookup} />;
   return (
     <Banner
-      tone={answer.tone}
-      title={t(`payments.bill.lookup.${answer.code}.title`)}
-      message={t(`payments.bill.lookup.${answer.code}.message`)}
+      tone={notice.tone}
+      title={t(`payments.bill.lookup.${notice.code}.title`)}
+      message={t(`payments.bill.lookup.${notice.code}.message`)}
     />
   );
 }

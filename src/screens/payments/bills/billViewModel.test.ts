@@ -101,7 +101,7 @@ describe('createBillSchema', () => {
     [{ amount: '9.99' }, 'common.amountErrors.amount_below_minimum'],
     [{ amount: '12,50' }, 'common.amountErrors.amount_misplaced_separator'],
     [{ serviceCharge: '1001' }, 'common.amountErrors.amount_above_maximum'],
-  ])('refuses %o', (fields, expectedMessage) => {
+  ])('rejects %o', (fields, expectedMessage) => {
     expect(parseForm(fields).error?.issues).toMatchObject([{ message: expectedMessage }]);
   });
 });

@@ -43,8 +43,8 @@ export function useBillForm(biller: Biller, prefill: BillPrefill) {
   );
   const { bill } = lookup;
   // Leaving after looking a bill up is a normal end to this screen.
-  const hasUnusedText = form.formState.dirtyFields.account === true && !bill && !lookup.error;
-  const { openConfirmSheet, formOverlays } = useConfirmSheet(hasUnusedText);
+  const hasUnsubmittedText = form.formState.dirtyFields.account === true && !bill && !lookup.error;
+  const { openConfirmSheet, formOverlays } = useConfirmSheet(hasUnsubmittedText);
 
   const submitForm = form.handleSubmit((values) => {
     const amount = bill?.amount ?? values.amount;

@@ -6,7 +6,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { createStyles } from '@/theme/createStyles';
 import type { Transaction } from '@domain/contracts/transactions';
 import { getTotalCharge } from '@domain/payments/transactionRules';
-import { ResultMark } from './ResultMark';
+import { ResultIcon } from './ResultIcon';
 import { describeResult } from './resultViewModel';
 
 interface ResultHeadlineProps {
@@ -35,7 +35,7 @@ export function ResultHeadline({ transaction, isStatusVerified }: ResultHeadline
 
   return (
     <View style={styles.headline}>
-      <ResultMark key={outcome} outcome={outcome} />
+      <ResultIcon key={outcome} outcome={outcome} />
       <View>
         <Text role="heading" variant="tabTitle" align="center">
           {title}

@@ -19,8 +19,8 @@ export function ResultScreen({ navigation, route }: StackScreenProps<'Result'>) 
   const getErrorMessage = useErrorMessage();
   const { transactionId, checkoutUrl } = route.params;
   const { transaction, error, refetch } = useTransaction(transactionId);
-  const isWaiting = transaction !== undefined && isUnsettled(transaction.status);
-  const { isStatusVerified } = usePaymentPolling(transactionId, isWaiting);
+  const isPolling = transaction !== undefined && isUnsettled(transaction.status);
+  const { isStatusVerified } = usePaymentPolling(transactionId, isPolling);
 
   if (!transaction) {
     return (
@@ -33,7 +33,7 @@ export function ResultScreen({ navigation, route }: StackScreenProps<'Result'>) 
   return (
     <ScrollScreen
       contentStyle={styles.content}
-      offlineMessage={isWaiting ? t('payments.result.offline') : null}
+      offlineMessage={isPolling ? t('payments.result.offline') : null}
       footer={
         <ResultActions
           transaction={transaction}

@@ -30,12 +30,12 @@ const APPEARANCES = {
   failed: { tone: 'red', feedback: 'error', glyph: 'M6.5 6.5l11 11M17.5 6.5l-11 11' },
 } as const;
 
-interface ResultMarkProps {
+interface ResultIconProps {
   outcome: ResultOutcome;
 }
 
 /** Animates on mount, so key it by `outcome`. Reanimated skips the motion if the user reduces it. */
-export function ResultMark({ outcome }: ResultMarkProps) {
+export function ResultIcon({ outcome }: ResultIconProps) {
   const { haptics } = useDevice();
   const { tone, feedback, glyph } = APPEARANCES[outcome];
   const { solid, onSolid } = useTheme().tones[tone];
@@ -49,7 +49,7 @@ export function ResultMark({ outcome }: ResultMarkProps) {
     haptics.playFeedback(feedback);
   }, [outcome, feedback, haptics, scale, rippleProgress]);
 
-  const markStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const iconStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const rippleStyle = useAnimatedStyle(() => ({
     opacity: (1 - rippleProgress.get()) / 2,
     transform: [{ scale: scale.get() * (1 + RIPPLE_GROWTH * rippleProgress.get()) }],
@@ -58,7 +58,7 @@ export function ResultMark({ outcome }: ResultMarkProps) {
   return (
     <View aria-hidden style={styles.container}>
       <Animated.View style={[styles.circle, { backgroundColor: solid }, rippleStyle]} />
-      <Animated.View style={[styles.circle, { backgroundColor: solid }, markStyle]}>
+      <Animated.View style={[styles.circle, { backgroundColor: solid }, iconStyle]}>
         <Svg width={GLYPH_SIZE} height={GLYPH_SIZE} viewBox="0 0 24 24">
           <Path
             d={glyph}
