@@ -102,6 +102,18 @@ test('a reminder shares the amount due and is recorded', async ({ phone, account
   await expect(phone.getText('Reminded today')).toBeVisible();
 });
 
+test("Call, SMS and Recharge use the customer's number", async ({ phone, account }) => {
+  await seedCustomer(account, { phone: '+8801712345678' });
+  await openSyncedCustomer(phone, account);
+
+  await phone.getButton('Call').click();
+  expect(await phone.takeOutput()).toEqual({ kind: 'call', phone: '+8801712345678' });
+  await phone.getButton('SMS').click();
+  expect(await phone.takeOutput()).toMatchObject({ kind: 'sms', phone: '+8801712345678' });
+  await phone.getButton('Recharge').click();
+  await expect(phone.page.getByRole('textbox', { name: /number/i })).toHaveValue(/1712-345678$/);
+});
+
 test.describe('the list', () => {
   test.beforeEach(async ({ account }) => {
     await seedCustomer(account, { name: 'রহিম' }, [{ amount: 90_000 }]);

@@ -1,8 +1,14 @@
+import { MAX_CUSTOMERS_PER_ACCOUNT } from '@domain/ledger/limits';
 import { pullLedger } from '@test/support/ledger/plainClient';
 import { CustomerFormPage } from './pages/CustomerFormPage';
 import { openLedgerTab } from './pages/LedgerPage';
 import { expect, test } from './support/fixtures';
-import { createRejectedEntry, openSyncedCustomer, seedCustomer } from './support/ledgerScenarios';
+import {
+  createRejectedEntry,
+  openSyncedCustomer,
+  openSyncedLedger,
+  seedCustomer,
+} from './support/ledgerScenarios';
 
 test('acceptance 8: an offline entry shows at once, and on a second phone after reconnecting', async ({
   server,
@@ -105,4 +111,27 @@ test.describe('an entry whose customer was deleted on another phone', () => {
 
     await expect(attentionPage.emptyMessage).toBeVisible();
   });
+});
+
+test('a rejected customer can be corrected and saved again', async ({ server, account, phone }) => {
+  const setCustomerCount = (count: number) =>
+    server.queryRows('update ledger_counters set customer_count = $2 where owner_id = $1', [
+      account.userId,
+      count,
+    ]);
+  const ledgerPage = await openSyncedLedger(phone, account);
+  await setCustomerCount(MAX_CUSTOMERS_PER_ACCOUNT);
+  const customerForm = await ledgerPage.openCustomerForm();
+  await customerForm.nameField.fill('Rahim');
+  await customerForm.saveCustomer();
+  await phone.getButton('Close').click();
+  await setCustomerCount(0);
+  const attentionPage = await ledgerPage.openNeedsAttention();
+
+  await attentionPage.fixButton.click();
+  await customerForm.saveCustomer();
+
+  await expect
+    .poll(async () => (await pullLedger(account.api)).customers)
+    .toMatchObject([{ name: 'Rahim' }]);
 });

@@ -8,23 +8,24 @@ import { customers } from './tables';
 const MAX_SEARCH_LENGTH = 120;
 const PARTIAL_PHONE_NUMBER = /^[+(]*\d[\d\s().\-\u2010-\u2015]*$/;
 
-/** The values of a customer's search columns. A space precedes each sound key. */
+/** The values of a customer's search columns. Spaces surround each sound key. */
 export function createSearchColumns({ name, phone, note }: CustomerRecord) {
   const nameKey = toSearchKey(name);
   return {
     nameKey,
     searchKey: `${nameKey} ${phone ?? ''} ${note ? toSearchKey(note) : ''}`,
-    soundKeys: ` ${getSoundKeys(nameKey).flat().join(' ')}`,
+    soundKeys: ` ${getSoundKeys(nameKey).flat().join(' ')} `,
   };
 }
 
 // `instr` has no wildcards, so `%` and `_` in the search are plain text.
 const matchSubstring = (column: Column | SQL, text: string) => sql`instr(${column}, ${text}) > 0`;
 
-function matchSound(word: string) {
+/** Matches the start of a name's sound key, or all of it if `terminator` is a space. */
+function matchSound(text: string, terminator = '') {
   const matchAnyKey = (keys: string[]) =>
-    or(...keys.map((key) => matchSubstring(customers.soundKeys, ` ${key}`)));
-  return and(...getSoundKeys(word).map(matchAnyKey));
+    or(...keys.map((key) => matchSubstring(customers.soundKeys, ` ${key}${terminator}`)));
+  return and(...getSoundKeys(text).map(matchAnyKey)) ?? sql`false`;
 }
 
 function matchPhone(searchKey: string) {
@@ -44,8 +45,14 @@ export function buildCustomerSearch(search: string) {
   return {
     condition: or(
       literalMatch,
-      and(...words.map((word) => or(matchLiteral(word), matchSound(word))))
+      and(...words.map((word) => or(matchLiteral(word), matchSound(word)))),
+      // "ala uddin" finds আলাউদ্দিন.
+      words.length > 1 ? matchSound(words.join('')) : undefined
     ),
-    rank: sql`case when ${nameStartMatch} then 0 when ${literalMatch} then 1 else 2 end`,
+    rank: sql`case
+      when ${nameStartMatch} then 0
+      when ${literalMatch} then 1
+      when ${matchSound(searchKey, ' ')} then 2
+      else 3 end`,
   };
 }

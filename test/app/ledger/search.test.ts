@@ -7,6 +7,9 @@ const CUSTOMERS = [
   { name: 'Abdur Rahim' },
   { name: 'Abu Ibrahim', note: 'Tea stall, 5% off' },
   { name: 'Abdul Rohim' },
+  { name: 'মোঃ আলাউদ্দিন' },
+  { name: 'সুমন আলী' },
+  { name: 'আলিম' },
 ];
 
 test.each([
@@ -15,6 +18,8 @@ test.each([
   ['uddin rah', ['রহিম উদ্দিন']],
   ['kor', ['করিম মিয়া']],
   ['মি\u09AF\u09BCা', ['করিম মিয়া']],
+  ['md. ala uddin', ['মোঃ আলাউদ্দিন']],
+  ['ali', ['সুমন আলী', 'আলিম']],
   ['42', ['করিম মিয়া']],
   ['stall', ['Abu Ibrahim']],
   ['০১৭১২-৩৪', ['রহিম উদ্দিন']],
