@@ -1,7 +1,13 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import type { Language } from '@domain/language';
-import { resolveLanguage } from './i18n';
+import { i18n, resolveLanguage } from './i18n';
 
+function subscribeToLanguage(listener: () => void) {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** List rows call this several times, and `useTranslation` clones `i18n` on every mount. */
 export function useLanguage(): Language {
-  return resolveLanguage(useTranslation().i18n.language);
+  return useSyncExternalStore(subscribeToLanguage, () => resolveLanguage(i18n.language));
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 import type { LedgerExecutor } from '@/storage/ledger/executor';
 import type { DatabaseTask } from '@/storage/ledger/LedgerDatabase';
@@ -8,10 +7,9 @@ import { useLedgerQuery } from '../ledger/useLedgerQuery';
 import { useLedgerStatus } from '../ledger/useLedgerStatus';
 import { useRowWindow } from '../ledger/useRowWindow';
 
-/** Sums are incomplete during a restore. A hidden screen does not read, so it never slows a save. */
+/** Sums are incomplete during a restore. */
 function useCanReadReports(): boolean {
-  const isRestoring = useLedgerStatus((status) => status.isRestoring);
-  return useIsFocused() && !isRestoring;
+  return useLedgerStatus((status) => !status.isRestoring);
 }
 
 export function useReportQuery<Result>(queryKey: QueryKey, query: DatabaseTask<Result>) {

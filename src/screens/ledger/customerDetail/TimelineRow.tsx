@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/ledger/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { TimelineEntry } from '@/services/ledger/ledgerReads';
 import { createStyles } from '@/theme/createStyles';
+import { arePropsDeeplyEqual } from '@/utils/arePropsDeeplyEqual';
 import { getSignedAmount } from '@domain/ledger/balance';
 import type { MonthBoundaries } from './timelineViewModel';
 
@@ -77,7 +78,7 @@ export const TimelineRow = memo(function TimelineRow({
       </Touchable>
     </View>
   );
-});
+}, arePropsDeeplyEqual);
 
 const useStyles = createStyles(({ colors, spacing, radii, borders }) => ({
   row: {

@@ -7,6 +7,7 @@ import { GroupedRow } from '@/components/ui';
 import { useRowWindow } from '@/hooks/ledger/useRowWindow';
 import type { CustomerListItem } from '@/services/ledger/ledgerReads';
 import type { CustomerSort } from '@/storage/ledger/customerQueries';
+import { arePropsDeeplyEqual } from '@/utils/arePropsDeeplyEqual';
 import { CustomerListHeader, type FilterProps } from './CustomerListHeader';
 import { EmptyCustomerList } from './EmptyCustomerList';
 
@@ -55,4 +56,4 @@ const CustomerRow = memo(function CustomerRow({ customer, isFirst, isLast }: Cus
       <PersonRow customer={customer} onPress={openCustomer} />
     </GroupedRow>
   );
-});
+}, arePropsDeeplyEqual);
