@@ -63,15 +63,18 @@ export async function readEntryGroups(
     .limit(limit)
     .as('page');
 
-  const rowsJson = sql<string>`json_agg(json_build_array(
-    ${page.id},
-    (${page.amount} * case ${page.type} when 'credit' then 100 else -100 end)::bigint,
-    ${page.date},
-    (date_part('epoch', ${page.createdAt}) * 1000)::bigint,
-    (date_part('epoch', ${page.updatedAt} - ${page.createdAt}) * 1000)::bigint,
-    ${page.note},
-    ${page.transactionId}
-  ))::text`;
+  // Concatenation takes half the time of `json_build_array`. Only the note needs escaping.
+  const rowJson = sql`concat(
+    '["', ${page.id},
+    '",', (${page.amount} * case ${page.type} when 'credit' then 100 else -100 end)::bigint,
+    ',"', ${page.date},
+    '",', (date_part('epoch', ${page.createdAt}) * 1000)::bigint,
+    ',', (date_part('epoch', ${page.updatedAt} - ${page.createdAt}) * 1000)::bigint,
+    ',', coalesce(to_json(${page.note}), 'null'),
+    ',', coalesce(to_json(${page.transactionId}), 'null'),
+    ']'
+  )`;
+  const rowsJson = sql<string>`'[' || string_agg(${rowJson}, ',') || ']'`;
   return executor
     .select({ customerId: page.customerId, rowCount: count(), rowsJson })
     .from(page)

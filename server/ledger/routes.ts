@@ -1,7 +1,7 @@
 import { syncRequestSchema, syncResponseSchema } from '@domain/contracts/ledger';
-import { compress } from 'hono/compress';
 import { definePrivateRoute } from '../accounts/privateRoute';
 import { createRouter, defineJsonBody, defineJsonResponses } from '../http/router';
+import { gzipResponse } from './gzipResponse';
 import { syncLedger } from './syncLedger';
 
 const syncRoute = definePrivateRoute({
@@ -14,7 +14,7 @@ const syncRoute = definePrivateRoute({
 
 export const ledgerRoutes = createRouter();
 
-ledgerRoutes.use(syncRoute.path, compress());
+ledgerRoutes.use(syncRoute.path, gzipResponse);
 ledgerRoutes.openapi(syncRoute, async (context) => {
   const { dependencies, session } = context.var;
   return context.json(await syncLedger(dependencies, session, context.req.valid('json')), 200);
