@@ -69,6 +69,14 @@ async function createDatabase(adminUrl: string, name: string): Promise<void> {
   });
 }
 
+async function dropDatabase(adminUrl: string, name: string): Promise<void> {
+  // `force` fails if only a superuser can end a connection, as with autovacuum's. A plain drop
+  // cancels autovacuum.
+  await runStatement(adminUrl, `drop database ${name} with (force)`).catch(() =>
+    runStatement(adminUrl, `drop database ${name}`)
+  );
+}
+
 /** Returns the development database's URL, after creating the database if it is missing. */
 export async function ensureDevDatabase(): Promise<string> {
   const url = getDatabaseUrl();
@@ -92,6 +100,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await createDatabase(adminUrl, name);
   return {
     url: replaceDatabaseName(url, name),
-    drop: () => runStatement(adminUrl, `drop database ${name} with (force)`),
+    drop: () => dropDatabase(adminUrl, name),
   };
 }

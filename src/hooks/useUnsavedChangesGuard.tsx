@@ -1,14 +1,12 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/ui';
+import { DiscardChangesDialog } from '@/components/app/DiscardChangesDialog';
 
 /**
  * Asks before the screen closes while `hasUnsavedChanges`. Render `discardDialog` in the screen,
  * and call `allowLeaving` before navigating away after a save.
  */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -30,13 +28,9 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
   }
 
   const discardDialog = (
-    <Dialog
+    <DiscardChangesDialog
       visible={blockedAction !== null}
-      title={t('errors.unsavedChanges.title')}
-      message={t('errors.unsavedChanges.message')}
-      cancelLabel={t('errors.unsavedChanges.keepEditing')}
-      confirm={{ label: t('errors.unsavedChanges.discard'), onPress: discardChanges }}
-      destructive
+      onDiscard={discardChanges}
       onClose={() => setBlockedAction(null)}
     />
   );

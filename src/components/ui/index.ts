@@ -27,7 +27,6 @@ export { ChoiceGrid } from './choices/ChoiceGrid';
 export type { Option } from './choices/option';
 export { SegmentedControl } from './choices/SegmentedControl';
 
-export { AmountField } from './fields/AmountField';
 export { CodeBoxes } from './fields/CodeBoxes';
 export { DateField } from './fields/DateField';
 export { DateRangeFields } from './fields/DateRangeFields';
@@ -38,8 +37,6 @@ export {
   FormPhoneField,
   FormTextField,
 } from './fields/formFields';
-export { PasswordField } from './fields/PasswordField';
-export { PhoneField } from './fields/PhoneField';
 export { PinPad } from './fields/PinPad';
 export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
