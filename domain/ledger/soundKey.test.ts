@@ -15,7 +15,7 @@ const SAME_NAMES = `
   mazhar মাজহার, kawsar কাউসার, shoaib শোয়েব, iqbal ইকবাল, rizwan রিজওয়ান, store স্টোর,
   begum বেগম, huq হক, quasem কাশেম, anamul এনামুল, ridoy হৃদয়, bhuiyan ভূঁইয়া, mia মিঞা,
   bacchu বাচ্চু, sunny সানি, lucky লাকি, md. মোঃ, md মোহাম্মদ, mohammed মো., mst মোছাঃ, sk শেখ,
-  abdur আঃ`
+  abdur আঃ, mosharraf মোশাররফ`
   .split(',')
   .map((pair) => pair.trim().split(' '));
 

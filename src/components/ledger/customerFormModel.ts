@@ -54,7 +54,7 @@ export function toCustomerFormInput(draft: CustomerDraft): CustomerFormInput {
   };
 }
 
-/** Puts a search that found nobody into the field that it was meant for. */
+/** Uses `search` as the phone if it parses as one, and otherwise as the name. */
 export function toCustomerPrefill(search: string): CustomerPrefill {
   const phone = parseContactPhone(search);
   if (phone) return { phone };

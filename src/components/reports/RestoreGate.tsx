@@ -17,8 +17,8 @@ export function RestoreNotice() {
       <EmptyState
         icon="hourglass-outline"
         tone="blue"
-        title={t('reports.waiting')}
-        hint={t('reports.waitingHint')}
+        title={t('reports.restoring')}
+        hint={t('reports.restoringHint')}
       />
       <RestoreProgress />
     </>

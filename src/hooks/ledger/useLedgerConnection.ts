@@ -3,13 +3,11 @@ import { useEffect, useState } from 'react';
 import { sendSyncRequest } from '@/api/ledger';
 import { type Ledger, openLedger } from '@/services/ledger/openLedger';
 import { expoSqliteDriver } from '@/storage/ledger/expoSqliteDriver';
-import { deleteSyncedReplica } from '@/storage/ledger/LedgerDatabase';
 import { useAccount } from '../useAccount';
 import { useAppRuntime } from '../useAppRuntime';
 import { useDevice } from '../useDevice';
-import { useSignOutCleanup } from '../useSignOutCleanup';
 
-/** Keeps the account's ledger open while mounted, and deletes its replica at sign-out. */
+/** Keeps the account's ledger open while mounted. */
 export function useLedgerConnection() {
   const accountId = useAccount().id;
   const runtime = useAppRuntime();
@@ -44,8 +42,6 @@ export function useLedgerConnection() {
       opening.then((openedLedger) => openedLedger?.close()).catch(reportError);
     };
   }, [accountId, hasFailed, reportError, runtime]);
-
-  useSignOutCleanup(() => deleteSyncedReplica(expoSqliteDriver, accountId));
 
   return { ledger, hasFailed, retryOpen: () => setHasFailed(false) };
 }

@@ -10,7 +10,7 @@ export function useSignOut() {
 
   /** Signs out unless changes remain unsynced, in which case it sets `unsyncedCount`. */
   async function syncAndSignOut() {
-    const flush = ledger.flush();
+    const flush = ledger.flushChanges();
     activeFlushRef.current = flush;
     const remainingCount = await flush;
     if (activeFlushRef.current !== flush) return;

@@ -25,8 +25,8 @@ export const ledger: typeof english = {
   entryType: { credit: 'দিলাম', payment: 'পেলাম' },
   sync: {
     synced: 'সব সিঙ্ক হয়েছে',
-    waiting_one: '{{count}}টি পরিবর্তন সিঙ্কের অপেক্ষায়',
-    waiting_other: '{{count}}টি পরিবর্তন সিঙ্কের অপেক্ষায়',
+    pending_one: '{{count}}টি পরিবর্তন সিঙ্কের অপেক্ষায়',
+    pending_other: '{{count}}টি পরিবর্তন সিঙ্কের অপেক্ষায়',
     idle: 'কোনো পরিবর্তন অপেক্ষায় নেই',
     restoring: 'আপনার খাতা আনা হচ্ছে',
     restorePaused: 'খাতা আনা থেমে আছে',

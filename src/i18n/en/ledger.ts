@@ -26,8 +26,8 @@ export const ledger = {
   entryType: { credit: 'Gave credit', payment: 'Received' },
   sync: {
     synced: 'All synced',
-    waiting_one: '{{count}} change waiting to sync',
-    waiting_other: '{{count}} changes waiting to sync',
+    pending_one: '{{count}} change waiting to sync',
+    pending_other: '{{count}} changes waiting to sync',
     idle: 'No changes waiting',
     restoring: 'Restoring your khata',
     restorePaused: 'Restore paused',

@@ -41,7 +41,7 @@ function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptio
     selectStatus(local.queue.getState(), local.syncState, scheduler.isSyncing, scheduler.errorCode);
 
   // It syncs even with an empty queue: a restored server may need the replica before it is deleted.
-  async function flush(): Promise<number> {
+  async function flushChanges(): Promise<number> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise((resolve) => (timer = setTimeout(resolve, FLUSH_TIMEOUT_MS)));
     await Promise.race([scheduler.syncNow(), timeout]);
@@ -56,7 +56,7 @@ function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptio
   }
 
   async function ensureCustomerSynced(customerId: string): Promise<boolean> {
-    if (getRecordIds(local.queue.getState().pending).includes(customerId)) await flush();
+    if (getRecordIds(local.queue.getState().pending).includes(customerId)) await flushChanges();
     const { pending, rejected } = local.queue.getState();
     return !getRecordIds([...pending, ...rejected]).includes(customerId);
   }
@@ -68,7 +68,7 @@ function createSyncControls(local: LocalLedger, { sendSyncRequest }: LedgerOptio
     startAutoSync: () => scheduler.start(),
     syncNow: () => scheduler.syncNow(),
     /** Tries for a limited time to send the queue. Resolves with the number of changes left. */
-    flush,
+    flushChanges,
     /** Resolves with true if the server has the customer, so that a payment can refer to it. */
     ensureCustomerSynced,
     close(): Promise<void> {

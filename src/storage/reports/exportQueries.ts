@@ -4,7 +4,7 @@ import { customers } from '../ledger/tables';
 
 const NAME_ORDER = [customers.nameKey, customers.id];
 
-/** An export fixes its order first, so that a rename while it runs repeats or skips nobody. */
+/** An export fixes its order first, so that a rename while it runs repeats or skips no row. */
 export async function listCustomerSizes(executor: LedgerExecutor) {
   return executor
     .select({ id: customers.id, entryCount: customers.entryCount })

@@ -125,7 +125,7 @@ test('a deletion that saw another balance wins and notifies once', async () => {
   ]);
 });
 
-test('a deletion that saw the entries of its own request notifies nobody', async () => {
+test('a deletion that saw the entries of its own request does not notify', async () => {
   const { api, customer, listNotifications } = await createLedger();
 
   const { rejected } = await pushChanges(api, {

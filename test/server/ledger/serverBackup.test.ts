@@ -127,7 +127,7 @@ test('sign-out sends back what the server lost, although the queue is empty', as
   await syncPhones(phoneA);
   await restoreBackup();
 
-  await phoneA.ledger.flush();
+  await phoneA.ledger.flushChanges();
 
   expect((await pullLedger(account.api)).entries).toMatchObject([{ amount: 100 }]);
 });
@@ -160,10 +160,10 @@ async function createInterruptedResend() {
   return { account, phone };
 }
 
-test('flush counts the records that are left to resend', async () => {
+test('flushChanges counts the records that are left to resend', async () => {
   const { phone } = await createInterruptedResend();
 
-  expect(await phone.ledger.flush()).toBe(2);
+  expect(await phone.ledger.flushChanges()).toBe(2);
 });
 
 test('a resend that sign-out interrupts resumes at the next sign-in', async () => {

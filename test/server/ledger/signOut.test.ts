@@ -34,11 +34,11 @@ test('L7: changes that got a 401 are sent after signing in again', async () => {
 test.each([
   [0, ONLINE],
   [3, OFFLINE],
-])('flush reports %i pending changes', async (expectedCount, network) => {
+])('flushChanges reports %i pending changes', async (expectedCount, network) => {
   const { phone } = await queueThreeEntries();
   phone.network = network;
 
-  expect(await phone.ledger.flush()).toBe(expectedCount);
+  expect(await phone.ledger.flushChanges()).toBe(expectedCount);
 });
 
 test('sign-out leaves no file of the replica', async () => {

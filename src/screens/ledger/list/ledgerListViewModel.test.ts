@@ -5,7 +5,7 @@ it.each([
   [{}, true, 'synced'],
   [{}, false, 'idle'],
   [{ syncErrorCode: 'timeout' as const }, true, 'idle'],
-  [{ pendingCount: 2 }, false, 'waiting'],
+  [{ pendingCount: 2 }, false, 'pending'],
   [{ isRestoring: true }, true, 'restoring'],
   [{ isRestoring: true }, false, 'restorePaused'],
 ])('summarises the status %j with isOnline %s as %s', (fields, isOnline, expectedSummary) => {

@@ -15,7 +15,7 @@ type SyncSummaryInput = Pick<
 
 /** `idle`: no change is pending, but the phone cannot claim to match the server. */
 export function getSyncSummary(status: SyncSummaryInput, isOnline: boolean) {
-  if (status.pendingCount > 0) return 'waiting';
+  if (status.pendingCount > 0) return 'pending';
   if (status.isRestoring) return isOnline ? 'restoring' : 'restorePaused';
   if (status.rejectedChanges.length > 0) return 'rejected';
   return isOnline && !status.syncErrorCode ? 'synced' : 'idle';
