@@ -20,7 +20,7 @@ import { getHistoryPage, getTransactionPage } from './feed';
 import { getSpendingReport } from './spendingReport';
 import { getHistoryTotals } from './totals';
 
-const pageQuerySchema = historyQuerySchema.extend({ cursor: pageCursorSchema.optional() });
+const pageQuerySchema = historyQuerySchema.extend({ cursor: pageCursorSchema });
 
 const historyRoute = definePrivateRoute({
   method: 'get',

@@ -10,12 +10,19 @@ export interface PageCursor {
   id: string;
 }
 
-export const pageCursorSchema = z
+const encodedCursorSchema = z
   .string()
   .transform((cursor): unknown => Buffer.from(cursor, 'base64url').toString().split(SEPARATOR))
   .pipe(z.tuple([instantSchema, idSchema]))
-  .transform(([at, id]): PageCursor => ({ at: new Date(at), id }))
-  .meta({ type: 'string' });
+  .transform(([at, id]): PageCursor => ({ at: new Date(at), id }));
+
+/** A missing or empty `cursor` selects the first page. */
+export const pageCursorSchema = z
+  .string()
+  .transform((cursor) => cursor || undefined)
+  .pipe(encodedCursorSchema.optional())
+  .meta({ type: 'string' })
+  .optional();
 
 export function encodePageCursor({ at, id }: PageCursor): string {
   return Buffer.from(`${at.toISOString()}${SEPARATOR}${id}`).toString('base64url');

@@ -16,7 +16,7 @@ const listRoute = definePrivateRoute({
   method: 'get',
   path: '/notifications',
   summary: 'List notifications, newest first',
-  request: { query: z.object({ cursor: pageCursorSchema.optional() }) },
+  request: { query: z.object({ cursor: pageCursorSchema }) },
   responses: defineJsonResponses(notificationPageSchema),
 });
 

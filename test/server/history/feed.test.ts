@@ -141,6 +141,13 @@ test('paging returns every item once when all share one millisecond', async () =
   expect([ids.length, new Set(ids).size]).toEqual([9, 9]);
 });
 
+test.each(['/history', '/transactions', '/notifications'])(
+  'an empty cursor selects the first page of %s',
+  async (path) => {
+    expect(await fetchBody(path, { cursor: '' })).toEqual(await fetchBody(path, {}));
+  }
+);
+
 test.each([{ cursor: 'x' }, { status: 'paid' }, { from: '2026-02-30' }, { limit: 1001 }])(
   '%j is refused',
   async (query) => {

@@ -68,6 +68,14 @@ test("marking all read affects only the caller's notifications", async () => {
   });
 });
 
+test('marking all read continues past one batch', async () => {
+  await server.queryRows(
+    "insert into notifications (user_id, content, at) select $1, '{}', now() from generate_series(1, 1200)",
+    [account.userId]
+  );
+  expect((await account.api.post('/notifications/read-all')).body).toEqual({ unreadCount: 0 });
+});
+
 test('the unread count saturates at 100', async () => {
   await addNotifications(101);
   expect((await account.api.get('/notifications/unread-count')).body).toEqual({ unreadCount: 100 });
