@@ -1,6 +1,6 @@
 import { LOCKOUT_DURATION_MS, MAX_FAILED_ATTEMPT_COUNT } from '@domain/credentials';
 import { addMilliseconds, SECOND_MS } from '@domain/duration';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../db/database';
 import { getFirstRow } from '../db/rows';
 import { attemptScopeEnum, credentialAttempts, type CredentialAttemptsRow, users } from './tables';
@@ -46,6 +46,15 @@ const getSuccessQuery = definePreparedQuery((executor) =>
     .prepare('record_attempt_success')
 );
 
+// Skipping a row that is already zero saves a write, and its flush, on every password check.
+const getResetQuery = definePreparedQuery((executor) =>
+  executor
+    .update(credentialAttempts)
+    .set(ZERO_COUNTS)
+    .where(and(matchKey(KEY_PLACEHOLDERS), gt(credentialAttempts.attemptCount, 0)))
+    .prepare('reset_attempts')
+);
+
 export async function createAttemptCounters(executor: QueryExecutor, userId: string, now: Date) {
   await executor
     .insert(credentialAttempts)
@@ -59,7 +68,7 @@ export async function reserveAttempt(executor: QueryExecutor, key: AttemptKey, n
 }
 
 export async function resetAttempts(executor: QueryExecutor, key: AttemptKey): Promise<void> {
-  await executor.update(credentialAttempts).set(ZERO_COUNTS).where(matchKey(key));
+  await getResetQuery(executor).execute(key);
 }
 
 /** Restarts the count. Returns false if parallel wrong attempts reached the limit first. */
