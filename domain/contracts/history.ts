@@ -26,7 +26,7 @@ export const historyFilterSchema = z.object({
   /** Dhaka dates, both inclusive. */
   from: dateSchema.optional(),
   to: dateSchema.optional(),
-  /** Part of a number, a bill identifier or either reference. One or two letters match its start. */
+  /** Part of a number, a bill identifier or either reference. */
   search: targetInputSchema.optional(),
 });
 

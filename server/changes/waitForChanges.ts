@@ -29,7 +29,7 @@ export async function waitForChanges(
       if (changes.topics.length > 0 || hasEnded || changeListener.isClosed()) return changes;
 
       await nextWake;
-      // At shutdown every poll wakes at once, so each replies without another query.
+      // At shutdown every poll wakes simultaneously, so each responds without another query.
       if (changeListener.isClosed() || requestSignal.aborted) return changes;
       await authenticateSession(dependencies, session.tokenHash);
     }

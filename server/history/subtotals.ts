@@ -9,11 +9,11 @@ import { matchDimensions, matchTransactions } from './transactionFilter';
 
 const DHAKA_TIME_ZONE = sql.raw(`interval '${DHAKA_UTC_OFFSET_MINUTES} minutes'`);
 
-/** Covers the range exactly once: the whole months inside it, and single days at its two ends. */
+/** Covers the range exactly once: the full months inside it, and single days at its two ends. */
 function matchPeriods({ from, to }: HistoryFilter): SQL | undefined {
   const { period, periodStart } = transactionTotals;
-  const wholeMonthsStart = from && addMonths(getMonthStart(addDays(from, -1)), 1);
-  const wholeMonthsEnd = to && getMonthStart(addDays(to, 1));
+  const fullMonthsStart = from && addMonths(getMonthStart(addDays(from, -1)), 1);
+  const fullMonthsEnd = to && getMonthStart(addDays(to, 1));
   const isDayInRange = and(
     eq(period, 'day'),
     from ? gte(periodStart, from) : undefined,
@@ -22,11 +22,11 @@ function matchPeriods({ from, to }: HistoryFilter): SQL | undefined {
   return or(
     and(
       eq(period, 'month'),
-      wholeMonthsStart ? gte(periodStart, wholeMonthsStart) : undefined,
-      wholeMonthsEnd ? lt(periodStart, wholeMonthsEnd) : undefined
+      fullMonthsStart ? gte(periodStart, fullMonthsStart) : undefined,
+      fullMonthsEnd ? lt(periodStart, fullMonthsEnd) : undefined
     ),
-    wholeMonthsStart ? and(isDayInRange, lt(periodStart, wholeMonthsStart)) : undefined,
-    wholeMonthsEnd ? and(isDayInRange, gte(periodStart, wholeMonthsEnd)) : undefined
+    fullMonthsStart ? and(isDayInRange, lt(periodStart, fullMonthsStart)) : undefined,
+    fullMonthsEnd ? and(isDayInRange, gte(periodStart, fullMonthsEnd)) : undefined
   );
 }
 

@@ -4,7 +4,7 @@ import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ServerEnv } from '../dependencies';
 
-/** An expected refusal. Throwing it rolls back the transaction and sends its code to the client. */
+/** An expected rejection. Throwing it rolls back the transaction and sends its code to the client. */
 export class RequestError extends Error {
   override readonly name = 'RequestError';
 

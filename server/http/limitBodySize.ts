@@ -17,7 +17,7 @@ const limitChunkedBody = bodyLimit({
 });
 
 /**
- * Hono's `bodyLimit` wraps every body in a web stream. That is slower, and after an early refusal
+ * Hono's `bodyLimit` wraps every body in a web stream. That is slower, and after an early rejection
  * the unread stream blocks the connection, so it is used only when the length is not declared.
  */
 export const limitBodySize = createMiddleware((context, next) => {

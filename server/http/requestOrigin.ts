@@ -4,7 +4,7 @@ import type { Context } from 'hono';
 import { parseAccept } from 'hono/utils/accept';
 import ipaddr from 'ipaddr.js';
 
-/** One IPv6 subscriber controls a whole /64, which is four 16-bit groups. */
+/** One IPv6 subscriber controls an entire /64, which is four 16-bit groups. */
 const IPV6_SUBSCRIBER_GROUP_COUNT = 4;
 
 function toSubscriberAddress(address: string): string {

@@ -13,7 +13,7 @@ function formatIssues({ issues }: z.ZodError): string {
     .join('; ');
 }
 
-/** A router that answers a failed validation with `invalid_request`. */
+/** A router that rejects a failed validation with `invalid_request`. */
 export function createRouter() {
   return new OpenAPIHono<ServerEnv>({
     defaultHook: (result) => {
@@ -31,7 +31,7 @@ export function defineJsonResponses<Schema extends z.ZodType>(schema: Schema) {
   return {
     200: { description: 'Success', content: { 'application/json': { schema } } },
     '4XX': {
-      description: 'Refusal, identified by `error.code`',
+      description: 'Rejection, identified by `error.code`',
       content: { 'application/json': { schema: errorResponseSchema } },
     },
   };

@@ -49,7 +49,7 @@ export function requireDueBill(result: BillFetchResult): Bill {
   if (result.status !== 'due') {
     throw new RequestError(
       ERROR_CODE_BY_FETCH_STATUS[result.status],
-      `The biller answered ${result.status}`
+      `The biller returned ${result.status}`
     );
   }
   const { number, amount, lateCharge, dueDate, month, name } = result.bill;

@@ -29,7 +29,7 @@ export async function payBill(
   const { amount } = request;
   const biller = await getBiller(dependencies.database.executor, request.biller);
   const query = toBillQuery(biller, request);
-  // Fetched before the wallet is locked, but judged under the lock, after the replay check.
+  // Fetched before the wallet is locked, but validated under the lock, after the replay check.
   const fetchResult =
     biller.active && biller.fetchSupported ? await queryBiller(dependencies, query) : null;
 

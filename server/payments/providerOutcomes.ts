@@ -31,7 +31,7 @@ async function queryDelivery(
   { kind, reference, createdAt }: TransactionRow
 ): Promise<PaymentOutcome | null> {
   const provider = kind === 'recharge' ? providers.airtime : providers.bills;
-  // Evaluated before the query: a slow answer describes the time at which it was requested.
+  // Evaluated before the query: a slow response describes the time at which it was requested.
   const isNotFoundFinal = addMilliseconds(createdAt, provider.notFoundFinalAfterMs) <= clock.now();
   const result = await callProvider(logger, `query ${reference}`, (signal) =>
     provider.queryPayment(reference, signal)
@@ -69,7 +69,7 @@ async function queryCheckout(
   }
 }
 
-/** Asks the provider about a payment. Null if the answer establishes nothing. */
+/** Queries the provider about a payment. Null if the response establishes nothing. */
 export function queryOutcome(
   dependencies: ServerDependencies,
   transaction: TransactionRow

@@ -8,7 +8,7 @@ import { CHECK_INTERVAL_MS } from './schedule';
 import { settlePayment } from './settle';
 import { type TransactionRow, transactions } from './tables';
 
-/** Queries the provider and applies its answer. Returns false if there was no outcome to apply. */
+/** Queries the provider and applies its response. Returns false if there was no outcome to apply. */
 export async function requeryPayment(
   dependencies: ServerDependencies,
   transaction: TransactionRow

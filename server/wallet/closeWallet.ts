@@ -5,7 +5,7 @@ import { RequestError } from '../http/errors';
 import { wallets } from './tables';
 import { appendJournalEntry, type Wallet } from './wallets';
 
-/** Records that support paid out the whole balance. `paidOutAmount` must equal it. */
+/** Records that support paid out the full balance. `paidOutAmount` must equal it. */
 export async function closeWallet(
   executor: QueryExecutor,
   lockedWallet: Wallet,

@@ -149,7 +149,7 @@ test.each(['/history', '/transactions', '/notifications'])(
 );
 
 test.each([{ cursor: 'x' }, { status: 'paid' }, { from: '2026-02-30' }, { limit: 1001 }])(
-  '%j is refused',
+  '%j is rejected',
   async (query) => {
     expect((await fetchBody('/history', query)).error.code).toBe('invalid_request');
   }

@@ -47,7 +47,7 @@ describe('fetching', () => {
     [{ biller: 'unlisted' }, 'unknown_biller'],
     [{ biller: 'dhaka-wasa' }, 'invalid_request'],
     [{ biller: 'link3' }, 'invalid_request'],
-  ])('%j is answered with %s', async (fields, expectedCode) => {
+  ])('%j returns %s', async (fields, expectedCode) => {
     expect((await fetchBill(fields)).errorCode).toBe(expectedCode);
   });
 
@@ -96,7 +96,7 @@ describe('a fetched bill', () => {
     expect(response.errorCode).toBe('bill_changed');
   });
 
-  test('is refused with the new total if that rose after the fetch', async () => {
+  test('is rejected with the new total if that rose after the fetch', async () => {
     const amount = bill.amount + 50_00;
     spyOnProvider('bills', 'fetchBill').mockResolvedValue({
       status: 'due',
@@ -116,14 +116,14 @@ describe('a fetched bill', () => {
     expect(await fetchWalletBalance(account)).toBe(OPENING_BALANCE);
   });
 
-  test('is refused once paid, even if the biller still reports it due', async () => {
+  test('is rejected once paid, even if the biller still reports it due', async () => {
     await sendBillPayment(account, payment);
     spyOnProvider('bills', 'fetchBill').mockResolvedValue({ status: 'due', bill });
 
     expect((await sendBillPayment(account, payment)).errorCode).toBe('bill_already_paid');
   });
 
-  test('is refused while a payment of it is pending', async () => {
+  test('is rejected while a payment of it is pending', async () => {
     server.paymentStandIns.setOutcome('pending');
     await sendBillPayment(account, payment);
 
@@ -139,7 +139,7 @@ describe('a fetched bill', () => {
     expect((await sendBillPayment(account, payment)).body.transaction.status).toBe('success');
   });
 
-  test('is paid by only one of several accounts that try at once', async () => {
+  test('is paid by only one of several accounts that try concurrently', async () => {
     const payers = await Promise.all(
       Array.from({ length: 6 }, () => createFundedAccount(OPENING_BALANCE))
     );
@@ -198,7 +198,7 @@ describe('meter tokens', () => {
     ]);
   });
 
-  test('survive a later answer that has none', async () => {
+  test('survive a later response that has none', async () => {
     const { id, reference, meterTokens } = await payPrepaidMeter();
     spyOnProvider('bills', 'queryPayment').mockResolvedValue({ status: 'success' });
 

@@ -42,7 +42,7 @@ test('a success after a refund goes to support without a debit', async () => {
   expect(await fetchWalletBalance(account)).toBe(500_00);
 });
 
-test('a late answer settles a payment that is with support', async () => {
+test('a late response settles a payment that is with support', async () => {
   const { id, target, reference } = await createRecharge(account, 'pending');
   await server.advanceClock(DAY_MS);
   server.paymentStandIns.setOutcome('success', target);
@@ -93,7 +93,7 @@ describe('a failed query about a settled payment', () => {
     expect(await fetchWalletBalance(account)).toBe(500_00);
   });
 
-  test('is not repeated after an answer', async () => {
+  test('is not repeated after a response', async () => {
     const queryPayment = await sendCallbackDuringOutage();
     queryPayment.mockClear().mockResolvedValue({ status: 'success' });
 

@@ -106,7 +106,7 @@ test('a replay books no second entry', async () => {
   expect(await fetchCustomerBalance()).toBe(100_00);
 });
 
-test("another account's customer is refused before any debit", async () => {
+test("another account's customer is rejected before any debit", async () => {
   const otherCustomer = await createCustomer(await server.createAccount());
   const sendPayment = spyOnProvider('airtime', 'sendPayment');
 

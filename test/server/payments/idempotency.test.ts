@@ -40,7 +40,7 @@ describe('replay', () => {
     expect(await fetchWalletBalance(account)).toBe(600_00);
   });
 
-  test('P1: a retry after a lost reply returns the same reply with one provider call', async () => {
+  test('P1: a retry after a lost response returns the same response with one provider call', async () => {
     const sendPayment = spyOnProvider('airtime', 'sendPayment');
     const first = await sendRecharge(account, { phone }, key);
 
@@ -60,7 +60,7 @@ describe('replay', () => {
     expect((await sendRecharge(account, fields, key)).body).toEqual(first.body);
   });
 
-  test('it is answered before the balance, fee, operator and account checks', async () => {
+  test('it is replayed before the balance, fee, operator and account checks', async () => {
     const fields = { phone, amount: 700_00, expectedFee: 0 };
     const first = await sendRecharge(account, fields, key);
     await server.queryRows('update operators set fee = 1, active = false');
@@ -106,7 +106,7 @@ describe('replay', () => {
     );
   });
 
-  test('a payment without a key is refused', async () => {
+  test('a payment without a key is rejected', async () => {
     const request = { phone, operator: 'robi', amount: 100_00, pin: account.pin };
 
     expect((await account.api.post('/recharges', request)).errorCode).toBe('invalid_request');
@@ -120,7 +120,7 @@ describe('resolving a key', () => {
     expect((await resolveKey()).body).toEqual(payment.body);
   });
 
-  test('voids an unused key, so that a late request is refused', async () => {
+  test('voids an unused key, so that a late request is rejected', async () => {
     expect((await resolveKey()).body).toEqual({ transaction: null, walletBalance: 700_00 });
     expect((await sendRecharge(account, { phone }, key)).errorCode).toBe('idempotency_key_voided');
   });
@@ -166,7 +166,7 @@ describe('duplicate guard', () => {
     );
   });
 
-  test('a refused duplicate can be confirmed with the same key', async () => {
+  test('a rejected duplicate can be confirmed with the same key', async () => {
     await sendRecharge(account, { phone });
     await sendRecharge(account, { phone }, key);
 

@@ -41,7 +41,7 @@ describe('outcomes', () => {
 
   test.each([
     ['throws', () => Promise.reject(new Error('503'))],
-    ['never answers and ignores its signal', () => new Promise(() => {})],
+    ['never responds and ignores its signal', () => new Promise(() => {})],
   ])('a recharge stays pending and debited if the provider %s', async (_name, sendPayment) => {
     spyOnProvider('airtime', 'sendPayment').mockImplementation(sendPayment);
 
@@ -109,7 +109,7 @@ describe('input', () => {
     });
   });
 
-  test('the whole balance can be spent', async () => {
+  test('the full balance can be spent', async () => {
     expect((await sendRecharge(account, { amount: 500_00 })).body.walletBalance).toBe(0);
   });
 
@@ -122,7 +122,7 @@ describe('input', () => {
     [{ operator: 'citycell' }, 'unknown_operator'],
     [{ pin: '0000' }, 'wrong_pin'],
     [{ pin: undefined }, 'invalid_request'],
-  ])('%j is refused with %s, with no debit and no send', async (fields, expectedCode) => {
+  ])('%j is rejected with %s, with no debit and no send', async (fields, expectedCode) => {
     const sendPayment = spyOnProvider('airtime', 'sendPayment');
 
     expect((await sendRecharge(account, fields)).errorCode).toBe(expectedCode);
@@ -185,7 +185,7 @@ describe('with a fee of ৳2.50', () => {
     });
   });
 
-  test('a payment confirmed with another fee is refused', async () => {
+  test('a payment confirmed with another fee is rejected', async () => {
     const { body } = await sendRecharge(account, { expectedFee: 0 });
 
     expect(body.error).toMatchObject({ code: 'fee_changed', details: { fee: 2_50 } });

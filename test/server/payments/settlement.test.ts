@@ -41,13 +41,13 @@ test.each([
   [{ status: 'success' }, 400_00, 'paymentSucceeded'],
   [DECLINED, 500_00, 'paymentRefunded'],
 ])(
-  'reply, callback, refresh and sweep racing with %j settle once',
+  'response, callback, refresh and sweep racing with %j settle once',
   async (result, expectedBalance, expectedKind) => {
     const resolvers = [];
     const waitForRelease = () => new Promise((resolve) => resolvers.push(resolve));
     spyOnProvider('airtime', 'sendPayment').mockImplementation(waitForRelease);
     spyOnProvider('airtime', 'queryPayment').mockImplementation(waitForRelease);
-    const reply = sendRecharge(account);
+    const response = sendRecharge(account);
     await vi.waitUntil(() => resolvers.length === 1, { timeout: 10_000 });
     const [payment] = (await account.api.get('/transactions')).body.items;
     const queries = [
@@ -60,7 +60,7 @@ test.each([
     for (const resolve of resolvers) resolve(result);
     await Promise.all(queries);
 
-    expect((await reply).status).toBe(200);
+    expect((await response).status).toBe(200);
     expect(await fetchWalletBalance(account)).toBe(expectedBalance);
     expect(await listNotificationKinds(payment.id)).toEqual([expectedKind]);
   }

@@ -63,13 +63,13 @@ describe('manual settlement', () => {
 });
 
 describe('closing an account', () => {
-  test('is refused while a payment is pending', async () => {
+  test('is rejected while a payment is pending', async () => {
     const { reference } = await createRecharge(account, 'pending');
 
     await expect(closeAccount(400_00)).rejects.toThrow(reference);
   });
 
-  test('is refused unless the whole balance is paid out', async () => {
+  test('is rejected unless the full balance is paid out', async () => {
     await expect(closeAccount(499_99)).rejects.toThrow('The wallet balance is 500.00');
   });
 

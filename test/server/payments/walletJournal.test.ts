@@ -36,7 +36,7 @@ test('the audit finds a balance that was edited in a console', async () => {
   expect(mismatches).toEqual([{ userId: account.userId, balance: 999_00, journalSum: 500_10 }]);
 });
 
-describe('the database refuses', () => {
+describe('the database rejects', () => {
   test('a negative balance', async () => {
     await expect(insertJournalEntry('debit', randomUUID(), '-500.11')).rejects.toThrow(
       'wallets_balance_not_negative'
