@@ -9,7 +9,7 @@ import { hashToken } from '@server/accounts/secrets';
 import { signInWithCode, startRegistration } from '@server/accounts/signIn';
 import { findUserByPhone } from '@server/accounts/users';
 import type { ServerDependencies } from '@server/dependencies';
-import { markRead } from '@server/notifications/inbox';
+import { markAllNotificationsRead } from '@server/notifications/inbox';
 import type { DemoAccount } from '../demoAccounts';
 import { LARGE_LEDGER, seedGeneratedLedger } from './ledger/generatedLedger';
 import { seedGrocerLedger } from './ledger/grocerLedger';
@@ -62,5 +62,5 @@ export async function seedDemoAccount(dependencies: ServerDependencies, account:
 
   const session = await registerAccount(dependencies, { ...account, phone });
   await seedHistory(dependencies, session.userId, account);
-  await markRead(dependencies.database, session);
+  await markAllNotificationsRead(dependencies.database.executor, session);
 }
