@@ -5,6 +5,9 @@ const DATABASE_TEST_TIMEOUT_MS = 120_000;
 export default defineConfig({
   resolve: { tsconfigPaths: true },
   test: {
+    // Reloading the modules for each file would nearly double the run's CPU time.
+    isolate: false,
+    unstubEnvs: true,
     setupFiles: ['test/support/seedPropertyTests.ts'],
     projects: [
       {
