@@ -13,6 +13,23 @@ const WRONG_PIN = '0000';
 test.describe('with a PIN', () => {
   test.beforeEach(({ account }) => fundWallet(account, 500_00));
 
+  test('a double tap on Continue leaves the sheet open', async ({
+    account,
+    phone,
+    page,
+    recharge,
+    confirm,
+  }) => {
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await phone.openApp(account);
+    await recharge.openFromHome();
+    await recharge.fillForm(NUMBER, '100');
+    await recharge.continueButton.dblclick();
+
+    await phone.getButton('Use password').click();
+    await expect(confirm.passwordField).toBeVisible();
+  });
+
   test('the same number and amount needs an extra confirmation', async ({
     account,
     phone,

@@ -147,8 +147,12 @@ test('prepaid meter', async ({
   await captureScreen('add-money');
   await addMoney.checkoutButton.click();
   await phone.closeSystemSheet();
-  await result.reference.waitFor();
+  await phone.getButton(phone.t('payments.result.reopenCheckout')).waitFor();
   await captureScreen('result-checkout-unfinished');
+  await phone.setSwitches({ isOffline: true });
+  await result.getTitle(phone.t('payments.result.unverifiedTitle')).waitFor();
+  await captureScreen('result-checkout-unverified');
+  await phone.setSwitches({ isOffline: false });
   await phone.getButton(phone.t('payments.result.reopenCheckout')).click();
   await addMoney.payAtCheckout();
   await phone.systemSheet.waitFor({ state: 'hidden' });

@@ -48,7 +48,3 @@ export async function dropNextRechargeResponse(page: Page) {
     { times: 1 }
   );
 }
-
-export async function dropNextRechargeRequest(page: Page) {
-  await page.route('**/recharges', (route) => route.abort(), { times: 1 });
-}

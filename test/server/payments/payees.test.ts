@@ -63,6 +63,18 @@ describe('saved payees', () => {
     expect(await listPayees()).toEqual([]);
   });
 
+  test.each([
+    ['an edit', (id) => account.api.put(`/payees/${id}`, SAVED_BILL)],
+    ['a deletion', (id) => account.api.delete(`/payees/${id}`)],
+  ])('the long poll reports %s', async (_, changePayee) => {
+    const { id } = await savePayee(SAVED_NUMBER);
+    const { cursor } = (await account.api.get('/changes')).body;
+    await changePayee(id);
+
+    const { body } = await account.api.get(`/changes?${new URLSearchParams({ cursor })}`);
+    expect(body.topics).toContain('wallet');
+  });
+
   test('another account can neither edit nor delete a payee', async () => {
     const payee = await savePayee(SAVED_NUMBER);
     const { api } = await server.createAccount();
