@@ -65,3 +65,11 @@ test('a deletion request disables an unpaid checkout', async ({ account, phone }
   await expect(phone.getButton('Reopen checkout')).toBeDisabled();
   await expect(phone.getText('you asked to delete this account')).toBeVisible();
 });
+
+test('Add Money warns of a pending top-up', async ({ phone, addMoney, result }) => {
+  await phone.checkoutPage.getByRole('button', { name: 'Leave it pending' }).click();
+  await result.doneButton.click();
+  await addMoney.openFromHome();
+
+  await expect(phone.getText('৳500 that you added earlier is still pending')).toBeVisible();
+});

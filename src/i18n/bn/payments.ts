@@ -7,6 +7,11 @@ export const payments: typeof english = {
   presetAmounts: 'ঝটপট পরিমাণ',
   checkingEarlierPayment:
     'আপনার আগের {{amount}} পেমেন্টটি যাচাই করা হচ্ছে। ফল জানার পর আবার পেমেন্ট করতে পারবেন।',
+  pendingWarnings: {
+    recharge: 'এই নম্বরে আগের {{amount}} এখনো প্রক্রিয়াধীন। এটি হবে আরেকটি পেমেন্ট।',
+    bill: 'এই অ্যাকাউন্টে আগের {{amount}} এখনো প্রক্রিয়াধীন। এটি হবে আরেকটি পেমেন্ট।',
+    topup: 'আগে যোগ করা {{amount}} এখনো প্রক্রিয়াধীন। এটি হবে আরেকটি পেমেন্ট।',
+  },
   recharge: {
     title: 'মোবাইল রিচার্জ',
     number: 'মোবাইল নম্বর',
@@ -101,7 +106,6 @@ export const payments: typeof english = {
     setPin: 'দ্রুত পেমেন্টের জন্য পিন সেট করুন',
     shortfall: 'আপনার আছে {{balance}}, আরও {{shortfall}} লাগবে।',
     addShortfall: '{{amount}} যোগ করুন',
-    pendingWarning: 'এই নম্বরে আগের {{amount}} এখনো প্রক্রিয়াধীন। এটি হবে আরেকটি পেমেন্ট।',
     duplicateTitle: 'আবার পেমেন্ট করবেন?',
     duplicateMessage: '{{target}} নম্বরে {{time}}-এ {{amount}} পাঠিয়েছেন।',
     duplicateConfirm: 'হ্যাঁ, আবার পাঠান',

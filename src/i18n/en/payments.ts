@@ -5,6 +5,11 @@ export const payments = {
   presetAmounts: 'Quick amounts',
   checkingEarlierPayment:
     'Checking your last payment of {{amount}}. You can pay again once it is known.',
+  pendingWarnings: {
+    recharge: 'Your earlier {{amount}} to this number is still pending. This is a second payment.',
+    bill: 'Your earlier {{amount}} to this account is still pending. This is a second payment.',
+    topup: 'The {{amount}} that you added earlier is still pending. This is a second payment.',
+  },
   recharge: {
     title: 'Recharge',
     number: 'Mobile number',
@@ -99,8 +104,6 @@ export const payments = {
     setPin: 'Set a PIN to pay faster',
     shortfall: 'You have {{balance}} and need {{shortfall}} more.',
     addShortfall: 'Add {{amount}}',
-    pendingWarning:
-      'Your earlier {{amount}} to this number is still pending. This is a second payment.',
     duplicateTitle: 'Pay this again?',
     duplicateMessage: 'You already sent {{amount}} to {{target}} at {{time}}.',
     duplicateConfirm: 'Yes, pay again',

@@ -6,9 +6,11 @@ import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
 import { AmountFields } from '@/components/payments/form/AmountFields';
 import { toAmountFieldText } from '@/components/payments/form/paymentFields';
 import { PaymentScreen } from '@/components/payments/form/PaymentScreen';
+import { PendingPaymentWarning } from '@/components/payments/PendingPaymentWarning';
 import { Banner, Card, Text } from '@/components/ui';
 import { useNewPaymentBlock } from '@/hooks/payments/useNewPaymentBlock';
 import { useTopup } from '@/hooks/payments/useTopup';
+import { usePendingPayments } from '@/hooks/transactions/useLatestTransactions';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { StackScreenProps } from '@/navigation/types';
@@ -24,6 +26,7 @@ export function AddMoneyScreen({ navigation, route }: StackScreenProps<'AddMoney
   const language = useLanguage();
   const block = useNewPaymentBlock();
   const { createCheckout, openCheckout } = useTopup();
+  const pendingTopup = usePendingPayments().find(({ kind }) => kind === 'topup');
   const initialAmount = route.params?.amount;
 
   const { form, submitForm, isPending, requestError } = useRequestForm({
@@ -51,6 +54,7 @@ export function AddMoneyScreen({ navigation, route }: StackScreenProps<'AddMoney
         }}
       >
         <RequestErrorBanner error={requestError} onRetry={block ? undefined : submitForm} />
+        {pendingTopup && !isPending && <PendingPaymentWarning payment={pendingTopup} />}
         <Card title={t('payments.addMoney.amountTitle')}>
           <AmountFields
             range={TOPUP_RANGE}

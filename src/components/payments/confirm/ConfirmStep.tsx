@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
 import { useNewPaymentBlock } from '@/hooks/payments/useNewPaymentBlock';
 import type { PaymentConfirmation } from '@/hooks/payments/usePaymentConfirmation';
+import { usePendingPayments } from '@/hooks/transactions/useLatestTransactions';
 import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/i18n/useFormatters';
 import { type ConfirmationState, getShortfall } from '@/services/payments/confirmationState';
+import { findByTarget } from '@domain/payments/paymentTarget';
 import { getTotalCharge } from '@domain/payments/transactionRules';
 import { PaymentBlockBanner } from '../PaymentBlockBanner';
+import { PendingPaymentWarning } from '../PendingPaymentWarning';
 import { CredentialEntry } from './CredentialEntry';
-import { PendingPaymentWarning } from './PendingPaymentWarning';
 
 interface ConfirmStepProps extends ConfirmationState {
   confirmation: PaymentConfirmation;
@@ -25,6 +27,7 @@ export function ConfirmStep({ order, step, confirmation }: ConfirmStepProps) {
   const navigation = useNavigation();
   const block = useNewPaymentBlock();
   const { isSending, balanceBefore, submitPayment, closeSheet } = confirmation;
+  const pendingPayment = findByTarget(usePendingPayments(), order);
   const shortfall = getShortfall(order, balanceBefore);
 
   if (step.name === 'outcomeUnknown') {
@@ -111,7 +114,8 @@ export function ConfirmStep({ order, step, confirmation }: ConfirmStepProps) {
 
   return (
     <>
-      <PendingPaymentWarning order={order} />
+      {/* During the request, the pending payment may be this one. */}
+      {pendingPayment && !isSending && <PendingPaymentWarning payment={pendingPayment} />}
       {step.name === 'termsChanged' && (
         <Banner tone="amber" message={getErrorMessage(step.error)} />
       )}
