@@ -93,7 +93,12 @@ export const syncRequestSchema = z.object({
   cursor: z.string().max(400).nullable(),
   customers: createRowListSchema(customerChangeSchema),
   entries: createRowListSchema(entryChangeSchema),
-  packed: z.boolean().optional().describe("Returns a restore's entries in `packedEntries`."),
+  compact: z
+    .boolean()
+    .optional()
+    .describe(
+      "Returns a restore's entries in `packedEntries`, and omits entries stored exactly as sent."
+    ),
   pushOnly: z.boolean().optional().describe('Applies the changes without advancing the cursor.'),
 });
 

@@ -63,7 +63,7 @@ export async function readEntryGroups(
     .limit(limit)
     .as('page');
 
-  // Concatenation takes half the time of `json_build_array`. Only the note needs escaping.
+  // Concatenation is faster than `json_build_array`. Only the note needs escaping.
   const rowJson = sql`concat(
     '["', ${page.id},
     '",', (${page.amount} * case ${page.type} when 'credit' then 100 else -100 end)::bigint,

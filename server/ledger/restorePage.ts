@@ -19,7 +19,7 @@ interface RestoreContext {
   counter: CounterRow;
   /** Entries above this version are left to the changes pages that follow the restore. */
   pinnedVersion: number;
-  packed: boolean;
+  compact: boolean;
 }
 
 function describeProgress(
@@ -56,7 +56,7 @@ export async function readRestoreEntries(
     : [];
 
   const page = { ...describeProgress(context, restoredCount, position), customers: [] };
-  return context.packed
+  return context.compact
     ? { ...page, entries: [], packedEntries: joinEntryGroups(groups) }
     : { ...page, entries: groups.flatMap(unpackEntryGroup) };
 }

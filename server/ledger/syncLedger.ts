@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { idSchema } from '@domain/contracts/common';
-import type { Rejection, SyncRequest, SyncResponse } from '@domain/contracts/ledger';
+import type { EntryChange, Rejection, SyncRequest, SyncResponse } from '@domain/contracts/ledger';
 import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { applyChanges, type ChangeSource } from './applyChanges';
@@ -26,9 +27,9 @@ async function readPage(
   executor: QueryExecutor,
   counter: CounterRow,
   cursor: SyncCursor | null,
-  { packed = false, pushOnly = false }: SyncRequest
+  { compact = false, pushOnly = false }: SyncRequest
 ): Promise<SyncPage> {
-  const restore = { executor, counter, packed, pinnedVersion: (cursor ?? counter).version };
+  const restore = { executor, counter, compact, pinnedVersion: (cursor ?? counter).version };
   if (!cursor) {
     const firstPage = await readRestoreCustomers(restore, 0);
     // A client that is resending its replica continues only while `hasMore` is true.
@@ -84,6 +85,16 @@ function listSentIds(rows: { changes: { id: string }[]; invalidIds: string[] }):
   return [...rows.changes.map(({ id }) => id), ...wellFormedIds];
 }
 
+/** A client discards a rejected entry, so it needs the stored version even if that is equal. */
+function omitEchoedEntries(page: SyncPage, sent: EntryChange[], rejected: Rejection[]): SyncPage {
+  const acceptedById = new Map(sent.map((entry) => [entry.id, entry]));
+  for (const { id } of rejected) acceptedById.delete(id);
+  const entries = page.entries.filter(
+    (entry) => !isDeepStrictEqual(entry, acceptedById.get(entry.id))
+  );
+  return { ...page, entries };
+}
+
 /** Commits the request's changes, then reads the response from one snapshot. */
 export async function syncLedger(
   { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
@@ -107,13 +118,14 @@ export async function syncLedger(
   }
 
   const sentIds = { customers: listSentIds(customers), entries: listSentIds(entries) };
-  const page = await database.runTransaction(async (executor) => {
+  const fullPage = await database.runTransaction(async (executor) => {
     const counter = await findCounter(executor, source.userId);
     if (!counter) throw new Error('Expected the account to have a ledger counter');
     const basePage = await readPage(executor, counter, cursor, request);
     return addRelatedRecords(executor, source.userId, basePage, sentIds);
   }, 'readOnlySnapshot');
 
+  const page = request.compact ? omitEchoedEntries(fullPage, entries.changes, rejected) : fullPage;
   const serverTime = clock.now().toISOString();
   return { ...page, cursor: encodeCursor(page.cursor), serverTime, rejected };
 }

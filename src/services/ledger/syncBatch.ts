@@ -43,5 +43,5 @@ export function readNextBatch(local: LocalLedger): Promise<SyncBatch> {
 }
 
 export function toSyncRequest({ cursor, changes, resend }: SyncBatch): SyncRequest {
-  return { cursor, ...splitByKind(changes), packed: true, ...(resend && { pushOnly: true }) };
+  return { cursor, ...splitByKind(changes), compact: true, ...(resend && { pushOnly: true }) };
 }

@@ -12,17 +12,22 @@ export async function insertPackedEntries(
   executor: LedgerExecutor,
   packedEntries: string
 ): Promise<void> {
-  // `offset` stops SQLite from inlining the subquery, which would serialise a row for each column.
+  // `offset` stops SQLite from inlining a subquery, which would repeat its JSON work for each use.
   await executor.run(sql`
-    insert into entries
-    select customer_id, fields->>2, fields->>3, fields->>0,
-      iif(fields->>1 > 0, 'credit', 'payment'), abs(fields->>1),
-      fields->>5, fields->>6, (fields->>3) + (fields->>4)
-    from (
+    with packed_rows as (
       select customer.key as customer_id, entry.value as fields
       from json_each(${packedEntries}) as customer, json_each(customer.value) as entry
       limit -1 offset 0
+    ), unpacked_rows as (
+      select customer_id, fields->>0 as id, fields->>1 as signed_amount, fields->>2 as date,
+        fields->>3 as created_at, fields->>4 as update_delay, fields->>5 as note,
+        fields->>6 as transaction_id
+      from packed_rows limit -1 offset 0
     )
+    insert into entries
+    select customer_id, date, created_at, id, iif(signed_amount > 0, 'credit', 'payment'),
+      abs(signed_amount), note, transaction_id, created_at + update_delay
+    from unpacked_rows
     where true on conflict do nothing`);
 }
 

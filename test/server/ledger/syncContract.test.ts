@@ -176,3 +176,30 @@ test('the largest possible balance is stored exactly', async () => {
 
   expect(customers).toMatchObject([{ balance: 1_000_000 * MAX_ENTRY_AMOUNT }]);
 });
+
+test('a compact response omits an entry that was stored exactly as sent', async () => {
+  const { api, customer, cursor } = await createLedger();
+  const entry = buildEntry(customer, { note: null, transactionId: null });
+
+  const response = await pushChanges(api, { cursor, entries: [entry], compact: true });
+
+  expect(response).toMatchObject({ entries: [], customers: [{ balance: entry.amount }] });
+});
+
+test('a compact response returns an entry whose timestamp the server corrected', async () => {
+  const { api, customer, cursor } = await createLedger();
+  const updatedAt = getTimeMinutesAgo(-600);
+  const entry = buildEntry(customer, { note: null, transactionId: null, updatedAt });
+
+  const { entries } = await pushChanges(api, { cursor, entries: [entry], compact: true });
+
+  expect(entries).toMatchObject([{ id: entry.id }]);
+});
+
+test('a restore keeps a note that contains JSON syntax', async () => {
+  const { api, customer } = await createLedger();
+  const note = 'চাল "৫"\\],\n[null';
+  await pushChanges(api, { entries: [buildEntry(customer, { note })] });
+
+  expect((await pullLedger(api)).entries).toMatchObject([{ note }]);
+});

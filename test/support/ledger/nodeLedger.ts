@@ -32,6 +32,7 @@ export async function openNodeLedger({ serverUrl, userId, token }: LedgerSession
       sendSyncRequest(request, options) {
         apiClient.defaults.baseURL = serverUrl;
         apiClient.defaults.headers.common.Authorization = `Bearer ${token}`;
+        apiClient.defaults.headers.common['Accept-Language'] = 'en';
         return sendSyncRequest(request, options);
       },
     });
