@@ -16,7 +16,7 @@ export function ReportPage({ figures, onRefresh, children }: ReportPageProps) {
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView refreshControl={refreshControl}>
+    <ScrollView tabIndex={0} refreshControl={refreshControl}>
       {figures && <FigureGrid figures={figures} />}
       <OfflineBanner />
       <View style={[contentStyle, styles.content]}>{children}</View>

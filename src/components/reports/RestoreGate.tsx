@@ -32,7 +32,7 @@ export function RestoreGate({ children }: RestoreGateProps) {
   if (!isRestoring) return children;
 
   return (
-    <ScrollView contentContainerStyle={contentStyle}>
+    <ScrollView tabIndex={0} contentContainerStyle={contentStyle}>
       <RestoreNotice />
     </ScrollView>
   );

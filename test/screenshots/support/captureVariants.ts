@@ -49,8 +49,6 @@ async function findSeriousViolations(page: Page) {
     .include('main')
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    // Concerns a desktop keyboard in the browser build; a phone's scroll views need no tab stop.
-    .disableRules('scrollable-region-focusable')
     .analyze();
 
   return violations

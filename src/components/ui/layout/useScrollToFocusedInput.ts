@@ -43,6 +43,8 @@ export function useScrollToFocusedInput() {
       onScroll: handleScroll,
       onLayout: handleLayout,
       keyboardShouldPersistTaps: 'handled',
+      // Lets a hardware keyboard scroll content that has no focusable element.
+      tabIndex: 0,
     } as const,
   };
 }
