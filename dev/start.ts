@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 const APP_PORT = process.env.APP_PORT || '8081';
 const API_READY_LINE = /^API ready at (\S+)/;
 const APP_READY_LINE = /Waiting on http/;
+const APP_PORT_IN_USE_LINE = /Skipping dev server/;
 
 const children: ChildProcess[] = [];
 
@@ -34,6 +35,9 @@ function startApp(apiUrl: string): void {
     [require.resolve('expo/bin/cli'), 'start', 'dev', hostMode, '--port', APP_PORT],
     { EXPO_PUBLIC_API_URL: apiUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     (line) => {
+      if (APP_PORT_IN_USE_LINE.test(line)) {
+        console.error(`Port ${APP_PORT} is in use: set APP_PORT to a free one.`);
+      }
       if (!APP_READY_LINE.test(line)) return;
       console.log(
         `\nOpen http://localhost:${APP_PORT} (the first load builds the app). Ctrl-C stops it.\n`
