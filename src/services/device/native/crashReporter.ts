@@ -8,7 +8,11 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
     Sentry.init({
       dsn,
       sendDefaultPii: false,
-      // Native crashes bypass `beforeSend`, so breadcrumbs (URLs, logs, taps) are never recorded.
+      // Events that the native SDKs create would bypass `beforeSend`.
+      enableNativeCrashHandling: false,
+      enableNdk: false,
+      enableAppHangTracking: false,
+      enableWatchdogTerminationTracking: false,
       maxBreadcrumbs: 0,
       beforeBreadcrumb: () => null,
       beforeSend: filterEvent,
