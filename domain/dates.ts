@@ -46,6 +46,10 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
   return addDays(date, -daysSinceSaturday);
 }
 
+export function getYear(date: CalendarDate): string {
+  return date.slice(0, 'YYYY'.length);
+}
+
 /** The `YYYY-MM` that contains `date`. */
 export function getMonth(date: CalendarDate): string {
   return date.slice(0, 'YYYY-MM'.length);

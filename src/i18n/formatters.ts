@@ -5,6 +5,7 @@ import {
   countDaysBetween,
   type DateRange,
   DHAKA_UTC_OFFSET_MINUTES,
+  getYear,
   toDhakaDate,
 } from '@domain/dates';
 import type { Language } from '@domain/language';
@@ -46,13 +47,13 @@ export function createFormatters(language: Language) {
 
   /** Omits the year when it is the year of `today`. */
   function formatShortDate(date: CalendarDate, today = getToday()): string {
-    const isThisYear = moment.utc(date).isSame(moment.utc(today), 'year');
+    const isThisYear = getYear(date) === getYear(today);
     return isThisYear ? formatPattern(date, `D ${locale.shortMonth}`) : formatMediumDate(date);
   }
 
   function formatDateRange({ from, to }: DateRange, today = getToday()): string {
     if (from === to) return formatShortDate(from, today);
-    if (!moment.utc(from).isSame(moment.utc(to), 'year')) {
+    if (getYear(from) !== getYear(to)) {
       return `${formatMediumDate(from)} – ${formatMediumDate(to)}`;
     }
     // Within one year, only the end carries the year.

@@ -6,6 +6,7 @@ import {
   type DateRange,
   getMonthStart,
   getWeekStart,
+  getYear,
 } from '@domain/dates';
 
 export type PresetPeriod =
@@ -22,7 +23,7 @@ const DAYS_PER_WEEK = 7;
 /** Above these lengths a unit would give more bars than a phone can show. */
 const MAX_DAY_COUNTS = { day: 14, week: 92, month: 550 };
 
-const getYearStart = (date: CalendarDate) => `${date.slice(0, 'YYYY'.length)}-01-01`;
+const getYearStart = (date: CalendarDate) => `${getYear(date)}-01-01`;
 
 function getLastSixMonths(to: CalendarDate): DateRange {
   return { from: addMonths(getMonthStart(to), 1 - SPENDING_CHART_MONTH_COUNT), to };

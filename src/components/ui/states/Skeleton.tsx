@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { DimensionValue } from 'react-native';
+import type { DimensionValue, ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,6 +10,18 @@ import { radii } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 const PULSE_DURATION_MS = 800;
+
+export function PulsingView({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  // Reanimated skips the animation when the system asks for reduced motion.
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return <Animated.View style={[style, pulseStyle]}>{children}</Animated.View>;
+}
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -25,16 +37,6 @@ export function Skeleton({
   onHeader,
 }: SkeletonProps) {
   const { colors } = useTheme();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const backgroundColor = onHeader ? colors.headerButton : colors.border;
-
-  // Reanimated skips the animation when the system asks for reduced motion.
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
-
-  return (
-    <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
-  );
+  return <PulsingView style={{ width, height, borderRadius: radius, backgroundColor }} />;
 }

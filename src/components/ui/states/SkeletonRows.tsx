@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
-import { radii, sizes } from '@/theme/metrics';
 import { RowGroup } from '../rows/RowGroup';
-import { Skeleton } from './Skeleton';
+import { PulsingView } from './Skeleton';
 
 interface SkeletonRowsProps {
   rowCount?: number;
@@ -17,21 +16,26 @@ export function SkeletonRows({ rowCount = 5 }: SkeletonRowsProps) {
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} style={styles.row}>
-            <Skeleton width={sizes.iconTile} height={sizes.iconTile} radius={radii.input} />
+          <PulsingView key={index} style={styles.row}>
+            <View style={[styles.block, styles.icon]} />
             <View style={styles.lines}>
-              <Skeleton width="70%" />
-              <Skeleton width="45%" />
+              <View style={[styles.block, styles.title]} />
+              <View style={[styles.block, styles.subtitle]} />
             </View>
-            <Skeleton width={56} />
-          </View>
+            <View style={[styles.block, styles.value]} />
+          </PulsingView>
         ))}
       </RowGroup>
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
+  block: { height: 12, borderRadius: radii.small, backgroundColor: colors.border },
+  icon: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.input },
+  title: { width: '70%' },
+  subtitle: { width: '45%' },
+  value: { width: 56 },
 }));
