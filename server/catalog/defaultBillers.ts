@@ -23,7 +23,7 @@ function defineDigitRule(accountLabel: LocalizedText, minLength = 6, maxLength =
     accountLabel,
     accountHint: {
       en: `${lengths.join(' to ')} digits`,
-      bn: localizeDigits(`${lengths.join(' থেকে ')} অঙ্ক`, 'bn'),
+      bn: localizeDigits(`${lengths.join(' থেকে ')}টি সংখ্যা`, 'bn'),
     },
     accountFormat: 'digits',
     accountPattern: `^\\d{${lengths.join(',')}}$`,
@@ -39,13 +39,13 @@ const SMS_RULE = defineDigitRule(SMS_ACCOUNT_NUMBER, 13, 13);
 const WZPDCL_RULE = defineDigitRule(CUSTOMER_NUMBER, 9, 9);
 const CODE_RULE: AccountRule = {
   accountLabel: { en: 'Customer code', bn: 'গ্রাহক সংকেত' },
-  accountHint: { en: '5 to 16 letters or digits', bn: '৫ থেকে ১৬টি ইংরেজি অক্ষর বা অঙ্ক' },
+  accountHint: { en: '5 to 16 letters or digits', bn: '৫ থেকে ১৬টি ইংরেজি অক্ষর বা সংখ্যা' },
   accountFormat: 'alphanumeric',
   accountPattern: '^[A-Z0-9]{5,16}$',
 };
 const USERNAME_RULE: AccountRule = {
   accountLabel: { en: 'Customer ID or user name', bn: 'গ্রাহক আইডি বা ইউজার নেম' },
-  accountHint: { en: '3 to 40 letters or digits', bn: '৩ থেকে ৪০টি ইংরেজি অক্ষর বা অঙ্ক' },
+  accountHint: { en: '3 to 40 letters or digits', bn: '৩ থেকে ৪০টি ইংরেজি অক্ষর বা সংখ্যা' },
   accountFormat: 'username',
   accountPattern: '^[a-z0-9][a-z0-9._@-]{2,39}$',
 };

@@ -21,7 +21,7 @@ test('acceptance 4: an insufficient balance blocks Confirm until the shortfall i
   await phone.getButton('Add ৳50').click();
   await addMoney.checkoutButton.click();
   await addMoney.payAtCheckout();
-  await phone.getButton('Back to your payment').click();
+  await phone.getButton('Back to your recharge or bill').click();
 
   await expect(confirm.getRow('Mobile number')).toContainText('01712-345678');
   await confirm.enterPin(account.pin);
@@ -86,7 +86,7 @@ test.describe('with a balance of ৳500', () => {
     await phone.openApp(account, { switches: { isContactsDenied: true } });
     await recharge.openFromHome();
     await recharge.contactsButton.click();
-    await expect(page.getByRole('dialog', { name: 'Contacts are not allowed' })).toContainText(
+    await expect(page.getByRole('dialog', { name: 'No access to contacts' })).toContainText(
       'You can still type the number'
     );
 

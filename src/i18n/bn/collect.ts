@@ -11,7 +11,7 @@ export const collect: typeof english = {
     today: '{{count}} জনের আজ দেওয়ার কথা',
   },
   filter: 'কোন বাকি দেখবেন',
-  groups: { overdue: 'সময় পার', today: 'আজ দেবেন', unpaid: 'অন্যান্য' },
+  groups: { overdue: 'সময় পার', today: 'আজ পাবো', unpaid: 'অন্যান্য' },
   headings: {
     overdue: 'দেওয়ার তারিখ পেরিয়ে গেছে',
     today: 'আজ দেওয়ার কথা',
@@ -19,12 +19,12 @@ export const collect: typeof english = {
   },
   daysLate_one: '{{count}} দিন দেরি',
   daysLate_other: '{{count}} দিন দেরি',
-  promisedFor: '{{date}} দেবেন',
+  promisedFor: '{{date}} পাবো',
   lastPaid: 'শেষ জমা {{day}}',
   unpaidSince: 'বাকি নিয়েছেন {{day}}',
   actionFor: '{{action}}: {{name}}',
   empty: 'আদায় করার কিছু নেই',
-  emptyHint: 'যাঁদের কাছে টাকা পাবেন, তাঁদের এখানে দেখাবে। জরুরিগুলো থাকবে সবার আগে।',
+  emptyHint: 'যাঁদের কাছে টাকা পাবেন, তাঁদের নাম এখানে দেখবেন। জরুরি বাকি থাকবে সবার আগে।',
   openLedger: 'খাতা খুলুন',
   emptyGroup: {
     overdue: 'কারও দেওয়ার তারিখ পেরোয়নি',

@@ -2,11 +2,11 @@ import type { notifications as english } from '../en/notifications';
 
 export const notifications: typeof english = {
   title: 'নোটিফিকেশন',
-  unread: 'অপঠিত',
-  unreadCount: '{{unreadCount}}টি অপঠিত',
-  manyUnread: '{{unreadCount}}+ অপঠিত',
+  unread: 'পড়া হয়নি',
+  unreadCount: '{{unreadCount}}টি নতুন',
+  manyUnread: '{{unreadCount}}+ নতুন',
   allRead: 'নতুন কিছু নেই',
-  markAllRead: 'সব পঠিত করুন',
+  markAllRead: 'সব পড়েছি',
   addCustomerBack: 'কাস্টমারকে আবার যোগ করুন',
   offline: 'ইন্টারনেট নেই। নতুন নোটিফিকেশন পরে আসবে।',
   empty: {

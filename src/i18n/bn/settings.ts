@@ -5,7 +5,7 @@ export const settings: typeof english = {
   languageName: 'বাংলা',
   language: 'ভাষা',
   contactsPermission: 'আপনার বেছে নেওয়া কন্টাক্টের নাম ও নম্বর বসাতে দোয়েল খাতার এই অনুমতি লাগে।',
-  offline: 'ইন্টারনেট সংযোগ নেই। অ্যাকাউন্টের তথ্য বদলাতে সংযোগ চালু করুন।',
+  offline: 'ইন্টারনেট নেই। তথ্য বদলাতে সংযোগ লাগবে।',
   saved: 'সেভ হয়েছে',
   version: 'দোয়েল খাতা {{version}}',
   memberSince: '{{month}} থেকে সদস্য',

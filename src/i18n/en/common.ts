@@ -31,7 +31,7 @@ export const common = {
   step: 'Step {{current}} of {{total}}',
   offline: 'You are offline. Your khata still works.',
   offlineSignIn: 'You are offline. Connect to sign in.',
-  loadFailed: 'This could not be loaded.',
+  loadFailed: 'This could not be loaded',
   copyValue: 'Copy {{label}}',
   copied: 'Copied',
   copyFailed: 'Could not copy. Try again.',
@@ -61,7 +61,7 @@ export const common = {
     amount_above_maximum: 'Enter at most {{maximum}}.',
   },
   contacts: {
-    deniedTitle: 'Contacts are not allowed',
+    deniedTitle: 'No access to contacts',
     deniedMessage:
       'To pick a number from your contacts, allow Contacts for Doel Khata in your phone’s settings. You can still type the number.',
     typeInstead: 'Type it',

@@ -54,7 +54,7 @@ export const history = {
       last7Days: 'Last 7 days',
       thisMonth: 'This month',
       lastMonth: 'Last month',
-      custom: 'Date range',
+      custom: 'Custom',
     },
   },
   offline: 'You are offline. This is your last saved history.',

@@ -38,10 +38,10 @@ export const ledger = {
   restore: {
     title: 'Restoring your entries',
     percentage: '{{percentage}}%',
-    hint: 'Balances are already right, and you can keep adding entries.',
+    hint: 'Balances are up to date, and you can keep adding entries.',
     pausedHint: 'Paused. It continues when the connection is back.',
     notDownloaded: 'Your khata is not on this phone yet',
-    notDownloadedHint: 'Connect to the internet to bring it here.',
+    notDownloadedHint: 'Connect to the internet to download it.',
   },
   list: {
     title: 'Ledger',

@@ -13,7 +13,7 @@ export const payees = {
   saveHint: 'Pay it from Home next time',
   editTitle: { recharge: 'Edit saved number', bill: 'Edit saved bill' },
   nickname: 'Nickname',
-  nicknamePlaceholder: { recharge: 'Such as Amma', bill: 'Such as Home' },
+  nicknamePlaceholder: { recharge: 'Amma, Abba, Bhaiya…', bill: 'Home, Shop…' },
   nicknameRequired: 'Enter a nickname.',
   nicknameTooLong: 'Use at most {{maximum}} characters.',
   saved: 'Saved as {{name}}',

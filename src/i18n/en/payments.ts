@@ -4,7 +4,7 @@ export const payments = {
   amountRange: '{{minimum}} to {{maximum}}',
   presetAmounts: 'Quick amounts',
   checkingEarlierPayment:
-    'Checking your last payment of {{amount}}. You can pay again once it is known.',
+    'Checking your last payment of {{amount}}. You can pay again once its result is known.',
   pendingWarnings: {
     recharge: 'Your earlier {{amount}} to this number is still pending. This is a second payment.',
     bill: 'Your earlier {{amount}} to this account is still pending. This is a second payment.',
@@ -31,7 +31,7 @@ export const payments = {
     noMatchTitle: 'No biller found',
     noMatchHint: 'Check the spelling, or look through the whole list.',
     showAll: 'Show all billers',
-    fetched: 'We fetch your bill',
+    fetched: 'See your bill, then pay',
     prepaid: 'Get a meter token',
     typed: 'Enter the amount yourself',
   },
@@ -50,7 +50,7 @@ export const payments = {
     baseAmount: 'Bill amount',
     lateCharge: 'Late charge',
     total: 'Total',
-    unpaid: 'Unpaid',
+    unpaid: 'Not paid',
     overdue: 'Overdue',
     prepaidNote: 'Your token appears right after you pay, and stays in History.',
     paidThisMonth: 'You paid {{amount}} to this account on {{date}}.',
@@ -163,7 +163,7 @@ export const payments = {
     newRecharge: 'New recharge',
     tryAgain: 'Try again',
     reopenCheckout: 'Reopen checkout',
-    resumePayment: 'Back to your payment',
+    resumePayment: 'Back to your recharge or bill',
   },
   tokens: {
     title_one: 'Meter token',

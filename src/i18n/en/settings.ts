@@ -9,7 +9,7 @@ export const settings = {
   languageName: 'English',
   language: 'Language',
   contactsPermission: 'Doel Khata fills in the name and number of a contact that you choose.',
-  offline: 'You are offline. Connect to change your account.',
+  offline: 'You are offline. Changes need a connection.',
   saved: 'Saved',
   version: 'Doel Khata {{version}}',
   memberSince: 'Member since {{month}}',
