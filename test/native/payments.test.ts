@@ -6,7 +6,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { CHECKOUT_RETURN_URL } from '@domain/contracts/payments';
 import { getSuccessBody } from '@test/support/apiClient';
 import { enterPin, fillField, launchApp, pressButton, t } from './support/app';
-import { completeRecharge, openConfirmSheet } from './support/flows';
+import { completeRecharge, openConfirmSheet, openRechargeForm } from './support/flows';
 import { openLink, setAppState } from './support/systemEvents';
 
 describe('the return from checkout', () => {
@@ -75,6 +75,20 @@ describe('feedback', () => {
     const { children: message } = (await screen.findByRole('alert')).props;
     await waitFor(() =>
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message)
+    );
+  });
+
+  it('announces the message of an alert as well as its title', async () => {
+    await openRechargeForm();
+    await fillField(t('payments.recharge.number'), '01712345678');
+    await fillField(t('payments.amount'), '600');
+    await screen.findByText('Grameenphone');
+    await pressButton(t('common.continue'));
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        'Insufficient balance\nYou have ৳500 and need ৳100 more.'
+      )
     );
   });
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState, ScrollScreen } from '@/components/ui';
+import { ErrorState, ScrollScreen } from '@/components/ui';
 
 interface RecoveryScreenProps {
   cause: 'crash' | 'unreadableStorage';
@@ -12,12 +12,10 @@ export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps) {
 
   return (
     <ScrollScreen contentStyle={styles.content}>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="red"
-        title={t(`errors.${cause}.title`)}
+      <ErrorState
+        message={t(`errors.${cause}.title`)}
         hint={t(`errors.${cause}.hint`)}
-        action={{ label: t('common.retry'), onPress: onRetry }}
+        onRetry={onRetry}
       />
     </ScrollScreen>
   );

@@ -11,6 +11,7 @@ import {
   ScrollScreen,
   Spinner,
   Text,
+  useAnnouncement,
   useToast,
 } from '@/components/ui';
 import { isFinalRejection, useChallenge } from '@/hooks/session/useChallenge';
@@ -63,6 +64,7 @@ export function CodeScreen({ navigation, route: { params } }: SignInScreenProps<
 
   const isExpired = expiresInMs === 0;
   const hasEnded = isFinalRejection(verification.error) || (isExpired && resendsLeft === 0);
+  useAnnouncement(hasEnded ? t('auth.code.endedTitle') : null);
   const isCodeRejected = isCodeRejection(verification.error);
 
   return (

@@ -39,6 +39,7 @@ export function PasswordScreen({ navigation, route }: SignInScreenProps<'Passwor
           tone="red"
           icon="lock-closed-outline"
           title={t('auth.password.lockedTitle')}
+          announcement={t('auth.password.lockedTitle')}
           message={t('auth.password.lockedMessage', { time: formatCountdown(lockoutRemainingMs) })}
         />
       )}

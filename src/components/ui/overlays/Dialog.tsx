@@ -45,7 +45,7 @@ function DialogSurface({
   const styles = useStyles();
   // Paper fades in only when `visible` changes, so the first render passes false.
   const isVisible = useDeferredValue(use(IsOverlayOpenContext), false);
-  useAnnouncement(title);
+  useAnnouncement(title, message);
 
   return (
     <Modal
@@ -71,7 +71,7 @@ function DialogSurface({
         {children}
         <View style={styles.actions}>
           <Button
-            variant="neutral"
+            variant={confirm ? 'neutral' : 'main'}
             label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.ok')}
             onPress={onClose}
             style={styles.action}
@@ -89,9 +89,16 @@ function DialogSurface({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, borders }) => ({
   wrapper: { padding: spacing.xl },
-  surface: { flexShrink: 1, borderRadius: radii.card, backgroundColor: colors.card },
+  surface: {
+    flexShrink: 1,
+    borderRadius: radii.card,
+    // In the dark scheme the scrim alone does not separate the dialog from the cards behind it.
+    borderWidth: borders.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.sheetGutter },
   // Long labels stack, with the confirming button on top.

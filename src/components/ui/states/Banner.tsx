@@ -21,14 +21,17 @@ interface BannerProps {
   title?: string;
   message: string;
   action?: Action;
+  /** Spoken in any tone, instead of `title` and `message`: for a result, or a ticking `message`. */
+  announcement?: string;
 }
 
-/** Red and amber banners are announced: the title if there is one, otherwise the message. */
-export function Banner({ tone = 'blue', icon, title, message, action }: BannerProps) {
+/** Red and amber banners are announced to screen readers. */
+export function Banner({ tone = 'blue', icon, title, message, action, announcement }: BannerProps) {
   const { tones } = useTheme();
   const styles = useStyles();
   const isAlert = tone === 'red' || tone === 'amber';
-  useAnnouncement(isAlert ? (title ?? message) : null);
+  const defaultParts = isAlert ? [title, message] : [];
+  useAnnouncement(...(announcement ? [announcement] : defaultParts));
 
   return (
     <View

@@ -12,7 +12,7 @@ interface ErrorStateProps {
 export function ErrorState({ message, hint, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const title = message ?? t('common.loadFailed');
-  useAnnouncement(title);
+  useAnnouncement(title, hint);
 
   return (
     <View role="alert">

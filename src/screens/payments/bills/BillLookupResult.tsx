@@ -32,6 +32,7 @@ export function BillLookupResult({ lookup, today }: BillLookupResultProps) {
       tone={notice.tone}
       title={t(`payments.bill.lookup.${notice.code}.title`)}
       message={t(`payments.bill.lookup.${notice.code}.message`)}
+      announcement={t(`payments.bill.lookup.${notice.code}.title`)}
     />
   );
 }
