@@ -22,12 +22,14 @@ export function SavedBillRow({ payee, disabled, trailing }: SavedBillRowProps) {
   const payPayee = usePayPayee();
   const biller = useBillers().data?.find(({ code }) => code === payee.operatorOrBiller);
   const status = biller && getSavedBillStatus(payee, biller.prepaid);
+  // Beside a trailing button there is no room for the biller and the account on one line.
+  const separator = trailing ? '\n' : ' · ';
 
   return (
     <ListRow
       leading={payee.billCategory && <IconTile {...BILL_CATEGORY_APPEARANCE[payee.billCategory]} />}
       title={payee.nickname}
-      subtitle={`${payee.operatorOrBillerName[language]} · ${payee.target}`}
+      subtitle={[payee.operatorOrBillerName[language], payee.target].join(separator)}
       valueCaption={status ? t('payees.thisMonth') : undefined}
       badge={
         status ? { label: t(`payees.status.${status}`), tone: STATUS_TONES[status] } : undefined

@@ -16,9 +16,9 @@ import type { Tone } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 
 const APPEARANCES: Record<ExportKind, { icon: IconName; tone: Tone }> = {
-  entries: { icon: 'book-outline', tone: 'green' },
+  entries: { icon: 'book-outline', tone: 'blue' },
   balances: { icon: 'people-outline', tone: 'amber' },
-  transactions: { icon: 'receipt-outline', tone: 'blue' },
+  transactions: { icon: 'time-outline', tone: 'neutral' },
 };
 
 const COUNT_KEYS = {

@@ -22,7 +22,7 @@ export function NoPaymentsState() {
         {ledgerTotals?.customerCount === 0 && (
           <SettingsRow
             icon="person-add-outline"
-            tone="amber"
+            tone="blue"
             label={t('reports.firstSteps.addCustomer')}
             detail={t('reports.firstSteps.addCustomerDetail')}
             onPress={() => navigation.navigate('CustomerForm')}

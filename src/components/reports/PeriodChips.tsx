@@ -18,7 +18,7 @@ export function PeriodChips({ period, onChange, onChooseDates }: PeriodChipsProp
   return (
     <View style={styles.row}>
       <ChipGroup
-        scrollable
+        stretched
         label={t('reports.period')}
         options={CHOICES.map((value) => ({ value, label: t(`reports.periods.${value}`) }))}
         value={CHOICES.find((choice) => choice === period) ?? 'custom'}

@@ -24,6 +24,7 @@ export function PeriodFields<Preset extends PresetPeriod | 'allTime'>({
   return (
     <>
       <ChipGroup
+        stretched
         label={t('reports.period')}
         options={presets.map((value) => ({ value, label: getLabel(value) }))}
         value={presets.find((preset) => preset === period) ?? null}

@@ -44,7 +44,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('ShopDetails')}
         />
         <SettingsRow
-          icon="bookmark-outline"
+          icon="star-outline"
           tone="green"
           label={t('settings.savedPayees.label')}
           detail={t('settings.savedPayees.detail')}

@@ -6,7 +6,7 @@ interface CardActionsProps {
   actions: readonly Action[];
 }
 
-/** Equal-width text actions along the bottom of a flush card. */
+/** Text actions along the bottom of a flush card. */
 export function CardActions({ actions }: CardActionsProps) {
   const styles = useStyles();
   return (
@@ -26,6 +26,7 @@ export function CardActions({ actions }: CardActionsProps) {
 
 const useStyles = createStyles(({ colors, borders }) => ({
   row: { flexDirection: 'row', borderTopWidth: borders.hairline, borderTopColor: colors.border },
-  action: { flex: 1 },
+  // Widths follow the labels, because equal widths break a long word when text is enlarged.
+  action: { flexGrow: 1, flexShrink: 1 },
   dividedAction: { borderLeftWidth: borders.hairline, borderLeftColor: colors.border },
 }));

@@ -14,6 +14,7 @@ interface NextStepCardProps {
   status?: string;
   title: string;
   detail?: string;
+  /** A due or pending amount, hence amber. */
   amount?: string;
   action?: Action;
   footerActions?: readonly Action[];
@@ -49,7 +50,7 @@ export function NextStepCard({
         </View>
         <View style={styles.trailing}>
           {amount ? (
-            <Text variant="cardTitle" color="accent">
+            <Text variant="cardTitle" color="amber">
               {amount}
             </Text>
           ) : null}

@@ -3,9 +3,12 @@ import type { Tone } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import type { IconName } from '../basics/Icon';
 import { IconTile } from '../basics/IconTile';
-import { MAX_COMPACT_FONT_SCALE, Text } from '../basics/Text';
+import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import type { Action } from '../buttons/Button';
+
+/** Above this, "Statement" breaks mid-word in a row of four tiles on a 360-wide phone. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface Tile extends Action {
   icon: IconName;
@@ -28,7 +31,7 @@ export function Tiles({ tiles }: TilesProps) {
           style={[styles.tile, disabled && styles.disabled]}
         >
           <IconTile icon={icon} tone={disabled ? 'neutral' : tone} />
-          <Text variant="badge" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text variant="badge" align="center" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {label}
           </Text>
         </Touchable>

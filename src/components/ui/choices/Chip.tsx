@@ -10,9 +10,19 @@ interface ChipProps extends Action {
   /** Omit for a chip that acts as a button. */
   selected?: boolean;
   role?: 'checkbox' | 'radio';
+  /** Takes a share of the row's free width instead of fixed padding. */
+  stretched?: boolean;
 }
 
-export function Chip({ label, icon, selected, role = 'checkbox', disabled, ...props }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  selected,
+  role = 'checkbox',
+  stretched,
+  disabled,
+  ...props
+}: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'green' : 'neutral';
   return (
@@ -21,9 +31,11 @@ export function Chip({ label, icon, selected, role = 'checkbox', disabled, ...pr
       role={selected === undefined ? 'button' : role}
       aria-checked={selected}
       disabled={disabled}
-      style={[styles.target, disabled && styles.disabled]}
+      style={[styles.target, stretched && styles.stretchedTarget, disabled && styles.disabled]}
     >
-      <View style={[styles.pill, selected && styles.selectedPill]}>
+      <View
+        style={[styles.pill, stretched && styles.stretchedPill, selected && styles.selectedPill]}
+      >
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -62,6 +74,7 @@ const useStyles = createStyles(({ colors, tones, spacing, radii, borders, sizes,
     minWidth: sizes.touchTarget,
     maxWidth: 280,
   },
+  stretchedTarget: { flexGrow: 1 },
   disabled: { opacity: opacities.disabled },
   pill: {
     flexDirection: 'row',
@@ -75,6 +88,7 @@ const useStyles = createStyles(({ colors, tones, spacing, radii, borders, sizes,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  stretchedPill: { paddingHorizontal: spacing.sm },
   selectedPill: { borderColor: colors.accent, backgroundColor: tones.green.tint },
   label: { flexShrink: 1, paddingTop: 2 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

@@ -6,6 +6,8 @@ import type { OptionValue, SingleChoiceProps } from './option';
 interface ChipGroupProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   showLabel?: boolean;
   scrollable?: boolean;
+  /** The chips fill the row, so that a few options fit on one line of a narrow phone. */
+  stretched?: boolean;
 }
 
 export function ChipGroup<Value extends OptionValue>({
@@ -15,6 +17,7 @@ export function ChipGroup<Value extends OptionValue>({
   onChange,
   showLabel,
   scrollable,
+  stretched,
 }: ChipGroupProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label}>
@@ -26,6 +29,7 @@ export function ChipGroup<Value extends OptionValue>({
             role="radio"
             label={option.label}
             icon={option.icon}
+            stretched={stretched}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
           />

@@ -30,7 +30,7 @@ export const LedgerHeader = memo(function LedgerHeader() {
       actions={
         <>
           <HeaderButton
-            icon="alarm-outline"
+            icon="cash-outline"
             label={t('ledger.list.collect')}
             onPress={() => navigation.navigate('Collect')}
           />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Screen, SearchField } from '@/components/ui';
 import { useCachedValue, useSetCachedValue } from '@/hooks/ledger/useCachedValue';
 import { useLedgerTotals } from '@/hooks/ledger/useCustomerQueries';
+import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import type { TabScreenProps } from '@/navigation/types';
 import { createStyles } from '@/theme/createStyles';
 import type { BalanceStatus } from '@domain/ledger/balance';
@@ -21,6 +22,7 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>) {
   const storedSort = useCachedValue(SORT_CACHE_KEY);
   const setCachedValue = useSetCachedValue();
   const isLedgerEmpty = useLedgerTotals().data?.customerCount === 0;
+  const hasDownloadedCustomers = useLedgerStatus((status) => status.restoreProgress !== null);
   const sort = parseCustomerSort(storedSort ?? null);
 
   const setFilter = useCallback(
@@ -32,7 +34,8 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>) {
   useEffect(() => setSearch(''), [route.params]);
 
   return (
-    <Screen header={<LedgerHeader />}>
+    // The offline banner says that the khata works, which is false before its first download.
+    <Screen header={<LedgerHeader />} offlineMessage={hasDownloadedCustomers ? undefined : null}>
       {(!isLedgerEmpty || search !== '') && (
         <View style={styles.toolbar}>
           <SearchField
