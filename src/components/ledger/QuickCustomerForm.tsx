@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { useLedgerForm } from '@/hooks/ledger/useLedgerForm';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { CustomerPrefill } from '@/navigation/params/ledger';
 import type { StoredCustomer } from '@/storage/ledger/customerQueries';
 import { customerFormSchema, toCustomerFormInput } from './customerFormModel';
@@ -25,11 +26,12 @@ export function QuickCustomerForm({
   onCancel,
 }: QuickCustomerFormProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const ledger = useLedger();
   const [id] = useState(ledger.createId);
   const { form, submitForm, saveError } = useLedgerForm({
     schema: customerFormSchema,
-    defaultValues: toCustomerFormInput(prefill),
+    defaultValues: toCustomerFormInput(prefill, language),
     async saveValues({ name, phone }) {
       await ledger.saveCustomer({ id, name, phone });
       const customer = await ledger.findCustomer(id);

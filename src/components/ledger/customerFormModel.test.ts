@@ -3,7 +3,10 @@ import { toPoisha } from '@domain/money';
 import { customerFormSchema, toCustomerFormInput, toCustomerPrefill } from './customerFormModel';
 
 function parseForm(fields: object) {
-  return customerFormSchema.safeParse({ ...toCustomerFormInput({ name: 'Rahim' }), ...fields });
+  return customerFormSchema.safeParse({
+    ...toCustomerFormInput({ name: 'Rahim' }, 'en'),
+    ...fields,
+  });
 }
 
 it('needs only a name', () => {
@@ -28,8 +31,18 @@ it.each([
   expect(parseForm(fields).error?.issues).toMatchObject([{ message: expectedMessage }]);
 });
 
+it('prefills Bangla digits that parse back to the stored values', () => {
+  const input = toCustomerFormInput(
+    { name: 'Rahim', phone: '+8801712345678', openingBalance: toPoisha(5050) },
+    'bn'
+  );
+
+  expect(input).toMatchObject({ phone: '০১৭১২-৩৪৫৬৭৮', openingAmount: '৫০.৫০' });
+  expect(parseForm(input).data).toMatchObject({ phone: '+8801712345678', openingAmount: 5050 });
+});
+
 it('prefills a negative opening balance as an advance', () => {
-  expect(toCustomerFormInput({ openingBalance: toPoisha(-5050) })).toMatchObject({
+  expect(toCustomerFormInput({ openingBalance: toPoisha(-5050) }, 'en')).toMatchObject({
     openingAmount: '50.50',
     openingType: 'payment',
   });

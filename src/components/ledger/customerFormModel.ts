@@ -3,13 +3,14 @@ import { z } from 'zod';
 import { createFieldSchema } from '@/components/auth/formSchemas';
 import type { CustomerPrefill } from '@/navigation/params/ledger';
 import { createAmountFieldSchema } from '@/utils/amountFieldSchema';
-import { toAmountInput } from '@domain/amountInput';
+import { toAmountFieldText } from '@/utils/amountFieldText';
 import { nameSchema } from '@domain/contracts/common';
 import { customerChangeSchema, type CustomerRecord, ENTRY_TYPES } from '@domain/contracts/ledger';
+import type { Language } from '@domain/language';
 import { MAX_ENTRY_AMOUNT } from '@domain/ledger/limits';
 import { toAbsolutePoisha, ZERO_POISHA } from '@domain/money';
 import { formatPhone, parseContactPhone } from '@domain/phone';
-import { normalizeLine } from '@domain/text';
+import { localizeDigits, normalizeLine } from '@domain/text';
 import { noteFieldSchema } from './fieldSchemas';
 
 const openingAmountFieldSchema = z
@@ -42,14 +43,15 @@ export type CustomerFormControl = Control<CustomerFormInput, unknown, CustomerFo
 export type CustomerDraft = CustomerPrefill &
   Partial<Pick<CustomerRecord, 'note' | 'promisedDate'>>;
 
-export function toCustomerFormInput(draft: CustomerDraft): CustomerFormInput {
+export function toCustomerFormInput(draft: CustomerDraft, language: Language): CustomerFormInput {
   const { openingBalance = ZERO_POISHA } = draft;
   return {
     name: draft.name ?? '',
-    phone: formatPhone(draft.phone ?? ''),
+    phone: localizeDigits(formatPhone(draft.phone ?? ''), language),
     note: draft.note ?? '',
     promisedDate: draft.promisedDate ?? null,
-    openingAmount: openingBalance === 0 ? '' : toAmountInput(toAbsolutePoisha(openingBalance)),
+    openingAmount:
+      openingBalance === 0 ? '' : toAmountFieldText(toAbsolutePoisha(openingBalance), language),
     openingType: openingBalance < 0 ? 'payment' : 'credit',
   };
 }

@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
 import { AmountFields } from '@/components/payments/form/AmountFields';
-import { toAmountFieldText } from '@/components/payments/form/paymentFields';
 import { PaymentScreen } from '@/components/payments/form/PaymentScreen';
 import { PendingPaymentWarning } from '@/components/payments/PendingPaymentWarning';
 import { Banner, Card, Text } from '@/components/ui';
@@ -15,6 +14,7 @@ import { useRequestForm } from '@/hooks/useRequestForm';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { StackScreenProps } from '@/navigation/types';
 import { createAmountFieldSchema } from '@/utils/amountFieldSchema';
+import { toAmountFieldText } from '@/utils/amountFieldText';
 import { TOPUP_RANGE } from '@domain/payments/limits';
 
 const PRESETS_IN_TAKA = [100, 500, 1000, 2000, 5000, 10_000];

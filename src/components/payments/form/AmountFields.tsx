@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceGrid, FormAmountField } from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
+import { toAmountFieldText } from '@/utils/amountFieldText';
 import { type Poisha, takaToPoisha } from '@domain/money';
 import { type AmountRange, isAmountInRange } from '@domain/payments/limits';
-import { parseOptionalAmount, toAmountFieldText } from './paymentFields';
+import { parseOptionalAmount } from './paymentFields';
 
 interface AmountFieldsProps {
   range: AmountRange;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createFieldSchema } from '@/components/auth/formSchemas';
 import type { CreditSale } from '@/services/payments/paymentOrder';
 import { createAmountFieldSchema } from '@/utils/amountFieldSchema';
-import { parseAmount, toAmountInput } from '@domain/amountInput';
+import { parseAmount } from '@domain/amountInput';
 import { mobileNumberSchema } from '@domain/contracts/common';
 import type { Biller } from '@domain/contracts/paymentCatalog';
 import type { Language } from '@domain/language';
@@ -60,10 +60,6 @@ export function toCreditSale({
 export function parseOptionalAmount(text: string): Poisha | null {
   const result = parseAmount(text);
   return result.success ? result.amount : null;
-}
-
-export function toAmountFieldText(amount: Poisha | undefined, language: Language): string {
-  return amount === undefined ? '' : localizeDigits(toAmountInput(amount), language);
 }
 
 /** Omits the leading 0, because the field shows `+880` before the text. */

@@ -3,6 +3,7 @@ import { RecordFallbackScreen } from '@/components/ledger/RecordFallbackScreen';
 import { useLastKnownRecord } from '@/hooks/ledger/useLastKnownRecord';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { useLedgerQuery } from '@/hooks/ledger/useLedgerQuery';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { StackScreenProps } from '@/navigation/types';
 import { CustomerForm } from '../customerForm/CustomerForm';
 import { EntryForm } from '../entryForm/EntryForm';
@@ -12,6 +13,7 @@ import { toEntryFormInput } from '../entryForm/entryFormModel';
 export function CorrectChangeScreen({ navigation, route }: StackScreenProps<'CorrectChange'>) {
   const { recordId } = route.params;
   const { t } = useTranslation();
+  const language = useLanguage();
   const { resubmitRejectedEntry } = useLedger();
   const changeQuery = useLedgerQuery(
     ['rejectedChange', recordId],
@@ -37,7 +39,7 @@ export function CorrectChangeScreen({ navigation, route }: StackScreenProps<'Cor
   return (
     <EntryForm
       entryId={recordId}
-      defaultValues={toEntryFormInput(change.record)}
+      defaultValues={toEntryFormInput(change.record, language)}
       saveEntry={(values) => resubmitRejectedEntry(recordId, values)}
     />
   );

@@ -14,8 +14,10 @@ import { useLedger } from '@/hooks/ledger/useLedger';
 import { useLedgerForm } from '@/hooks/ledger/useLedgerForm';
 import { useContactPicker } from '@/hooks/useContactPicker';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useLanguage } from '@/i18n/useLanguage';
 import { createStyles } from '@/theme/createStyles';
-import { formatPhone, parseContactPhone } from '@domain/phone';
+import { parseContactPhone } from '@domain/phone';
 import { CustomerDetailsCard } from './CustomerDetailsCard';
 import { OpeningBalanceCard } from './OpeningBalanceCard';
 
@@ -39,12 +41,14 @@ export function CustomerForm({
   renderActions,
 }: CustomerFormProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatPhone } = useFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
   const ledger = useLedger();
   const { form, submitForm, saveError } = useLedgerForm({
     schema: customerFormSchema,
-    defaultValues: toCustomerFormInput(draft),
+    defaultValues: toCustomerFormInput(draft, language),
     async saveValues({ openingAmount: amount, openingType: type, ...fields }): Promise<void> {
       const openingBalance = { type, amount, note: t('ledger.customerForm.openingBalance') };
       await ledger.saveCustomer({ ...fields, id: customerId }, amount > 0 ? openingBalance : null);

@@ -3,6 +3,7 @@ import { RecordFallbackScreen } from '@/components/ledger/RecordFallbackScreen';
 import { useLastKnownRecord } from '@/hooks/ledger/useLastKnownRecord';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { useLedgerQuery } from '@/hooks/ledger/useLedgerQuery';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { StackScreenProps } from '@/navigation/types';
 import { CreditSaleCard } from './CreditSaleCard';
 import { EntryActions } from './EntryActions';
@@ -12,6 +13,7 @@ import { toEntryFormInput } from './entryFormModel';
 export function EditEntryScreen({ navigation, route }: StackScreenProps<'EditEntry'>) {
   const { entryId } = route.params;
   const { t } = useTranslation();
+  const language = useLanguage();
   const { saveEntry } = useLedger();
   const entryQuery = useLedgerQuery(['entry', entryId], (ledger) => ledger.findEntry(entryId));
   const entry = useLastKnownRecord(entryQuery.data);
@@ -30,7 +32,7 @@ export function EditEntryScreen({ navigation, route }: StackScreenProps<'EditEnt
   return (
     <EntryForm
       entryId={entryId}
-      defaultValues={toEntryFormInput(entry)}
+      defaultValues={toEntryFormInput(entry, language)}
       fixedAmount={
         transactionId !== null && <CreditSaleCard amount={amount} transactionId={transactionId} />
       }

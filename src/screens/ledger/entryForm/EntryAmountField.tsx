@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow, FormAmountField } from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
-import { toAmountInput } from '@domain/amountInput';
+import { useLanguage } from '@/i18n/useLanguage';
+import { toAmountFieldText } from '@/utils/amountFieldText';
 import { MAX_ENTRY_AMOUNT, MIN_ENTRY_AMOUNT } from '@domain/ledger/limits';
 import { type Poisha, ZERO_POISHA } from '@domain/money';
 import { type EntryFormControl, parseEntryAmount } from './entryFormModel';
@@ -22,6 +23,7 @@ export function EntryAmountField({
   onSubmit,
 }: EntryAmountFieldProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { formatTaka } = useFormatters();
   const { field } = useController({ control, name: 'amount' });
   const type = useWatch({ control, name: 'type' });
@@ -47,7 +49,7 @@ export function EntryAmountField({
           <Chip
             icon="checkmark-done"
             label={t('ledger.entryForm.fullDue', { amount: formatTaka(balanceBefore) })}
-            onPress={() => field.onChange(toAmountInput(balanceBefore))}
+            onPress={() => field.onChange(toAmountFieldText(balanceBefore, language))}
           />
         </ChipRow>
       )}

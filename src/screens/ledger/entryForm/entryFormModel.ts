@@ -1,8 +1,9 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { entryAmountFieldSchema, noteFieldSchema } from '@/components/ledger/fieldSchemas';
-import { toAmountInput } from '@domain/amountInput';
+import { toAmountFieldText } from '@/utils/amountFieldText';
 import { ENTRY_TYPES, type EntryRecord, type EntryType } from '@domain/contracts/ledger';
+import type { Language } from '@domain/language';
 import { getSignedAmount } from '@domain/ledger/balance';
 import { addPoisha, type Poisha, subtractPoisha } from '@domain/money';
 
@@ -22,14 +23,11 @@ export type EntryFormControl = Control<EntryFormInput, unknown, EntryFormValues>
 
 type EntryFields = Pick<EntryRecord, keyof EntryFormInput>;
 
-export function toEntryFormInput({
-  customerId,
-  type,
-  amount,
-  date,
-  note,
-}: EntryFields): EntryFormInput {
-  return { customerId, type, amount: toAmountInput(amount), date, note: note ?? '' };
+export function toEntryFormInput(
+  { customerId, type, amount, date, note }: EntryFields,
+  language: Language
+): EntryFormInput {
+  return { customerId, type, amount: toAmountFieldText(amount, language), date, note: note ?? '' };
 }
 
 export function requiresMultilineInput(note: string): boolean {

@@ -1,11 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import {
-  NO_CREDIT_SALE,
-  toAmountFieldText,
-  toCreditSale,
-} from '@/components/payments/form/paymentFields';
+import { NO_CREDIT_SALE, toCreditSale } from '@/components/payments/form/paymentFields';
 import { useConfirmSheet } from '@/components/payments/form/useConfirmSheet';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { useBillLookup } from '@/hooks/payments/useBillLookup';
@@ -13,6 +9,7 @@ import { useDeferredAction } from '@/hooks/payments/useDeferredAction';
 import { usePayees } from '@/hooks/payments/usePayees';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { BillPrefill } from '@/navigation/params/payments';
+import { toAmountFieldText } from '@/utils/amountFieldText';
 import type { Biller } from '@domain/contracts/paymentCatalog';
 import { parseBillAccount } from '@domain/payments/billAccount';
 import { findByTarget } from '@domain/payments/paymentTarget';

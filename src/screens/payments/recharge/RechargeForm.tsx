@@ -9,7 +9,6 @@ import { OperatorField } from '@/components/payments/form/OperatorField';
 import {
   createRechargeSchema,
   NO_CREDIT_SALE,
-  toAmountFieldText,
   toCreditSale,
   toPhoneFieldText,
 } from '@/components/payments/form/paymentFields';
@@ -20,6 +19,7 @@ import { useDeferredAction } from '@/hooks/payments/useDeferredAction';
 import { useRecipient } from '@/hooks/payments/useRecipient';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { RechargePrefill } from '@/navigation/params/payments';
+import { toAmountFieldText } from '@/utils/amountFieldText';
 import type { Operator } from '@domain/contracts/paymentCatalog';
 import { type AmountRange, getRechargeRange, RECHARGE_RANGE } from '@domain/payments/limits';
 import { RecipientField } from './RecipientField';
