@@ -76,7 +76,7 @@ export const auth = {
   unlock: {
     title: { pin: 'Enter your PIN to unlock', password: 'Enter your password to unlock' },
     reason: {
-      inactivity: 'The app locks after 15 minutes in the background.',
+      inactivity: 'Locked after 15 minutes in the background.',
       expiry: 'We check that it is you every 30 days.',
     },
     submit: 'Unlock',

@@ -39,7 +39,7 @@ export const reports = {
     payment: 'Received',
     entries: 'Entries',
     receivable: 'Receivable now',
-    flow: 'Credit given and received',
+    flow: 'Credit given, money received',
     moreGiven: 'More given than received',
     moreCollected: 'More received than given',
     empty: 'Your khata is empty',
