@@ -44,7 +44,7 @@ export function SavedPayeesSection() {
         onAction={payees.length > 0 ? () => navigation.navigate('SavedPayees') : undefined}
       />
       {numbers.length + recentPayments.length > 0 && (
-        <ChipRow scrollable>
+        <ChipRow scrollable focusable={arePaymentsBlocked}>
           {numbers.slice(0, MAX_NUMBER_COUNT).map((payee) => (
             <RepeatTile
               key={payee.id}

@@ -48,15 +48,18 @@ export function Chip({
 interface ChipRowProps {
   /** One line that scrolls into the page's gutters, instead of wrapping. */
   scrollable?: boolean;
+  /** Lets a hardware keyboard scroll the row while all its children are disabled. */
+  focusable?: boolean;
   children: ReactNode;
 }
 
-export function ChipRow({ scrollable, children }: ChipRowProps) {
+export function ChipRow({ scrollable, focusable, children }: ChipRowProps) {
   const styles = useStyles();
   if (!scrollable) return <View style={styles.wrappingRow}>{children}</View>;
   return (
     <ScrollView
       horizontal
+      tabIndex={focusable ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
