@@ -77,7 +77,7 @@ const useStyles = createStyles(({ colors, tones, spacing, radii, borders, sizes,
     minWidth: sizes.touchTarget,
     maxWidth: 280,
   },
-  stretchedTarget: { flexGrow: 1 },
+  stretchedTarget: { flexGrow: 1, maxWidth: '100%' },
   disabled: { opacity: opacities.disabled },
   pill: {
     flexDirection: 'row',
