@@ -106,6 +106,12 @@ const rejectionSchema = z.object({ id: z.string(), code: z.enum(REJECTION_CODES)
 
 export const syncResponseSchema = z.object({
   cursor: z.string(),
+  predictedCursor: z
+    .string()
+    .optional()
+    .describe(
+      'The `cursor` that the next restore page is expected to return. A page requested early with it is valid only if that page does.'
+    ),
   hasMore: z.boolean(),
   serverTime: instantSchema,
   customers: z.array(syncedCustomerSchema),

@@ -8,8 +8,12 @@ import { type CounterRow, ledgerCustomers, ledgerEntries } from './tables';
 /** No two rows share a version, so this also limits the rows in a page. */
 const VERSIONS_PER_PAGE = 2000;
 
-export interface SyncPage extends Omit<SyncResponse, 'cursor' | 'serverTime' | 'rejected'> {
+export interface SyncPage extends Omit<
+  SyncResponse,
+  'cursor' | 'predictedCursor' | 'serverTime' | 'rejected'
+> {
   cursor: SyncCursor;
+  predictedCursor?: SyncCursor;
 }
 
 /** The records, deleted ones included, that changed in the next versions after `cursor`. */

@@ -1,8 +1,10 @@
+import type { EntryRecord } from '@domain/contracts/ledger';
 import { and, eq, gt, not } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
 import type { SyncPage } from './changesPage';
 import type { SyncCursor } from './cursor';
 import {
+  findLastPageEntry,
   joinEntryGroups,
   readEntryGroups,
   type TimelineKey,
@@ -22,17 +24,44 @@ interface RestoreContext {
   compact: boolean;
 }
 
-function describeProgress(
+function createCursor(
   { counter, pinnedVersion }: RestoreContext,
+  position: SyncCursor['position']
+) {
+  return { epoch: counter.epoch, version: pinnedVersion, position };
+}
+
+function getTimelineKey({ customerId, date, createdAt, id }: EntryRecord): TimelineKey {
+  return [customerId, date, createdAt, id];
+}
+
+function describeProgress(
+  context: RestoreContext,
   restoredCount: number,
   position: SyncCursor['position']
 ) {
+  const { counter, pinnedVersion } = context;
   const totalCount = Math.max(restoredCount, counter.customerCount + counter.entryCount);
   return {
-    cursor: { epoch: counter.epoch, version: pinnedVersion, position },
+    cursor: createCursor(context, position),
     hasMore: position.length > 0 || pinnedVersion < counter.version,
     restoreProgress: { restoredCount, totalCount },
   };
+}
+
+function createPageQuery({ counter, pinnedVersion }: RestoreContext, after?: TimelineKey) {
+  return { ownerId: counter.ownerId, maxVersion: pinnedVersion, after, limit: ENTRIES_PER_PAGE };
+}
+
+/** The cursor that the next page returns if it is full and none of its entries changes first. */
+async function predictNextCursor(
+  context: RestoreContext,
+  restoredCount: number,
+  after: TimelineKey
+) {
+  const last = await findLastPageEntry(context.executor, createPageQuery(context, after));
+  const nextCount = restoredCount + ENTRIES_PER_PAGE;
+  return last && createCursor(context, ['entries', nextCount, ...getTimelineKey(last)]);
 }
 
 export async function readRestoreEntries(
@@ -40,22 +69,20 @@ export async function readRestoreEntries(
   previousCount: number,
   after?: TimelineKey
 ): Promise<SyncPage> {
-  const groups = await readEntryGroups(context.executor, {
-    ownerId: context.counter.ownerId,
-    maxVersion: context.pinnedVersion,
-    after,
-    limit: ENTRIES_PER_PAGE,
-  });
+  const groups = await readEntryGroups(context.executor, createPageQuery(context, after));
   const rowCount = groups.reduce((sum, group) => sum + group.rowCount, 0);
   const restoredCount = previousCount + rowCount;
 
   const lastGroup = rowCount === ENTRIES_PER_PAGE ? groups.at(-1) : undefined;
   const last = lastGroup && unpackEntryGroup(lastGroup).at(-1);
-  const position: SyncCursor['position'] = last
-    ? ['entries', restoredCount, last.customerId, last.date, last.createdAt, last.id]
-    : [];
+  const lastKey = last && getTimelineKey(last);
+  const position: SyncCursor['position'] = lastKey ? ['entries', restoredCount, ...lastKey] : [];
 
-  const page = { ...describeProgress(context, restoredCount, position), customers: [] };
+  const page = {
+    ...describeProgress(context, restoredCount, position),
+    predictedCursor: lastKey && (await predictNextCursor(context, restoredCount, lastKey)),
+    customers: [],
+  };
   return context.compact
     ? { ...page, entries: [], packedEntries: joinEntryGroups(groups) }
     : { ...page, entries: groups.flatMap(unpackEntryGroup) };

@@ -127,5 +127,11 @@ export async function syncLedger(
 
   const page = request.compact ? omitEchoedEntries(fullPage, entries.changes, rejected) : fullPage;
   const serverTime = clock.now().toISOString();
-  return { ...page, cursor: encodeCursor(page.cursor), serverTime, rejected };
+  return {
+    ...page,
+    cursor: encodeCursor(page.cursor),
+    predictedCursor: page.predictedCursor && encodeCursor(page.predictedCursor),
+    serverTime,
+    rejected,
+  };
 }
