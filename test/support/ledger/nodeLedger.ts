@@ -16,7 +16,10 @@ export interface LedgerSession {
 }
 
 /** The app's engine and API client on an empty SQLite file, with its usual durability. */
-export async function openNodeLedger({ serverUrl, userId, token }: LedgerSession) {
+export async function openNodeLedger(
+  { serverUrl, userId, token }: LedgerSession,
+  createDriver = createLibsqlDriver
+) {
   const directory = mkdtempSync(join(tmpdir(), 'doel-khata-bench-'));
   process.once('exit', () => rmSync(directory, { recursive: true }));
   const persistence = createAppStore(createMemoryStorage());
@@ -26,7 +29,7 @@ export async function openNodeLedger({ serverUrl, userId, token }: LedgerSession
     openLedger({
       accountId: userId,
       persistence,
-      driver: createLibsqlDriver(directory),
+      driver: createDriver(directory),
       createId: randomUUID,
       getDeviceTime: Date.now,
       sendSyncRequest(request, options) {
