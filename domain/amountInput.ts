@@ -1,4 +1,4 @@
-import { decimalToPoisha, isWholeTaka, type Poisha, poishaToDecimal, sumPoisha } from './money';
+import { parseDecimalTaka, isWholeTaka, type Poisha, formatDecimalTaka, sumPoisha } from './money';
 import { normalizeNumericInput } from './text';
 
 export type AmountInputError =
@@ -61,7 +61,7 @@ export function parseAmount(input: string): AmountInputResult {
 
   const takaDigits = integerPart.replace(/,/g, '').replace(/^0+/, '');
   if (takaDigits.length > MAX_TAKA_DIGIT_COUNT) return createFailure('amount_too_large');
-  return { success: true, amount: decimalToPoisha(`${takaDigits || 0}.${fractionPart || 0}`) };
+  return { success: true, amount: parseDecimalTaka(`${takaDigits || 0}.${fractionPart || 0}`) };
 }
 
 /** Parses an amount or a sum such as `120+45+30`. Empty terms, as in `120+`, are ignored. */
@@ -83,6 +83,6 @@ export function parseAmountSum(input: string): AmountInputResult {
 
 /** The text that prefills an amount field: `500` or `19.90`. */
 export function toAmountInput(amount: Poisha): string {
-  const decimal = poishaToDecimal(amount);
+  const decimal = formatDecimalTaka(amount);
   return isWholeTaka(amount) ? decimal.slice(0, -'.00'.length) : decimal;
 }

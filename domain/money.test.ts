@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { decimalToPoisha, formatTaka, poishaToDecimal, toPoisha } from './money';
+import { parseDecimalTaka, formatTaka, formatDecimalTaka, toPoisha } from './money';
 
 describe('formatTaka', () => {
   test.each([
@@ -33,20 +33,20 @@ describe('toPoisha', () => {
   });
 });
 
-describe('decimalToPoisha', () => {
+describe('parseDecimalTaka', () => {
   test.each([
     ['19.99', 1999],
     ['0.1', 10],
     ['-1250.50', -125_050],
     ['7', 700],
   ])('parses %s as %i', (decimal, expected) => {
-    expect(decimalToPoisha(decimal)).toBe(expected);
+    expect(parseDecimalTaka(decimal)).toBe(expected);
   });
 
-  test('inverts poishaToDecimal for every safe integer', () => {
+  test('inverts formatDecimalTaka for every safe integer', () => {
     fc.assert(
       fc.property(fc.maxSafeInteger(), (amount) => {
-        expect(decimalToPoisha(poishaToDecimal(amount))).toBe(amount);
+        expect(parseDecimalTaka(formatDecimalTaka(amount))).toBe(amount);
       })
     );
   });

@@ -18,7 +18,7 @@ export function toPoisha(value: number): Poisha {
 
 export const ZERO_POISHA = toPoisha(0);
 
-export function takaToPoisha(wholeTaka: number): Poisha {
+export function convertTakaToPoisha(wholeTaka: number): Poisha {
   return toPoisha(wholeTaka * POISHA_PER_TAKA);
 }
 
@@ -43,7 +43,7 @@ export function isWholeTaka(amount: Poisha): boolean {
 }
 
 /** Parses an ungrouped decimal such as PostgreSQL's `-1250.50`, without floating point. */
-export function decimalToPoisha(decimal: string): Poisha {
+export function parseDecimalTaka(decimal: string): Poisha {
   const match = DECIMAL_TAKA.exec(decimal);
   if (!match) throw new RangeError('decimal must be digits with at most 2 decimal places');
   const [, sign, takaDigits, poishaDigits = ''] = match;
@@ -55,8 +55,8 @@ function splitDigits(amount: Poisha) {
   return { takaDigits: digits.slice(0, -2), poishaDigits: digits.slice(-2) };
 }
 
-/** The inverse of `decimalToPoisha`, always with 2 decimal places. */
-export function poishaToDecimal(amount: Poisha): string {
+/** The inverse of `parseDecimalTaka`, always with 2 decimal places. */
+export function formatDecimalTaka(amount: Poisha): string {
   const { takaDigits, poishaDigits } = splitDigits(amount);
   return `${amount < 0 ? '-' : ''}${takaDigits}.${poishaDigits}`;
 }

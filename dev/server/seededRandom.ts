@@ -6,15 +6,15 @@ const UUID_TEMPLATE = 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx';
 export function createSeededRandom(seed: string | number) {
   const nextFraction = seedrandom.alea(String(seed));
   /** Both bounds are inclusive. */
-  const nextInteger = (min: number, max: number) =>
+  const generateInteger = (min: number, max: number) =>
     min + Math.floor(nextFraction() * (max - min + 1));
 
   return {
-    nextInteger,
+    generateInteger,
     nextBoolean: (probability: number) => nextFraction() < probability,
-    nextId: () => UUID_TEMPLATE.replace(/x/g, () => nextInteger(0, 15).toString(16)),
+    nextId: () => UUID_TEMPLATE.replace(/x/g, () => generateInteger(0, 15).toString(16)),
     pickItem<Item>(items: readonly Item[]): Item {
-      const item = items[nextInteger(0, items.length - 1)];
+      const item = items[generateInteger(0, items.length - 1)];
       if (item === undefined) throw new RangeError('items must not be empty');
       return item;
     },

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../duration';
-import { type Poisha, takaToPoisha, toPoisha } from '../money';
+import { type Poisha, convertTakaToPoisha, toPoisha } from '../money';
 
 /** Both ends are inclusive. */
 export interface AmountRange {
@@ -8,16 +8,16 @@ export interface AmountRange {
 }
 
 export const TOPUP_RANGE: AmountRange = {
-  minAmount: takaToPoisha(10),
-  maxAmount: takaToPoisha(25_000),
+  minAmount: convertTakaToPoisha(10),
+  maxAmount: convertTakaToPoisha(25_000),
 };
 
 export const RECHARGE_RANGE: AmountRange = {
-  minAmount: takaToPoisha(10),
-  maxAmount: takaToPoisha(1000),
+  minAmount: convertTakaToPoisha(10),
+  maxAmount: convertTakaToPoisha(1000),
 };
 
-export const MAX_SERVICE_CHARGE = takaToPoisha(1000);
+export const MAX_SERVICE_CHARGE = convertTakaToPoisha(1000);
 export const MAX_SAVED_PAYEE_COUNT = 100;
 
 /** The same target and amount within this window needs an extra confirmation. */

@@ -13,7 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../db/columns';
+import { defineInstantColumn } from '../db/columns';
 
 export const languageEnum = pgEnum('language', LANGUAGES);
 export const activityEventTypeEnum = pgEnum('activity_event_type', ACTIVITY_EVENT_TYPES);
@@ -40,21 +40,21 @@ export const users = pgTable(
     shopName: text(),
     paymentInstructions: text(),
     passwordHash: text().notNull(),
-    passwordChangedAt: instantColumn().notNull(),
+    passwordChangedAt: defineInstantColumn().notNull(),
     pinHash: text(),
-    pinChangedAt: instantColumn(),
+    pinChangedAt: defineInstantColumn(),
     // Generated, because a freeze and a deletion request can overlap and end independently.
     status: text({ enum: USER_STATUSES })
       .notNull()
       .generatedAlwaysAs(
         sql`case when frozen_at is not null then 'locked' when deletion_requested_at is not null then 'deletionRequested' else 'active' end`
       ),
-    frozenAt: instantColumn(),
-    deletionRequestedAt: instantColumn(),
-    paymentsHeldUntil: instantColumn(),
-    resetAllowedUntil: instantColumn(),
-    createdAt: instantColumn().notNull(),
-    deletedAt: instantColumn(),
+    frozenAt: defineInstantColumn(),
+    deletionRequestedAt: defineInstantColumn(),
+    paymentsHeldUntil: defineInstantColumn(),
+    resetAllowedUntil: defineInstantColumn(),
+    createdAt: defineInstantColumn().notNull(),
+    deletedAt: defineInstantColumn(),
   },
   (table) => [
     uniqueIndex('users_phone_index')
@@ -63,7 +63,7 @@ export const users = pgTable(
   ]
 );
 
-export const userIdColumn = () =>
+export const defineUserIdColumn = () =>
   uuid()
     .notNull()
     .references(() => users.id);
@@ -72,13 +72,13 @@ export const devices = pgTable(
   'devices',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: userIdColumn(),
+    userId: defineUserIdColumn(),
     keyHash: text().notNull(),
     label: text().notNull(),
     pushToken: text(),
     trusted: boolean().notNull().default(false),
-    lastSeenAt: instantColumn().notNull(),
-    createdAt: instantColumn().notNull(),
+    lastSeenAt: defineInstantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [
     uniqueIndex('devices_key_index').on(table.userId, table.keyHash),
@@ -96,7 +96,7 @@ export const sessions = pgTable(
     deviceId: uuid()
       .notNull()
       .references(() => devices.id, { onDelete: 'cascade' }),
-    expiresAt: instantColumn().notNull(),
+    expiresAt: defineInstantColumn().notNull(),
   },
   (table) => [index('sessions_device_index').on(table.deviceId)]
 );
@@ -105,12 +105,12 @@ export const sessions = pgTable(
 export const credentialAttempts = pgTable(
   'credential_attempts',
   {
-    userId: userIdColumn(),
+    userId: defineUserIdColumn(),
     scope: attemptScopeEnum().notNull(),
     /** Includes attempts whose hash is still being computed. */
     attemptCount: integer().notNull().default(0),
     failureCount: integer().notNull().default(0),
-    lastAttemptAt: instantColumn().notNull(),
+    lastAttemptAt: defineInstantColumn().notNull(),
   },
   (table) => [
     primaryKey({ name: 'credential_attempts_pkey', columns: [table.userId, table.scope] }),
@@ -129,7 +129,7 @@ export const challenges = pgTable(
     deviceKeyHash: text().notNull(),
     deviceLabel: text().notNull(),
     codeHash: text().notNull(),
-    codeSentAt: instantColumn().notNull(),
+    codeSentAt: defineInstantColumn().notNull(),
     resendCount: integer().notNull().default(0),
     failureCount: integer().notNull().default(0),
     /** Set once the code of a password reset has been used. */
@@ -145,12 +145,12 @@ export const activityEvents = pgTable(
   'activity_events',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: userIdColumn(),
+    userId: defineUserIdColumn(),
     type: activityEventTypeEnum().notNull(),
     // No foreign key, and a copy of the label: an event outlives the removal of its device.
     deviceId: uuid().notNull(),
     deviceLabel: text().notNull(),
-    at: instantColumn().notNull(),
+    at: defineInstantColumn().notNull(),
   },
   (table) => [index('activity_events_page_index').on(table.userId, table.at, table.id)]
 );
@@ -159,10 +159,10 @@ export const deletionRequests = pgTable(
   'deletion_requests',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: userIdColumn(),
+    userId: defineUserIdColumn(),
     status: deletionStatusEnum().notNull().default('open'),
-    at: instantColumn().notNull(),
-    closedAt: instantColumn(),
+    at: defineInstantColumn().notNull(),
+    closedAt: defineInstantColumn(),
   },
   (table) => [
     uniqueIndex('deletion_requests_open_index')

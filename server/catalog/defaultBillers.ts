@@ -1,5 +1,5 @@
 import type { LocalizedText } from '@domain/contracts/paymentCatalog';
-import { takaToPoisha } from '@domain/money';
+import { convertTakaToPoisha } from '@domain/money';
 import { localizeDigits } from '@domain/text';
 import type { billers } from './tables';
 
@@ -50,11 +50,11 @@ const USERNAME_RULE: AccountRule = {
   accountPattern: '^[a-z0-9][a-z0-9._@-]{2,39}$',
 };
 
-const TYPED: BillerOptions = { minAmount: takaToPoisha(10) };
+const TYPED: BillerOptions = { minAmount: convertTakaToPoisha(10) };
 const TYPED_BY_MONTH: BillerOptions = { ...TYPED, monthRequired: true };
-const FETCHED: BillerOptions = { fetchSupported: true, minAmount: takaToPoisha(1) };
+const FETCHED: BillerOptions = { fetchSupported: true, minAmount: convertTakaToPoisha(1) };
 const FETCHED_BY_MONTH: BillerOptions = { ...FETCHED, monthRequired: true };
-const PREPAID: BillerOptions = { prepaid: true, minAmount: takaToPoisha(100) };
+const PREPAID: BillerOptions = { prepaid: true, minAmount: convertTakaToPoisha(100) };
 
 type BillerDefinition = [code: string, en: string, bn: string, AccountRule, BillerOptions];
 
@@ -63,7 +63,7 @@ function defineBillers(category: NewBiller['category'], definitions: BillerDefin
     code,
     localizedName: { en, bn },
     category,
-    maxAmount: takaToPoisha(100_000),
+    maxAmount: convertTakaToPoisha(100_000),
     ...accountRule,
     ...options,
   }));

@@ -5,7 +5,7 @@ import {
 } from '@domain/contracts/paymentCatalog';
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, jsonb, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
-import { takaColumn } from '../db/columns';
+import { defineTakaColumn } from '../db/columns';
 
 // A deployer edits these tables in a console, so the database validates what the app relies on.
 const VALID_CATALOG_ITEM = sql`code ~ '^[A-Za-z0-9_-]{1,40}$' and localized_name ?& array['en', 'bn'] and min_amount > 0 and max_amount >= min_amount and fee >= 0`;
@@ -14,9 +14,9 @@ function createCatalogColumns() {
   return {
     code: text().primaryKey(),
     localizedName: jsonb().$type<LocalizedText>().notNull(),
-    minAmount: takaColumn().notNull(),
-    maxAmount: takaColumn().notNull(),
-    fee: takaColumn()
+    minAmount: defineTakaColumn().notNull(),
+    maxAmount: defineTakaColumn().notNull(),
+    fee: defineTakaColumn()
       .notNull()
       .default(sql`0`),
     active: boolean().notNull().default(true),

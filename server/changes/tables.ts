@@ -1,7 +1,7 @@
 import { CHANGE_TOPICS } from '@domain/contracts/changes';
 import { sql } from 'drizzle-orm';
 import { customType, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../db/columns';
+import { defineInstantColumn } from '../db/columns';
 
 const xidColumn = customType<{ data: string }>({ dataType: () => 'xid8' });
 
@@ -18,7 +18,7 @@ export const changeEvents = pgTable(
     xid: xidColumn()
       .notNull()
       .default(sql`pg_current_xact_id()`),
-    createdAt: instantColumn().notNull().defaultNow(),
+    createdAt: defineInstantColumn().notNull().defaultNow(),
   },
   (table) => [index('change_events_poll_index').on(table.userId, table.xid)]
 );

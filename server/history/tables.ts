@@ -1,5 +1,5 @@
 import { date, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { takaColumn } from '../db/columns';
+import { defineTakaColumn } from '../db/columns';
 import { transactionKind, transactionStatus } from '../payments/tables';
 
 export const totalsPeriod = pgEnum('totals_period', ['day', 'month']);
@@ -16,7 +16,7 @@ export const transactionTotals = pgTable(
     /** Empty for top-ups. */
     operatorOrBiller: text().notNull(),
     transactionCount: integer().notNull(),
-    totalCharge: takaColumn().notNull(),
+    totalCharge: defineTakaColumn().notNull(),
   },
   (table) => [
     primaryKey({

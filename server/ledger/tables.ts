@@ -15,14 +15,14 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { userIdColumn } from '../accounts/tables';
-import { instantColumn, takaColumn } from '../db/columns';
+import { defineUserIdColumn } from '../accounts/tables';
+import { defineInstantColumn, defineTakaColumn } from '../db/columns';
 
 /** Holds the most entries that an account can have, each of the maximum amount. */
 const BALANCE_PRECISION = 16;
 
 /** The value of the account's counter when the row last changed. */
-const versionColumn = () => bigint({ mode: 'number' }).notNull();
+const defineVersionColumn = () => bigint({ mode: 'number' }).notNull();
 
 /**
  * The condition holds for every row. It keeps the planner from using this index for a look-up by
@@ -36,17 +36,17 @@ function defineVersionIndex(name: string, table: Record<'ownerId' | 'version', E
 
 /** Every ledger write locks this row, so versions become visible in increasing order. */
 export const ledgerCounters = pgTable('ledger_counters', {
-  ownerId: userIdColumn().primaryKey(),
+  ownerId: defineUserIdColumn().primaryKey(),
   epoch: text()
     .notNull()
     .default(sql`left(gen_random_uuid()::text, 8)`),
-  version: versionColumn().default(0),
+  version: defineVersionColumn().default(0),
   customerCount: integer().notNull().default(0),
   entryCount: integer().notNull().default(0),
   erased: boolean().notNull().default(false),
 });
 
-const ownerIdColumn = () =>
+const defineOwnerIdColumn = () =>
   uuid()
     .notNull()
     .references(() => ledgerCounters.ownerId);
@@ -55,18 +55,18 @@ const ownerIdColumn = () =>
 export const ledgerCustomers = pgTable(
   'ledger_customers',
   {
-    ownerId: ownerIdColumn(),
+    ownerId: defineOwnerIdColumn(),
     id: uuid().notNull(),
     name: text().notNull(),
     phone: text(),
     note: text(),
     promisedDate: date(),
-    balance: takaColumn({ precision: BALANCE_PRECISION }).notNull(),
+    balance: defineTakaColumn({ precision: BALANCE_PRECISION }).notNull(),
     entryCount: integer().notNull(),
-    lastEntryAt: instantColumn(),
+    lastEntryAt: defineInstantColumn(),
     deleted: boolean().notNull(),
-    updatedAt: instantColumn().notNull(),
-    version: versionColumn(),
+    updatedAt: defineInstantColumn().notNull(),
+    version: defineVersionColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id] }),
@@ -81,14 +81,14 @@ export const ledgerEntries = pgTable(
     id: uuid().notNull(),
     customerId: uuid().notNull(),
     type: text({ enum: ENTRY_TYPES }).notNull(),
-    amount: takaColumn().notNull(),
+    amount: defineTakaColumn().notNull(),
     date: date().notNull(),
     note: text(),
     transactionId: uuid(),
     deleted: boolean().notNull(),
-    createdAt: instantColumn().notNull(),
-    updatedAt: instantColumn().notNull(),
-    version: versionColumn(),
+    createdAt: defineInstantColumn().notNull(),
+    updatedAt: defineInstantColumn().notNull(),
+    version: defineVersionColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id] }),
@@ -112,9 +112,9 @@ export const ledgerEntries = pgTable(
 export const ledgerCreditSales = pgTable(
   'ledger_credit_sales',
   {
-    ownerId: ownerIdColumn(),
+    ownerId: defineOwnerIdColumn(),
     transactionId: uuid().notNull(),
-    amount: takaColumn().notNull(),
+    amount: defineTakaColumn().notNull(),
     refunded: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.transactionId] })]
@@ -124,10 +124,10 @@ export const ledgerCreditSales = pgTable(
 export const ledgerTimestampCorrections = pgTable(
   'ledger_timestamp_corrections',
   {
-    ownerId: ownerIdColumn(),
+    ownerId: defineOwnerIdColumn(),
     recordId: uuid().notNull(),
-    sentAt: instantColumn().notNull(),
-    correctedAt: instantColumn().notNull(),
+    sentAt: defineInstantColumn().notNull(),
+    correctedAt: defineInstantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.recordId, table.sentAt] })]
 );

@@ -1,20 +1,20 @@
 import type { NotificationContent } from '@domain/contracts/notifications';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { userIdColumn } from '../accounts/tables';
-import { instantColumn } from '../db/columns';
+import { defineUserIdColumn } from '../accounts/tables';
+import { defineInstantColumn } from '../db/columns';
 
 export const notifications = pgTable(
   'notifications',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: userIdColumn(),
+    userId: defineUserIdColumn(),
     /** The kind and parameters. The text is rendered on read, in the reader's language. */
     content: jsonb().$type<NotificationContent>().notNull(),
     transactionId: uuid(),
     read: boolean().notNull().default(false),
     pushPending: boolean().notNull().default(false),
-    at: instantColumn().notNull(),
+    at: defineInstantColumn().notNull(),
   },
   (table) => [
     index('notifications_page_index').on(table.userId, table.at, table.id),

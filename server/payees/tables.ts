@@ -1,20 +1,20 @@
 import { PAYEE_KINDS } from '@domain/contracts/payees';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { userIdColumn } from '../accounts/tables';
-import { instantColumn } from '../db/columns';
+import { defineUserIdColumn } from '../accounts/tables';
+import { defineInstantColumn } from '../db/columns';
 
 /** Saved numbers and bill accounts. */
 export const payees = pgTable(
   'payees',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: userIdColumn(),
+    userId: defineUserIdColumn(),
     kind: text({ enum: PAYEE_KINDS }).notNull(),
     target: text().notNull(),
     operatorOrBiller: text().notNull(),
     nickname: text().notNull(),
-    createdAt: instantColumn().notNull(),
-    updatedAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
+    updatedAt: defineInstantColumn().notNull(),
   },
   (table) => [index('payees_by_user').on(table.userId)]
 );

@@ -1,5 +1,5 @@
 import { addMilliseconds } from '@domain/duration';
-import { poishaToDecimal } from '@domain/money';
+import { formatDecimalTaka } from '@domain/money';
 import { DUPLICATE_WINDOW_MS } from '@domain/payments/limits';
 import { and, desc, eq, gt, ne, sql } from 'drizzle-orm';
 import { assertPaymentsAllowed } from '../accounts/paymentBlock';
@@ -68,7 +68,7 @@ export async function checkPreconditions(
     userId,
     idempotencyKey,
     target: identity.target,
-    amount: poishaToDecimal(identity.amount),
+    amount: formatDecimalTaka(identity.amount),
     windowStart: addMilliseconds(now, -DUPLICATE_WINDOW_MS),
   });
   const { user, replayedId, voidedAt, duplicate } = getFirstRow(rows);

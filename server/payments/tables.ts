@@ -18,7 +18,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instantColumn, takaColumn } from '../db/columns';
+import { defineInstantColumn, defineTakaColumn } from '../db/columns';
 import { wallets } from '../wallet/tables';
 
 const SUPPORT_REASONS = [
@@ -47,8 +47,8 @@ export const transactions = pgTable(
     target: text().notNull(),
     operatorOrBiller: text(),
     operatorOrBillerName: jsonb().$type<LocalizedText>(),
-    amount: takaColumn().notNull(),
-    fee: takaColumn()
+    amount: defineTakaColumn().notNull(),
+    fee: defineTakaColumn()
       .notNull()
       .default(sql`0`),
     status: transactionStatus().notNull(),
@@ -63,7 +63,7 @@ export const transactions = pgTable(
     meterTokens: text().array().notNull().default([]),
 
     customerId: uuid(),
-    serviceCharge: takaColumn()
+    serviceCharge: defineTakaColumn()
       .notNull()
       .default(sql`0`),
 
@@ -71,20 +71,20 @@ export const transactions = pgTable(
     checkoutUrl: text(),
 
     /** When the sweep next queries the provider. Null if it never will. */
-    nextCheckAt: instantColumn(),
+    nextCheckAt: defineInstantColumn(),
     /** When a client last prompted a provider query. */
-    refreshedAt: instantColumn(),
+    refreshedAt: defineInstantColumn(),
 
     /** The reason of the latest support case. It is kept after support closes the case. */
     supportReason: text({ enum: SUPPORT_REASONS }),
     /** Set while the case is open. */
-    sentToSupportAt: instantColumn(),
+    sentToSupportAt: defineInstantColumn(),
 
     searchText: text().generatedAlwaysAs(
       sql`upper(regexp_replace(target || ' ' || reference || ' ' || coalesce(provider_ref, ''), '[^A-Za-z0-9 ]', '', 'g'))`
     ),
-    createdAt: instantColumn().notNull(),
-    updatedAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
+    updatedAt: defineInstantColumn().notNull(),
   },
   // The trigram index for search needs extensions, so it is in `0001_triggers.sql`.
   (table) => [
@@ -124,7 +124,7 @@ export const voidedIdempotencyKeys = pgTable(
       .notNull()
       .references(() => wallets.userId),
     idempotencyKey: text().notNull(),
-    voidedAt: instantColumn().notNull(),
+    voidedAt: defineInstantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.idempotencyKey] })]
 );

@@ -1,4 +1,4 @@
-import { type Poisha, poishaToDecimal } from '@domain/money';
+import { type Poisha, formatDecimalTaka } from '@domain/money';
 import { and, eq } from 'drizzle-orm';
 import { deleteChallenges } from '../accounts/challenges';
 import { deleteDevices } from '../accounts/devices';
@@ -42,7 +42,7 @@ export async function listDeletionRequests({ executor }: ActionContext): Promise
   const requests = await executor.select().from(openDeletionRequests);
   return {
     message: `Open deletion requests: ${requests.length}`,
-    rows: requests.map((request) => ({ ...request, balance: poishaToDecimal(request.balance) })),
+    rows: requests.map((request) => ({ ...request, balance: formatDecimalTaka(request.balance) })),
   };
 }
 
@@ -77,6 +77,6 @@ export async function completeDeletion(
     .where(eq(supportAuditLog.userId, userId));
   await updateUser(executor, userId, { ...ERASED_IDENTITY, deletedAt: now });
 
-  const details = { paidOut: poishaToDecimal(paidOutAmount) };
+  const details = { paidOut: formatDecimalTaka(paidOutAmount) };
   return { userId, details, message: 'The account is deleted.' };
 }

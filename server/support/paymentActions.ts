@@ -1,4 +1,4 @@
-import { poishaToDecimal } from '@domain/money';
+import { formatDecimalTaka } from '@domain/money';
 import { settlePaymentManually } from '../payments/manualSettlement';
 import { stuckPayments } from '../payments/views';
 import { findWalletMismatches } from '../wallet/audit';
@@ -16,7 +16,7 @@ export async function listStuckPayments({ executor }: ActionContext): Promise<Ac
       kind: payment.kind,
       status: payment.status,
       target: payment.target,
-      amount: poishaToDecimal(payment.amount),
+      amount: formatDecimalTaka(payment.amount),
       account: payment.accountPhone,
       since: payment.sentToSupportAt,
     })),
@@ -47,8 +47,8 @@ export async function checkWallets({ executor }: ActionContext): Promise<ActionR
     isFailure: mismatches.length > 0,
     rows: mismatches.map(({ userId, balance, journalSum }) => ({
       userId,
-      balance: poishaToDecimal(balance),
-      journalSum: poishaToDecimal(journalSum),
+      balance: formatDecimalTaka(balance),
+      journalSum: formatDecimalTaka(journalSum),
     })),
   };
 }

@@ -1,6 +1,6 @@
 import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { instantColumn } from '../db/columns';
+import { defineInstantColumn } from '../db/columns';
 
 export const supportAuditLog = pgTable(
   'support_audit_log',
@@ -13,7 +13,7 @@ export const supportAuditLog = pgTable(
     details: jsonb().$type<Record<string, string | number>>(),
     /** The operator's free text, which is erased with the account. */
     note: text(),
-    at: instantColumn().notNull(),
+    at: defineInstantColumn().notNull(),
   },
   (table) => [index('support_audit_log_user_index').on(table.userId)]
 );

@@ -1,4 +1,4 @@
-import { type Poisha, poishaToDecimal } from '@domain/money';
+import { type Poisha, formatDecimalTaka } from '@domain/money';
 import { eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
 import { RequestError } from '../http/errors';
@@ -16,7 +16,7 @@ export async function closeWallet(
   if (paidOutAmount !== balance) {
     throw new RequestError(
       'invalid_request',
-      `The wallet balance is ${poishaToDecimal(balance)}, but the amount paid out is ${poishaToDecimal(paidOutAmount)}`
+      `The wallet balance is ${formatDecimalTaka(balance)}, but the amount paid out is ${formatDecimalTaka(paidOutAmount)}`
     );
   }
   if (balance > 0) {

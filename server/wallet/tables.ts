@@ -1,18 +1,18 @@
 import { sql } from 'drizzle-orm';
 import { bigint, check, index, pgEnum, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
-import { userIdColumn } from '../accounts/tables';
-import { instantColumn, takaColumn } from '../db/columns';
+import { defineUserIdColumn } from '../accounts/tables';
+import { defineInstantColumn, defineTakaColumn } from '../db/columns';
 
 export const wallets = pgTable(
   'wallets',
   {
-    userId: userIdColumn().primaryKey(),
+    userId: defineUserIdColumn().primaryKey(),
     /** The sum of the journal. Only the journal's insert trigger writes it. */
-    balance: takaColumn()
+    balance: defineTakaColumn()
       .notNull()
       .default(sql`0`),
     /** Set when the account's deletion completes. */
-    closedAt: instantColumn(),
+    closedAt: defineInstantColumn(),
   },
   (table) => [check('wallets_balance_not_negative', sql`${table.balance} >= 0`)]
 );
@@ -36,8 +36,8 @@ export const walletJournal = pgTable(
     transactionId: uuid(),
     type: journalEntryType().notNull(),
     /** Negative for a debit or a payout. */
-    amount: takaColumn().notNull(),
-    at: instantColumn().notNull(),
+    amount: defineTakaColumn().notNull(),
+    at: defineInstantColumn().notNull(),
   },
   (table) => [
     unique('wallet_journal_once_per_transaction').on(table.transactionId, table.type),

@@ -69,7 +69,7 @@ export class Simulation {
   }
 
   private advanceTime(): void {
-    this.time.nowMs += this.random.nextInteger(SECOND_MS, 30 * SECOND_MS);
+    this.time.nowMs += this.random.generateInteger(SECOND_MS, 30 * SECOND_MS);
   }
 
   private async runStep(phone: SimulatedPhone): Promise<unknown> {
@@ -77,7 +77,7 @@ export class Simulation {
     if (phone.ledger?.getStatus().isSyncing) return this.runUserAction(phone);
     if (phone.isKilled) await phone.restart();
 
-    const percentile = this.random.nextInteger(1, 100);
+    const percentile = this.random.generateInteger(1, 100);
     if (percentile <= 50) return this.runUserAction(phone);
     if (percentile <= 82) return this.syncPhone(phone);
     if (percentile <= 88) return this.deliverLateRequest();
@@ -110,12 +110,12 @@ export class Simulation {
   }
 
   private async deliverLateRequest(): Promise<void> {
-    const index = this.random.nextInteger(0, this.lateDeliveries.length - 1);
+    const index = this.random.generateInteger(0, this.lateDeliveries.length - 1);
     await this.lateDeliveries.splice(index, 1)[0]?.();
   }
 
   private scheduleKill(phone: SimulatedPhone): void {
-    let remainingWriteCount = this.random.nextInteger(0, 3);
+    let remainingWriteCount = this.random.generateInteger(0, 3);
     phone.beforeWrite = () => {
       if (remainingWriteCount-- > 0) return;
       phone.beforeWrite = null;
@@ -154,7 +154,7 @@ export class Simulation {
 
     const response = await deliverRequest();
     if (fault === 'lostResponse') throw new ApiError('network_error');
-    if (fault === 'lateResponse') await this.runSteps(this.random.nextInteger(2, 8));
+    if (fault === 'lateResponse') await this.runSteps(this.random.generateInteger(2, 8));
     return response;
   }
 }

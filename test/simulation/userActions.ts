@@ -37,8 +37,8 @@ function generateEntryFields(context: UserContext, customerId: string) {
   return {
     customerId,
     type: random.pickItem(ENTRY_TYPES),
-    amount: toPoisha(random.nextInteger(1, 500_000)),
-    date: addDays(ledger.getToday(), -random.nextInteger(0, 5)),
+    amount: toPoisha(random.generateInteger(1, 500_000)),
+    date: addDays(ledger.getToday(), -random.generateInteger(0, 5)),
     note: createNote(context),
   };
 }
@@ -51,7 +51,11 @@ function recordResolution({ ledger, log }: UserContext, id: string): void {
 
 async function saveCustomer(context: UserContext, id: string, replacedNote?: string | null) {
   const { ledger, log, phoneIndex, random } = context;
-  const fields = { id, name: `Customer ${random.nextInteger(1, 99)}`, note: createNote(context) };
+  const fields = {
+    id,
+    name: `Customer ${random.generateInteger(1, 99)}`,
+    note: createNote(context),
+  };
   await log.recordSave({ phoneIndex, fields, replacedNote }, () => ledger.saveCustomer(fields));
 }
 

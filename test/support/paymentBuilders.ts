@@ -1,7 +1,7 @@
 import type { PaymentOrder } from '@/services/payments/paymentOrder';
 import type { Payee } from '@domain/contracts/payees';
 import type { Biller } from '@domain/contracts/paymentCatalog';
-import { takaToPoisha, ZERO_POISHA } from '@domain/money';
+import { convertTakaToPoisha, ZERO_POISHA } from '@domain/money';
 
 const RECHARGE_TARGET = {
   kind: 'recharge',
@@ -12,12 +12,12 @@ const RECHARGE_TARGET = {
 
 export const LAST_PAYMENT = {
   transactionId: 'transaction',
-  amount: takaToPoisha(200),
+  amount: convertTakaToPoisha(200),
   at: '2026-08-03T04:00:00Z',
 };
 
 export function buildOrder(fields: Partial<PaymentOrder> = {}): PaymentOrder {
-  return { ...RECHARGE_TARGET, amount: takaToPoisha(100), fee: ZERO_POISHA, ...fields };
+  return { ...RECHARGE_TARGET, amount: convertTakaToPoisha(100), fee: ZERO_POISHA, ...fields };
 }
 
 export function buildPayee(fields: Partial<Payee> = {}): Payee {
@@ -39,8 +39,8 @@ export function buildBiller(fields: Partial<Biller> = {}): Biller {
     name: 'Link3',
     localizedName: { en: 'Link3', bn: 'লিংক৩' },
     category: 'internet',
-    minAmount: takaToPoisha(10),
-    maxAmount: takaToPoisha(100_000),
+    minAmount: convertTakaToPoisha(10),
+    maxAmount: convertTakaToPoisha(100_000),
     fee: ZERO_POISHA,
     active: true,
     fetchSupported: false,

@@ -3,7 +3,7 @@ import { getDhakaDayStart, toDhakaDate } from '@domain/dates';
 import { DAY_MS, HOUR_MS } from '@domain/duration';
 import type { Language } from '@domain/language';
 import type { BalanceStatus } from '@domain/ledger/balance';
-import { takaToPoisha } from '@domain/money';
+import { convertTakaToPoisha } from '@domain/money';
 import type { SeededRandom } from '../seededRandom';
 
 const OPENING_TIME_MS = 8 * HOUR_MS;
@@ -46,24 +46,25 @@ export interface HistoryPlan {
 /** A time within shop hours, `ageDays` ago, and never later than `now`. */
 function pickTimeMs(random: SeededRandom, ageDays: number, now: Date): number {
   const dayStartMs = getDhakaDayStart(toDhakaDate(now)).getTime() - ageDays * DAY_MS;
-  const timeMs = dayStartMs + random.nextInteger(OPENING_TIME_MS, CLOSING_TIME_MS);
-  return timeMs <= now.getTime() ? timeMs : random.nextInteger(dayStartMs, now.getTime());
+  const timeMs = dayStartMs + random.generateInteger(OPENING_TIME_MS, CLOSING_TIME_MS);
+  return timeMs <= now.getTime() ? timeMs : random.generateInteger(dayStartMs, now.getTime());
 }
 
 /** Returns 0 for a purchase. The last entry leads to `finalStatus`. */
 function pickPaymentTaka(random: SeededRandom, dueTaka: number, finalStatus?: BalanceStatus) {
   const banknoteCount = Math.floor(dueTaka / BANKNOTE_TAKA);
   if (finalStatus === 'settled') return dueTaka;
-  if (finalStatus === 'advance') return (banknoteCount + random.nextInteger(2, 12)) * BANKNOTE_TAKA;
+  if (finalStatus === 'advance')
+    return (banknoteCount + random.generateInteger(2, 12)) * BANKNOTE_TAKA;
   if (finalStatus === 'due' || !random.nextBoolean(PAYMENT_PROBABILITY)) return 0;
-  return random.nextInteger(Math.ceil(banknoteCount / 3), banknoteCount) * BANKNOTE_TAKA;
+  return random.generateInteger(Math.ceil(banknoteCount / 3), banknoteCount) * BANKNOTE_TAKA;
 }
 
 /** Purchases on credit, with a part payment now and then. */
 export function generateHistory(random: SeededRandom, plan: HistoryPlan, now: Date): EntryRecord[] {
   const timesMs = Array.from({ length: plan.entryCount }, (_, index) => {
     const maxAgeDays = index === 0 ? plan.minAgeDays : plan.maxAgeDays;
-    return pickTimeMs(random, random.nextInteger(plan.minAgeDays, maxAgeDays), now);
+    return pickTimeMs(random, random.generateInteger(plan.minAgeDays, maxAgeDays), now);
   }).sort((left, right) => left - right);
 
   let dueTaka = 0;
@@ -73,7 +74,7 @@ export function generateHistory(random: SeededRandom, plan: HistoryPlan, now: Da
     const isPayment = paymentTaka > 0;
     const purchase = random.pickItem(PURCHASES);
     const hasNote = random.nextBoolean(NOTE_PROBABILITY);
-    const creditTaka = hasNote ? purchase.taka : random.nextInteger(4, 160) * 5;
+    const creditTaka = hasNote ? purchase.taka : random.generateInteger(4, 160) * 5;
     const notes = isPayment ? random.pickItem(PAYMENT_NOTES) : purchase;
     dueTaka += isPayment ? -paymentTaka : creditTaka;
 
@@ -82,7 +83,7 @@ export function generateHistory(random: SeededRandom, plan: HistoryPlan, now: Da
       id: random.nextId(),
       customerId: plan.customerId,
       type: isPayment ? 'payment' : 'credit',
-      amount: takaToPoisha(isPayment ? paymentTaka : creditTaka),
+      amount: convertTakaToPoisha(isPayment ? paymentTaka : creditTaka),
       date: toDhakaDate(timeMs),
       note: hasNote ? notes[plan.language] : null,
       transactionId: null,
@@ -98,5 +99,5 @@ export function detectNameLanguage(name: string): Language {
 }
 
 export function generateMobileNumber(random: SeededRandom): string {
-  return `+8801${random.nextInteger(3, 9)}${random.nextInteger(10_000_000, 99_999_999)}`;
+  return `+8801${random.generateInteger(3, 9)}${random.generateInteger(10_000_000, 99_999_999)}`;
 }

@@ -52,7 +52,7 @@ export async function seedGeneratedLedger(
     phone: random.nextBoolean(0.9) ? generateMobileNumber(random) : null,
     note: random.pickItem(GROCER_CUSTOMERS).note ?? null,
     promisedDate: random.nextBoolean(0.1)
-      ? addDays(toDhakaDate(now), random.nextInteger(-20, 20))
+      ? addDays(toDhakaDate(now), random.generateInteger(-20, 20))
       : null,
     deleted: false,
     updatedAt: addMilliseconds(now, -HISTORY_DAYS * DAY_MS).toISOString(),
@@ -63,7 +63,7 @@ export async function seedGeneratedLedger(
       language: detectNameLanguage(name),
       entryCount: getEntryCount(size, index),
       maxAgeDays: HISTORY_DAYS,
-      minAgeDays: index === 0 ? 0 : random.nextInteger(0, 45),
+      minAgeDays: index === 0 ? 0 : random.generateInteger(0, 45),
       finalStatus: index === 0 ? 'due' : random.pickItem(FINAL_STATUSES),
     };
     return generateHistory(random, plan, now);

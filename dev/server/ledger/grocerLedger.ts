@@ -37,7 +37,7 @@ export async function seedGrocerLedger(
     const plan = {
       customerId: id,
       language: detectNameLanguage(name),
-      entryCount: isRegular ? random.nextInteger(35, 60) : random.nextInteger(8, 24),
+      entryCount: isRegular ? random.generateInteger(35, 60) : random.generateInteger(8, 24),
       maxAgeDays: HISTORY_DAYS,
       minAgeDays: idleDays,
       finalStatus: profile.finalStatus ?? 'due',

@@ -7,7 +7,7 @@ import {
   getMonthStart,
   toDhakaDate,
 } from '@domain/dates';
-import { takaToPoisha } from '@domain/money';
+import { convertTakaToPoisha } from '@domain/money';
 import type { Clock } from '@server/dependencies';
 import type { BillFetchResult, BillOrder, BillProvider, BillQuery } from '@server/providers/bills';
 import type { DeliveryResult } from '@server/providers/delivery';
@@ -50,8 +50,8 @@ function createBill({ biller, account, month }: BillQuery, today: CalendarDate):
     month: billMonth,
     name: deriveChoice(account, ACCOUNT_NAMES),
     dueDate: addDays(addMonths(monthStart, isOverdue ? 0 : 1), -1),
-    amount: takaToPoisha(chargeTaka + lateChargeTaka),
-    lateCharge: isOverdue ? takaToPoisha(lateChargeTaka) : undefined,
+    amount: convertTakaToPoisha(chargeTaka + lateChargeTaka),
+    lateCharge: isOverdue ? convertTakaToPoisha(lateChargeTaka) : undefined,
   };
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMonths, getMonth, toDhakaDate } from '@domain/dates';
 import { MINUTE_MS } from '@domain/duration';
-import { type Poisha, takaToPoisha, ZERO_POISHA } from '@domain/money';
+import { type Poisha, convertTakaToPoisha, ZERO_POISHA } from '@domain/money';
 import type { ServerDependencies } from '@server/dependencies';
 import { savePayee } from '@server/payees/savePayee';
 import { fetchBill } from '@server/payments/billLookup';
@@ -16,7 +16,7 @@ import type { PlannedPayment, SeedPlan } from './seedPlans';
 import { createPaymentStandIns } from './standIns';
 
 /** The account tops up before a payment would take its balance below this. */
-const MIN_BALANCE = takaToPoisha(1000);
+const MIN_BALANCE = convertTakaToPoisha(1000);
 const TOPUP_LEAD_MS = 3 * MINUTE_MS;
 
 export interface ScheduledPayment extends PlannedPayment {
@@ -45,7 +45,11 @@ export function createSeedPayer(
   async function ensureBalance(amount: Poisha): Promise<void> {
     if (walletBalance - amount >= MIN_BALANCE) return;
     clock.advance(-TOPUP_LEAD_MS);
-    const topup = await startTopup(dependencies, createContext(), takaToPoisha(plan.topupTaka));
+    const topup = await startTopup(
+      dependencies,
+      createContext(),
+      convertTakaToPoisha(plan.topupTaka)
+    );
     providers.checkout.recordOutcome(topup.reference, 'success');
     await requeryPayment(dependencies, topup);
     clock.advance(TOPUP_LEAD_MS);
@@ -68,7 +72,7 @@ export function createSeedPayer(
       const amount =
         amountTaka === null
           ? (await fetchBill(dependencies, bill)).amount
-          : takaToPoisha(amountTaka);
+          : convertTakaToPoisha(amountTaka);
       await ensureBalance(amount);
 
       const recharge = { phone: target, operator: operatorOrBiller, amount, customerId };

@@ -1,7 +1,7 @@
-import { type Poisha, takaToPoisha } from '@domain/money';
+import { type Poisha, convertTakaToPoisha } from '@domain/money';
 
 const MAX_STEP_COUNT = 5;
-const MIN_AXIS_MAXIMUM = takaToPoisha(10);
+const MIN_AXIS_MAXIMUM = convertTakaToPoisha(10);
 
 /** An axis of round steps whose last gridline is at or above the tallest bar. */
 export function getAmountAxis(amounts: Poisha[]) {

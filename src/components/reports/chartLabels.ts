@@ -3,13 +3,13 @@ import { getTranslator } from '@/i18n/i18n';
 import { getBucketUnit, splitIntoBuckets } from '@/services/reports/periods';
 import { type DateRange, getMonth } from '@domain/dates';
 import type { Language } from '@domain/language';
-import { takaToPoisha, toPoisha } from '@domain/money';
+import { convertTakaToPoisha, toPoisha } from '@domain/money';
 
 const MAX_FITTING_MONTH_COUNT = 6;
 
 const AMOUNT_UNITS = [
-  { name: 'crore', poisha: takaToPoisha(1_00_00_000) },
-  { name: 'lakh', poisha: takaToPoisha(1_00_000) },
+  { name: 'crore', poisha: convertTakaToPoisha(1_00_00_000) },
+  { name: 'lakh', poisha: convertTakaToPoisha(1_00_000) },
 ] as const;
 
 export function createChartLabels(language: Language, chartRange: DateRange) {

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { getTranslator } from '@/i18n/i18n';
 import type { statements } from '@/i18n/en/statements';
 import type { Language } from '@domain/language';
-import { type Poisha, poishaToDecimal } from '@domain/money';
+import { type Poisha, formatDecimalTaka } from '@domain/money';
 
 const LINE_END = '\r\n';
 
@@ -34,7 +34,7 @@ function escapeText(text: string): string {
 
 function formatCell(cell: CsvCell | undefined) {
   if (typeof cell === 'string') return escapeText(cell);
-  if (typeof cell === 'number') return poishaToDecimal(cell);
+  if (typeof cell === 'number') return formatDecimalTaka(cell);
   return cell?.literal;
 }
 

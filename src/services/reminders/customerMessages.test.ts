@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { takaToPoisha } from '@domain/money';
+import { convertTakaToPoisha } from '@domain/money';
 import { buildBalanceMessage, buildEntryMessage } from './customerMessages';
 
 const TODAY = '2026-08-01';
@@ -11,7 +11,7 @@ const sender = {
 
 function buildContext(balanceTaka: number) {
   return {
-    customer: { name: 'Rahim', balance: takaToPoisha(balanceTaka) },
+    customer: { name: 'Rahim', balance: convertTakaToPoisha(balanceTaka) },
     sender,
     language: 'en' as const,
   };
@@ -49,7 +49,12 @@ it('writes the amount and date in Bangla', () => {
 });
 
 it('gives an entry with its note and the new balance', () => {
-  const entry = { type: 'credit' as const, amount: takaToPoisha(195), date: TODAY, note: 'Rice' };
+  const entry = {
+    type: 'credit' as const,
+    amount: convertTakaToPoisha(195),
+    date: TODAY,
+    note: 'Rice',
+  };
 
   expect(buildEntryMessage(buildContext(895), entry)).toContain(
     'You took ৳195 on credit on 1 August 2026.\nDetails: Rice\nYour total due is now ৳895.'

@@ -7,10 +7,10 @@ import type { LedgerChange, RejectedChange } from '@/store/ledgerQueueSlice';
 // The tables are created in migrations.ts, and their indexes and triggers in summaries.ts.
 
 const poishaColumn = () => integer().$type<Poisha>().notNull();
-const booleanColumn = () => integer({ mode: 'boolean' }).notNull();
+const defineBooleanColumn = () => integer({ mode: 'boolean' }).notNull();
 
 /** ISO 8601 in code, epoch milliseconds in SQLite. */
-const instantColumn = customType<{ data: string; driverData: number }>({
+const defineInstantColumn = customType<{ data: string; driverData: number }>({
   dataType: () => 'integer',
   toDriver: Date.parse,
   fromDriver: (epochMs) => new Date(epochMs).toISOString(),
@@ -23,14 +23,14 @@ export const customers = sqliteTable('customers', {
   phone: text(),
   note: text(),
   promisedDate: text(),
-  updatedAt: instantColumn().notNull(),
+  updatedAt: defineInstantColumn().notNull(),
   nameKey: text().notNull(),
   searchKey: text().notNull(),
   soundKeys: text().notNull(),
   serverBalance: poishaColumn(),
   balance: poishaColumn(),
   entryCount: integer().notNull(),
-  lastEntryAt: instantColumn(),
+  lastEntryAt: defineInstantColumn(),
   lastPaymentDate: text(),
   oldestUnpaidDate: text(),
 });
@@ -39,13 +39,13 @@ export const customers = sqliteTable('customers', {
 export const entries = sqliteTable('entries', {
   customerId: text().notNull(),
   date: text().notNull(),
-  createdAt: instantColumn().notNull(),
+  createdAt: defineInstantColumn().notNull(),
   id: text().notNull(),
   type: text({ enum: ENTRY_TYPES }).notNull(),
   amount: poishaColumn(),
   note: text(),
   transactionId: text(),
-  updatedAt: instantColumn().notNull(),
+  updatedAt: defineInstantColumn().notNull(),
 });
 
 /** What an entry adds to its customer's balance. */
@@ -80,14 +80,14 @@ export interface ResendPosition {
 /** Has exactly one row. */
 export const syncState = sqliteTable('sync_state', {
   cursor: text(),
-  isRestoring: booleanColumn(),
+  isRestoring: defineBooleanColumn(),
   restoredCount: integer().notNull(),
   totalCount: integer().notNull(),
   /** The server's clock minus the phone's. */
   clockOffsetMs: integer().notNull(),
   /** Set while the entire replica is being sent to the server. */
   resendPosition: text({ mode: 'json' }).$type<ResendPosition>(),
-  hasUnconfirmedRows: booleanColumn(),
+  hasUnconfirmedRows: defineBooleanColumn(),
   /** A backup of the queue's list, because no other table holds these records. */
   rejectedChanges: text({ mode: 'json' }).$type<RejectedChange[]>().notNull(),
   /** Identifies the last queued change that `serverBalance` includes. */

@@ -24,14 +24,14 @@ function getDigitSecretPattern() {
   return new RegExp(`(?<![\\w+/$-])(${[PIN, ...codes].join('|')})(?![\\w+/$-])`);
 }
 
-async function provokeRequestErrors() {
+async function triggerRequestErrors() {
   const { password, pin, token } = account;
   await account.api.post('/auth/unlock', { password, pin });
   await account.api.get(`/unknown/${token}?password=${password}`);
   await sendRouteRequest(server, 'POST /auth/login', { rawBody: `{"password":${password}}` });
 }
 
-async function provokeSmsError() {
+async function triggerSmsError() {
   const { sendCode } = server.sms;
   vi.spyOn(server.sms, 'sendCode').mockImplementationOnce(async (message, signal) => {
     await sendCode(message, signal);
@@ -41,7 +41,7 @@ async function provokeSmsError() {
 }
 
 /** PostgreSQL's report of a failed constraint quotes the entire row. */
-async function provokeDatabaseErrors() {
+async function triggerDatabaseErrors() {
   for (const table of ['users', 'sessions', 'ledger_entries', 'transactions']) {
     await server.queryRows(`alter table ${table} add check (false) not valid`);
   }
@@ -56,9 +56,9 @@ beforeAll(async () => {
   account = await createPopulatedAccount(server, { password: 'planted9', pin: PIN });
   const { resetToken } = await verifyReset(server, account);
   longSecrets = [account.password, account.token, account.device.key, resetToken];
-  await provokeRequestErrors();
-  await provokeSmsError();
-  await provokeDatabaseErrors();
+  await triggerRequestErrors();
+  await triggerSmsError();
+  await triggerDatabaseErrors();
 });
 
 test('each provoked failure is logged', () => {

@@ -4,7 +4,7 @@ import { ChoiceGrid, FormAmountField } from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
 import { toAmountFieldText } from '@/utils/amountFieldText';
-import { type Poisha, takaToPoisha } from '@domain/money';
+import { type Poisha, convertTakaToPoisha } from '@domain/money';
 import { type AmountRange, isAmountInRange } from '@domain/payments/limits';
 import { parseOptionalAmount } from './paymentFields';
 
@@ -32,7 +32,7 @@ export function AmountFields({
   const amountInput = useWatch({ control, name: 'amount' });
   const { minAmount, maxAmount } = range;
   const presets = presetsInTaka
-    .map(takaToPoisha)
+    .map(convertTakaToPoisha)
     .filter((amount) => isAmountInRange(amount, range));
 
   function selectPreset(amount: Poisha) {

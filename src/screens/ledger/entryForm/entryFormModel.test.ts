@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
-import { takaToPoisha } from '@domain/money';
+import { convertTakaToPoisha } from '@domain/money';
 import { getBalanceAfter, getBalanceBefore } from './entryFormModel';
 
-const customer = { id: 'rahim', balance: takaToPoisha(700) };
-const payment = { customerId: 'rahim', type: 'payment' as const, amount: takaToPoisha(300) };
+const customer = { id: 'rahim', balance: convertTakaToPoisha(700) };
+const payment = { customerId: 'rahim', type: 'payment' as const, amount: convertTakaToPoisha(300) };
 
 it('excludes the edited entry from the balance before', () => {
-  expect(getBalanceBefore(customer, payment)).toBe(takaToPoisha(1000));
+  expect(getBalanceBefore(customer, payment)).toBe(convertTakaToPoisha(1000));
 });
 
 it("does not exclude another customer's entry", () => {
@@ -20,5 +20,7 @@ it.each([
   ['payment', '', 700],
   ['credit', '12,50', 700],
 ] as const)('a %s of "%s" on 700 taka gives %i', (type, amountText, expectedTaka) => {
-  expect(getBalanceAfter(customer.balance, type, amountText)).toBe(takaToPoisha(expectedTaka));
+  expect(getBalanceAfter(customer.balance, type, amountText)).toBe(
+    convertTakaToPoisha(expectedTaka)
+  );
 });
