@@ -1,7 +1,7 @@
 import { parseDecimalTaka, isWholeTaka, type Poisha, formatDecimalTaka, sumPoisha } from './money';
 import { normalizeNumericInput } from './text';
 
-export type AmountInputError =
+type AmountInputError =
   | 'amount_required'
   | 'amount_not_numeric'
   | 'amount_negative'

@@ -7,7 +7,7 @@ import { catalogCodeSchema, localizedTextSchema } from './paymentCatalog';
 import { TRANSACTION_KINDS, TRANSACTION_STATUSES, transactionSchema } from './transactions';
 
 export const HISTORY_TYPES = [...TRANSACTION_KINDS, 'event'] as const;
-export const MAX_HISTORY_PAGE_SIZE = 1000;
+const MAX_HISTORY_PAGE_SIZE = 1000;
 const DEFAULT_HISTORY_PAGE_SIZE = 30;
 
 /** A query parameter with one value or several separated by commas. */

@@ -3,10 +3,10 @@ import { type ClockReading, hasLockTimedOut } from '@/security/lockTimeout';
 import type { User } from '@domain/contracts/accounts';
 import type { Poisha } from '@domain/money';
 
-export type LockReason = 'inactivity' | 'expiry';
+type LockReason = 'inactivity' | 'expiry';
 
 /** Persisted to AsyncStorage, so it must never hold the token or any other secret. */
-export interface SessionState {
+interface SessionState {
   /** The last account that the server returned. Null when signed out. */
   account: User | null;
   lockReason: LockReason | null;

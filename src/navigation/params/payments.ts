@@ -19,7 +19,7 @@ export interface BillPrefill extends PaymentPrefill {
   month?: string;
 }
 
-export interface ResultParams {
+interface ResultParams {
   transactionId: string;
   /** Lets the user return to a checkout that they closed without paying. */
   checkoutUrl?: string;

@@ -6,7 +6,7 @@ export interface PushMessage {
   transactionId?: string | null;
 }
 
-export interface PushRegistration {
+interface PushRegistration {
   isPermissionGranted: boolean;
   /** What the server needs to reach this phone. Null for a channel that needs none. */
   pushToken: string | null;

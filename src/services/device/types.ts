@@ -9,7 +9,7 @@ export interface SecureStore {
   removeItem(key: string): Promise<void>;
 }
 
-export type ContactPickResult =
+type ContactPickResult =
   /** `phoneNumbers` are as saved in the address book: unnormalised, and possibly none. */
   | { status: 'picked'; name: string; phoneNumbers: string[] }
   | { status: 'cancelled' }
@@ -25,14 +25,14 @@ export interface RootCheck {
   isRooted(): boolean;
 }
 
-export interface PdfDocument {
+interface PdfDocument {
   /** Includes the extension. The adapter replaces characters that a file name cannot hold. */
   fileName: string;
   /** A self-contained page. Its `@page` rule must use `PDF_MARGIN_PT`. */
   html: string;
 }
 
-export interface TextDocument {
+interface TextDocument {
   fileName: string;
   mimeType: string;
   /** Appended in order as UTF-8, so the whole text is never in memory. */
@@ -83,7 +83,7 @@ export interface Clipboard {
   readText(): Promise<string>;
 }
 
-export type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
+type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
 
 export interface Haptics {
   playFeedback(feedback: HapticFeedback): void;

@@ -118,5 +118,3 @@ export async function getTotals(executor: LedgerExecutor) {
     .from(customers);
   return getAggregateRow(rows);
 }
-
-export type LedgerTotals = Awaited<ReturnType<typeof getTotals>>;
