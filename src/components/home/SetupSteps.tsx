@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup, SectionHeading, SettingsRow } from '@/components/ui';
 import { useLedgerTotals } from '@/hooks/ledger/useCustomerQueries';
 import { useToday } from '@/hooks/ledger/useToday';
-import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import { useRecentTransactions } from '@/hooks/transactions/useLatestTransactions';
 import { useAccount } from '@/hooks/useAccount';
 import { usePaymentBlock } from '@/hooks/usePaymentBlock';
@@ -22,17 +21,13 @@ export function SetupSteps() {
   const paymentBlock = usePaymentBlock();
   const today = useToday();
   const recentTransactions = useRecentTransactions().data?.items;
-  const customerCount = useLedgerTotals().data?.customerCount;
-  // On a new phone the ledger is empty until the first sync response.
-  const isLedgerUnknown = useLedgerStatus(
-    (status) => status.isRestoring && status.restoreProgress === null
-  );
-  if (!recentTransactions || customerCount === undefined || isLedgerUnknown) return null;
+  const { data: totals } = useLedgerTotals();
+  if (!recentTransactions || !totals?.hasDownloadedCustomers) return null;
 
   const steps = getSetupSteps({
     account,
     recentTransactions,
-    customerCount,
+    customerCount: totals.customerCount,
     // Losing the connection disables a step but does not remove it.
     arePaymentsBlocked: paymentBlock !== null && paymentBlock.reason !== 'offline',
     today,

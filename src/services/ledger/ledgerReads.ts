@@ -44,7 +44,12 @@ export function createLedgerReads(local: LocalLedger) {
   return {
     /** Runs read-only queries on one consistent state. `query` must not call the ledger itself. */
     runQuery,
-    getTotals: () => runQuery(getTotals),
+    getTotals: () =>
+      runQuery(async (executor) => ({
+        ...(await getTotals(executor)),
+        // Read with the totals: the status changes earlier, and would present stale zeros as final.
+        hasDownloadedCustomers: local.syncState.cursor !== null,
+      })),
     findCustomer: (id: string) => runQuery((executor) => findCustomer(executor, id)),
     findCustomerByPhone: (phone: string) =>
       runQuery((executor) => findCustomerByPhone(executor, phone)),

@@ -15,6 +15,7 @@ test('an advance does not reduce the total receivable', async () => {
   const ledger = await openSeededLedger();
 
   expect(await ledger.getTotals()).toEqual({
+    hasDownloadedCustomers: true,
     receivable: 900,
     advance: 300,
     dueCount: 2,

@@ -74,6 +74,12 @@ test('L1: over 10,000 entries are all there after a restart', async () => {
   expect(totals.entryCount).toBeGreaterThan(10_000);
 });
 
+test('totals read before the first page are marked as not downloaded', async () => {
+  const { ledger } = await startRestore(0);
+
+  expect(await ledger.getTotals()).toMatchObject({ hasDownloadedCustomers: false });
+});
+
 test('the list is right after the first page', async () => {
   const { ledger } = await startRestore(1);
 

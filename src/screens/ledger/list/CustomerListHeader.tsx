@@ -28,7 +28,6 @@ export const CustomerListHeader = memo(function CustomerListHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: totals } = useLedgerTotals();
-  const hasDownloadedCustomers = useLedgerStatus((status) => status.restoreProgress !== null);
   const isStorageFull = useLedgerStatus((status) => status.syncErrorCode === 'storage_full');
 
   function createOption(value: BalanceStatus | 'all', label: string, total: number) {
@@ -61,7 +60,7 @@ export const CustomerListHeader = memo(function CustomerListHeader({
           message={t('ledger.errors.storage_full')}
         />
       )}
-      {hasDownloadedCustomers && <RestoreProgress />}
+      {totals?.hasDownloadedCustomers && <RestoreProgress />}
     </View>
   );
 });

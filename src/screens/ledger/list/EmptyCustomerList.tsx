@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toCustomerPrefill } from '@/components/ledger/customerFormModel';
 import { EmptyState, SkeletonRows } from '@/components/ui';
+import { useLedgerTotals } from '@/hooks/ledger/useCustomerQueries';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import type { FilterProps } from './CustomerListHeader';
@@ -15,14 +16,9 @@ export function EmptyCustomerList({ search, filter, onFilterChange }: EmptyCusto
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { syncNow } = useLedger();
-  const cause = useLedgerStatus((status) =>
-    getEmptyListCause({
-      search,
-      filter,
-      hasDownloadedCustomers: status.restoreProgress !== null,
-      hasSyncFailed: status.syncErrorCode !== null,
-    })
-  );
+  const { hasDownloadedCustomers = false, customerCount = 0 } = useLedgerTotals().data ?? {};
+  const hasSyncFailed = useLedgerStatus((status) => status.syncErrorCode !== null);
+  const cause = getEmptyListCause({ search, filter, hasDownloadedCustomers, hasSyncFailed });
   const addCustomer = () => navigation.navigate('CustomerForm', toCustomerPrefill(search));
 
   switch (cause) {
@@ -39,6 +35,8 @@ export function EmptyCustomerList({ search, filter, onFilterChange }: EmptyCusto
         />
       );
     case 'noCustomers':
+      // The totals can be read before the first rows are.
+      if (customerCount > 0) return <SkeletonRows />;
       return (
         <EmptyState
           icon="people-outline"

@@ -19,9 +19,8 @@ export const LedgerHeader = memo(function LedgerHeader() {
   const isKeyboardVisible = useIsKeyboardVisible();
   const syncSummary = useLedgerStatus((status) => getSyncSummary(status, isOnline));
   const pendingCount = useLedgerStatus((status) => status.pendingCount);
-  const hasDownloadedCustomers = useLedgerStatus((status) => status.restoreProgress !== null);
   const { data: localTotals } = useLedgerTotals();
-  const totals = hasDownloadedCustomers ? localTotals : undefined;
+  const totals = localTotals?.hasDownloadedCustomers ? localTotals : undefined;
 
   return (
     <TabHeader

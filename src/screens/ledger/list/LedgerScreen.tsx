@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Screen, SearchField } from '@/components/ui';
 import { useCachedValue, useSetCachedValue } from '@/hooks/ledger/useCachedValue';
 import { useLedgerTotals } from '@/hooks/ledger/useCustomerQueries';
-import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import type { TabScreenProps } from '@/navigation/types';
 import { createStyles } from '@/theme/createStyles';
 import type { BalanceStatus } from '@domain/ledger/balance';
@@ -21,8 +20,8 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>) {
   const [search, setSearch] = useState('');
   const storedSort = useCachedValue(SORT_CACHE_KEY);
   const setCachedValue = useSetCachedValue();
-  const isLedgerEmpty = useLedgerTotals().data?.customerCount === 0;
-  const hasDownloadedCustomers = useLedgerStatus((status) => status.restoreProgress !== null);
+  const { data: totals } = useLedgerTotals();
+  const isLedgerEmpty = totals?.customerCount === 0;
   const sort = parseCustomerSort(storedSort ?? null);
 
   const setFilter = useCallback(
@@ -35,7 +34,10 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>) {
 
   return (
     // The offline banner says that the khata works, which is false before its first download.
-    <Screen header={<LedgerHeader />} offlineMessage={hasDownloadedCustomers ? undefined : null}>
+    <Screen
+      header={<LedgerHeader />}
+      offlineMessage={totals?.hasDownloadedCustomers ? undefined : null}
+    >
       {(!isLedgerEmpty || search !== '') && (
         <View style={styles.toolbar}>
           <SearchField
