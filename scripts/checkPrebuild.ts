@@ -49,3 +49,14 @@ describe(NOTIFICATIONS_PACKAGE, () => {
     });
   }
 });
+
+describe('the boot clock module', () => {
+  for (const platform of ['android', 'ios'] as const) {
+    for (const [build, directory] of Object.entries({ production: '.', development: 'dev' })) {
+      it(`is linked into the ${platform} ${build} build`, () => {
+        const projectRoot = path.join(PROJECT_ROOT, directory);
+        assert.ok(findLinkedPackages(projectRoot, platform).has('boot-clock'));
+      });
+    }
+  }
+});

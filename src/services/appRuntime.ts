@@ -55,7 +55,7 @@ export function createAppRuntime(device: Device, apiUrl: string) {
     await i18n.changeLanguage(store.getState().settings.language ?? detectLanguage());
     await sessionManager.restoreSession();
     // Decides the lock before the first screen renders.
-    store.dispatch(activityRecorded(readClocks()));
+    store.dispatch(activityRecorded(readClocks(device.bootClock)));
     onlineManager.subscribe((isOnline) => {
       if (isOnline) void signOutCleanup.runPendingTasks();
     });

@@ -17,6 +17,7 @@ export function createBrowserDevice(): Device {
     ...createNativeDevice(devConfig.sentryDsn),
     label: 'Web browser',
     rootCheck: { isRooted: () => switches.getValue().isRooted },
+    bootClock: { getElapsedMs: () => Date.now() },
     secureStore,
     contacts,
     documents,

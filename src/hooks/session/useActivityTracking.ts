@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useDevice } from '@/hooks/useDevice';
 import { readClocks } from '@/security/lockTimeout';
 import { useAppDispatch } from '@/store/hooks';
 import { activityRecorded } from '@/store/sessionSlice';
@@ -11,9 +12,10 @@ const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 /** Records when the app was last in the foreground. The session slice locks after a long gap. */
 export function useActivityTracking(): void {
   const dispatch = useAppDispatch();
+  const { bootClock } = useDevice();
 
   useEffect(() => {
-    const recordActivity = () => dispatch(activityRecorded(readClocks()));
+    const recordActivity = () => dispatch(activityRecorded(readClocks(bootClock)));
     recordActivity();
     const appStateSubscription = AppState.addEventListener('change', recordActivity);
     const heartbeatTimer = setInterval(() => {
@@ -24,5 +26,5 @@ export function useActivityTracking(): void {
       appStateSubscription.remove();
       clearInterval(heartbeatTimer);
     };
-  }, [dispatch]);
+  }, [bootClock, dispatch]);
 }

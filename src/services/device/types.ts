@@ -94,6 +94,11 @@ export interface CrashReporter {
   reportError(error: unknown): void;
 }
 
+export interface BootClock {
+  /** Time since boot, including sleep. The user cannot set it. */
+  getElapsedMs(): number;
+}
+
 /** Everything the app needs from the phone. The entry point supplies it. */
 export interface Device {
   /** Names this phone under "Trusted devices". */
@@ -101,6 +106,7 @@ export interface Device {
   secureStore: SecureStore;
   contacts: Contacts;
   rootCheck: RootCheck;
+  bootClock: BootClock;
   documents: Documents;
   textShare: TextShare;
   checkoutBrowser: CheckoutBrowser;

@@ -49,7 +49,7 @@ export function createSessionManager({
     await storedSession.write(session);
     setCurrentSession(session);
     store.dispatch(signedIn(user));
-    store.dispatch(activityRecorded(readClocks()));
+    store.dispatch(activityRecorded(readClocks(device.bootClock)));
     cacheCredential(credential, user);
   }
 

@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 import { NativeModules } from 'react-native';
 
 NativeModules.JailMonkey = { isJailBroken: false };
+globalThis.expo.modules.BootClock = { getElapsedMs: () => Date.now() };
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   NativeModules[`RNC${name}`] = { open: jest.fn() };
 }

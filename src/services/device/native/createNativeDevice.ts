@@ -1,6 +1,7 @@
 import { manufacturer, modelName } from 'expo-device';
 import { Platform } from 'react-native';
 import type { Device } from '../types';
+import { bootClock } from './bootClock';
 import { checkoutBrowser } from './checkoutBrowser';
 import { clipboard } from './clipboard';
 import { contacts } from './contacts';
@@ -19,6 +20,7 @@ export function createNativeDevice(sentryDsn: string | undefined): Device {
     secureStore,
     contacts,
     rootCheck,
+    bootClock,
     documents,
     textShare,
     checkoutBrowser,
