@@ -8,6 +8,8 @@ export default defineConfig({
     // Reloading the modules for each file would nearly double the run's CPU time.
     isolate: false,
     unstubEnvs: true,
+    // The default grows with the cores and can exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: 3,
     setupFiles: ['test/support/seedPropertyTests.ts'],
     projects: [
       {
