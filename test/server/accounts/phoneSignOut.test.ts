@@ -31,6 +31,7 @@ async function launchApp({ isOnline = true } = {}) {
   await waitForRehydration({ persistor });
   const device = {
     secureStore: createMemoryStorage(secureStoreValues),
+    bootClock: { getElapsedMs: () => Date.now() },
     crashReporter: { setUserId: vi.fn(), reportError: vi.fn() },
     documents: { deleteOutputFiles: vi.fn() },
   };
