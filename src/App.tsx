@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as ReduxProvider } from 'react-redux';
+import { AppSwitcherCover } from '@/components/app/AppSwitcherCover';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { StartupGate } from '@/components/app/StartupGate';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -37,6 +38,7 @@ export function App({ device, apiUrl }: AppProps) {
           </AppRuntimeContext>
         </DeviceContext>
       </SafeAreaProvider>
+      <AppSwitcherCover />
     </GestureHandlerRootView>
   );
 }

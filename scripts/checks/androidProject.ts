@@ -74,6 +74,12 @@ export async function checkAndroidProject(projectRoot: string): Promise<void> {
     assert.equal(application['android:usesCleartextTraffic'], 'false');
   });
 
+  it('hides the last screen from the app switcher', () => {
+    const activityPath = 'android/app/src/main/java/app/doelkhata/MainActivity.kt';
+    const activitySource = readFileSync(path.join(projectRoot, activityPath), 'utf8');
+    assert.match(activitySource, /setRecentsScreenshotEnabled\(false\)/);
+  });
+
   it('disables backup', () => {
     assert.equal(application['android:allowBackup'], 'false');
   });

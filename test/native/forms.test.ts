@@ -13,7 +13,13 @@ import {
 import { Concealable } from '@/components/ui';
 import { enterPin, fillField, findButton, launchApp, lockApp, pressButton, t } from './support/app';
 import { openEntryForm, openRechargeForm } from './support/flows';
-import { hideKeyboard, KEYBOARD_HEIGHT, showKeyboard, WINDOW_HEIGHT } from './support/systemEvents';
+import {
+  hideKeyboard,
+  KEYBOARD_HEIGHT,
+  setAppState,
+  showKeyboard,
+  WINDOW_HEIGHT,
+} from './support/systemEvents';
 
 describe('the date picker', () => {
   const dateLabel = `${t('ledger.entryForm.date')}: `;
@@ -107,5 +113,25 @@ describe('the lock', () => {
     const { style } = screen.UNSAFE_getByType(Concealable).findByType(View).props;
 
     expect(style.display).toBe(Platform.select({ android: 'none' }));
+  });
+});
+
+describe('the app switcher cover', () => {
+  it('appears on iOS alone when the app becomes inactive', async () => {
+    await launchApp();
+
+    await setAppState('inactive');
+
+    const expectedCoverCount = Platform.select({ ios: 1, android: 0 });
+    expect(screen.queryAllByTestId('app-switcher-cover')).toHaveLength(expectedCoverCount);
+  });
+
+  it('is removed when the app becomes active', async () => {
+    await launchApp();
+
+    await setAppState('inactive');
+    await setAppState('active');
+
+    expect(screen.queryByTestId('app-switcher-cover')).toBeNull();
   });
 });
