@@ -1,11 +1,14 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import * as Sentry from '@sentry/react-native';
 import type * as ReactNative from 'react-native';
+import { Platform } from 'react-native';
+import { createCrashReporter } from '@/services/device/native/crashReporter';
 import type * as RootCheckModule from '@/services/device/native/rootCheck';
 
 jest.mock('@/App', () => ({ App: 'App' }));
 jest.mock('@/services/device/native/createNativeDevice', () => ({ createNativeDevice: jest.fn() }));
 
-// Both modules under test do their work once, so each test loads them anew.
+// The entry and the root check do their work once, so each test loads them anew.
 beforeEach(() => void jest.resetModules());
 
 describe('the production entry', () => {
@@ -30,7 +33,7 @@ describe('the production entry', () => {
 
 describe('the root check', () => {
   it.each([true, false])('reports the native result %s', (isRooted) => {
-    const { NativeModules, Platform } = jest.requireActual<typeof ReactNative>('react-native');
+    const { NativeModules } = jest.requireActual<typeof ReactNative>('react-native');
     // jail-monkey exports a constant on iOS and a method on Android.
     NativeModules.JailMonkey = { isJailBroken: Platform.OS === 'ios' ? isRooted : () => isRooted };
 
@@ -39,5 +42,24 @@ describe('the root check', () => {
     );
 
     expect(rootCheck.isRooted()).toBe(isRooted);
+  });
+});
+
+describe('the crash reporter', () => {
+  function getSentryOptions() {
+    createCrashReporter('https://key@sentry.example/1');
+    return jest.mocked(Sentry.init).mock.lastCall?.[0];
+  }
+
+  it('handles native crashes on Android alone', () => {
+    expect(getSentryOptions()?.enableNativeCrashHandling).toBe(Platform.OS === 'android');
+  });
+
+  it('lets the native SDK collect nothing that the user saw or typed', () => {
+    expect(getSentryOptions()).toMatchObject({
+      maxBreadcrumbs: 0,
+      attachScreenshot: false,
+      attachViewHierarchy: false,
+    });
   });
 });

@@ -1,4 +1,5 @@
 import * as Sentry from '@sentry/react-native';
+import { Platform } from 'react-native';
 import { filterEvent } from '@/services/crashReports/filterEvent';
 import type { CrashReporter } from '../types';
 
@@ -7,16 +8,15 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
   if (dsn) {
     Sentry.init({
       dsn,
-      sendDefaultPii: false,
-      // Events that the native SDKs create would bypass `beforeSend`.
-      enableNativeCrashHandling: false,
-      enableNdk: false,
-      enableAppHangTracking: false,
-      enableWatchdogTerminationTracking: false,
-      maxBreadcrumbs: 0,
-      beforeBreadcrumb: () => null,
       beforeSend: filterEvent,
+      // Native events bypass `beforeSend`, so the SDKs must not collect these at all.
+      sendDefaultPii: false,
+      maxBreadcrumbs: 0,
+      attachScreenshot: false,
+      attachViewHierarchy: false,
       enableAutoPerformanceTracing: false,
+      // sentry-cocoa before 9.24 copies strings from the crashed thread's memory into the report.
+      enableNativeCrashHandling: Platform.OS !== 'ios',
     });
   }
 
