@@ -9,6 +9,7 @@ function createSharedValue(value: unknown) {
 
 export const useSharedValue = (value: unknown) => useState(() => createSharedValue(value))[0];
 export const useAnimatedStyle = (getStyle: () => object) => getStyle();
+export const useReducedMotion = () => false;
 export const withRepeat = returnTarget;
 export const withSequence = returnTarget;
 export const withSpring = returnTarget;
