@@ -9,7 +9,7 @@ import { i18n, resolveLanguage } from '@/i18n/i18n';
 import { readClocks } from '@/security/lockTimeout';
 import { createOfflineCredentials } from '@/security/offlineCredentials';
 import { expoSqliteDriver } from '@/storage/ledger/expoSqliteDriver';
-import { deleteSyncedReplica } from '@/storage/ledger/LedgerDatabase';
+import { createReplicaFiles } from '@/storage/ledger/replicaFiles';
 import { activityRecorded, sessionExpired } from '@/store/sessionSlice';
 import { createAppStore, waitForRehydration } from '@/store/store';
 import { reachabilityMonitor } from './connectivity/watchConnectivity';
@@ -26,7 +26,7 @@ export function createAppRuntime(device: Device, apiUrl: string) {
   const signOutCleanup = createSignOutCleanup({
     device,
     store,
-    deleteReplica: (accountId) => deleteSyncedReplica(expoSqliteDriver, accountId),
+    replicaFiles: createReplicaFiles(expoSqliteDriver),
   });
   const sessionManager = createSessionManager({
     device,

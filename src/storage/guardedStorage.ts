@@ -35,19 +35,12 @@ export function createGuardedStorage(backend: KeyValueStorage): GuardedStorage {
   const { emit: notifyListeners, subscribe } = createEmitter();
   const retryCallbacks: (() => void)[] = [];
 
-  async function readValue(key: string): Promise<string | null> {
-    const value = await backend.getItem(key);
-    if (value === null || isValidJson(value)) return value;
-    // No retry can repair a corrupt value, so it is kept under another key.
-    await backend.setItem(`${key}.corrupt`, value);
-    return null;
-  }
-
   async function getItem(key: string): Promise<string | null> {
     try {
-      const value = await readValue(key);
+      const value = await backend.getItem(key);
       loadedKeys.add(key);
-      return value;
+      // No retry can repair a corrupt value, so it loads as empty.
+      return value !== null && isValidJson(value) ? value : null;
     } catch {
       await new Promise<void>((resolve) => {
         retryCallbacks.push(resolve);

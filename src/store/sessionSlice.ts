@@ -15,6 +15,8 @@ interface SessionState {
   wasRevoked: boolean;
   /** Ids of signed-out accounts whose ledger replica is not deleted yet. */
   orphanedReplicaIds: string[];
+  /** Ids of signed-out accounts whose replica holds records that the server has lost. */
+  retainedReplicaIds: string[];
 }
 
 const initialState: SessionState = {
@@ -23,30 +25,39 @@ const initialState: SessionState = {
   lastActive: null,
   wasRevoked: false,
   orphanedReplicaIds: [],
+  retainedReplicaIds: [],
 };
 
 /** Support has deleted the account with this id. Every slice must drop its data. */
 export const accountDeleted = createAction<string>('session/accountDeleted');
 
+const omitId = (ids: string[], omittedId: string) => ids.filter((id) => id !== omittedId);
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: ({ orphanedReplicaIds }, { payload: account }: PayloadAction<User>) => ({
+    signedIn: (state, { payload: account }: PayloadAction<User>) => ({
       ...initialState,
       account,
-      orphanedReplicaIds: orphanedReplicaIds.filter((id) => id !== account.id),
+      orphanedReplicaIds: omitId(state.orphanedReplicaIds, account.id),
+      retainedReplicaIds: omitId(state.retainedReplicaIds, account.id),
     }),
     signedOut: (
-      { account, orphanedReplicaIds },
+      { account, orphanedReplicaIds, retainedReplicaIds },
       action: PayloadAction<{ wasRevoked: boolean }>
     ) => ({
       ...initialState,
       ...action.payload,
       orphanedReplicaIds: account ? [...orphanedReplicaIds, account.id] : orphanedReplicaIds,
+      retainedReplicaIds,
     }),
     replicaDeleted(state, { payload: accountId }: PayloadAction<string>) {
-      state.orphanedReplicaIds = state.orphanedReplicaIds.filter((id) => id !== accountId);
+      state.orphanedReplicaIds = omitId(state.orphanedReplicaIds, accountId);
+    },
+    replicaRetained(state, { payload: accountId }: PayloadAction<string>) {
+      state.orphanedReplicaIds = omitId(state.orphanedReplicaIds, accountId);
+      state.retainedReplicaIds.push(accountId);
     },
     accountLoaded(state, action: PayloadAction<User>) {
       // A response can arrive after its account has signed out.
@@ -69,12 +80,18 @@ export const sessionSlice = createSlice({
       state.lockReason = null;
     },
   },
+  extraReducers(builder) {
+    builder.addCase(accountDeleted, (state, { payload: accountId }) => {
+      state.retainedReplicaIds = omitId(state.retainedReplicaIds, accountId);
+    });
+  },
 });
 
 export const {
   signedIn,
   signedOut,
   replicaDeleted,
+  replicaRetained,
   accountLoaded,
   walletBalanceLoaded,
   activityRecorded,

@@ -51,6 +51,8 @@ export function createSessionManager({
     store.dispatch(signedIn(user));
     store.dispatch(activityRecorded(readClocks(device.bootClock)));
     cacheCredential(credential, user);
+    // The number may have registered again after support deleted its previous account.
+    void signOutCleanup.runPendingTasks();
   }
 
   /** Removes the session from this phone. The device key and the ledger queue are kept. */

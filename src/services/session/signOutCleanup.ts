@@ -3,28 +3,30 @@ import { z } from 'zod';
 import { checkDeletion, revokeSession } from '@/api/auth';
 import { ApiError, getErrorCode } from '@/api/errors/ApiError';
 import type { Device } from '@/services/device/types';
+import type { ReplicaFiles } from '@/storage/ledger/replicaFiles';
 import { createSecureValue } from '@/storage/secureValue';
-import { accountDeleted, replicaDeleted } from '@/store/sessionSlice';
+import { accountDeleted, replicaDeleted, replicaRetained } from '@/store/sessionSlice';
 import type { AppStore, RootState } from '@/store/store';
 import { type StoredSession, storedSessionSchema } from './storedSession';
 
 interface CleanupDependencies {
   device: Pick<Device, 'secureStore' | 'crashReporter'>;
   store: AppStore;
-  deleteReplica: (accountId: string) => Promise<void>;
+  replicaFiles: ReplicaFiles;
 }
 
-/** The signed-out accounts that have ledger changes or unresolved payments on this phone. */
+/** The signed-out accounts that have ledger data or unresolved payments on this phone. */
 function selectRetainedAccountIds({ ledgerQueue, unresolvedPayments, session }: RootState) {
   const accountIds = new Set([
     ...Object.keys(ledgerQueue.accounts),
+    ...session.retainedReplicaIds,
     ...unresolvedPayments.payments.map(({ accountId }) => accountId),
   ]);
   return [...accountIds].filter((accountId) => accountId !== session.account?.id);
 }
 
 /** The parts of a sign-out that can fail. Each is persisted, and retried until it succeeds. */
-export function createSignOutCleanup({ device, store, deleteReplica }: CleanupDependencies) {
+export function createSignOutCleanup({ device, store, replicaFiles }: CleanupDependencies) {
   const pendingRevocations = createSecureValue(
     device.secureStore,
     'pendingRevocations',
@@ -40,8 +42,8 @@ export function createSignOutCleanup({ device, store, deleteReplica }: CleanupDe
   }
 
   async function deleteOrphanedReplica(accountId: string): Promise<void> {
-    await deleteReplica(accountId);
-    store.dispatch(replicaDeleted(accountId));
+    const outcome = await replicaFiles.deleteSyncedReplica(accountId);
+    store.dispatch(outcome === 'deleted' ? replicaDeleted(accountId) : replicaRetained(accountId));
   }
 
   async function sendRevocations(): Promise<void> {
@@ -57,7 +59,11 @@ export function createSignOutCleanup({ device, store, deleteReplica }: CleanupDe
   async function purgeDeletedAccounts(): Promise<void> {
     for (const accountId of selectRetainedAccountIds(store.getState())) {
       const { deleted } = await checkDeletion(accountId);
-      if (deleted) store.dispatch(accountDeleted(accountId));
+      if (!deleted) continue;
+      if (store.getState().session.retainedReplicaIds.includes(accountId)) {
+        await replicaFiles.deleteReplica(accountId);
+      }
+      store.dispatch(accountDeleted(accountId));
     }
   }
 
@@ -78,7 +84,9 @@ export function createSignOutCleanup({ device, store, deleteReplica }: CleanupDe
     /** Never rejects. */
     async runPendingTasks(): Promise<void> {
       const deletions = store.getState().session.orphanedReplicaIds.map(deleteOrphanedReplica);
-      const tasks = [...deletions, sendRevocations(), purgeDeletedAccounts()];
+      // The deletions decide which replicas are retained, and so which accounts to ask about.
+      const purge = Promise.allSettled(deletions).then(purgeDeletedAccounts);
+      const tasks = [...deletions, sendRevocations(), purge];
       await Promise.all(tasks.map((task) => task.catch(reportUnexpectedError)));
     },
   };

@@ -3,8 +3,6 @@ import { createExecutor, type LedgerExecutor, runStatements, runTransaction } fr
 import { LedgerError, toLedgerError } from './LedgerError';
 import { MIGRATIONS } from './migrations';
 import type { SqliteConnection, SqliteDriver } from './sqliteDriver';
-import { readSyncState } from './syncState';
-import { cachedValues } from './tables';
 
 const CONNECTION_PRAGMAS = [
   'pragma page_size = 16384',
@@ -21,13 +19,13 @@ export type DatabaseTask<Result> = (executor: LedgerExecutor) => Promise<Result>
 /** Held from open to close, so that a remount cannot open a file that is still being closed. */
 const driverLocks = new WeakMap<SqliteDriver, Mutex>();
 
-function getDriverLock(driver: SqliteDriver): Mutex {
+export function getDriverLock(driver: SqliteDriver): Mutex {
   const lock = driverLocks.get(driver) ?? new Mutex();
   driverLocks.set(driver, lock);
   return lock;
 }
 
-const getFileName = (accountId: string) => `ledger-${accountId}.db`;
+export const getFileName = (accountId: string) => `ledger-${accountId}.db`;
 
 async function migrateSchema(executor: LedgerExecutor): Promise<void> {
   const [version] = await executor.get<[number]>('pragma user_version');
@@ -39,28 +37,6 @@ async function migrateSchema(executor: LedgerExecutor): Promise<void> {
     `pragma user_version = ${MIGRATIONS.length}`,
   ];
   await runTransaction(executor, () => runStatements(executor, statements));
-}
-
-/**
- * Deletes an account's replica once it is closed. During a resend it holds records that exist
- * nowhere else, so only its cache is deleted, and the resend resumes at the next sign-in.
- */
-export function deleteSyncedReplica(driver: SqliteDriver, accountId: string): Promise<void> {
-  return getDriverLock(driver).runExclusive(async () => {
-    const connection = await driver.openDatabase(getFileName(accountId));
-    try {
-      const executor = createExecutor(connection);
-      // The read fails for a corrupt file, and for a missing one, which opening has just created.
-      const state = await readSyncState(executor).catch(() => null);
-      if (state?.resendPosition) {
-        await executor.delete(cachedValues);
-        return;
-      }
-    } finally {
-      await connection.close();
-    }
-    await driver.deleteDatabase(getFileName(accountId));
-  });
 }
 
 /** An account's SQLite replica. It replaces its file whenever a task finds it corrupt. */

@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 import { QueryClient } from '@tanstack/react-query';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { configureApiClient } from '@/api/client';
 import { createOfflineCredentials } from '@/security/offlineCredentials';
 import { createSessionManager } from '@/services/session/sessionManager';
 import { createSignOutCleanup } from '@/services/session/signOutCleanup';
+import { LedgerDatabase } from '@/storage/ledger/LedgerDatabase';
+import { createReplicaFiles } from '@/storage/ledger/replicaFiles';
 import { ledgerQueueSlice } from '@/store/ledgerQueueSlice';
 import { createAppStore, waitForRehydration } from '@/store/store';
 import { paymentStarted } from '@/store/unresolvedPaymentsSlice';
+import { createLibsqlDriver } from '@test/support/ledger/libsqlDriver';
 import { createMemoryStorage } from '@test/support/ledger/memoryStorage';
+import { OFFLINE, ONLINE } from '@test/support/ledger/SimulatedPhone';
+import { openTestPhone } from '@test/support/ledger/testPhone';
 import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { runSupportCommand } from '../support/runSupportCommand';
 
@@ -16,13 +22,13 @@ const server = setUpTestServer(FAST_HASHING);
 let account;
 let asyncStorageValues;
 let secureStoreValues;
-let deleteReplica;
+let replicaFiles;
 
 beforeEach(async () => {
   account = await server.createAccount();
   asyncStorageValues = new Map();
   secureStoreValues = new Map();
-  deleteReplica = vi.fn().mockResolvedValue(undefined);
+  replicaFiles = { deleteSyncedReplica: vi.fn().mockResolvedValue('deleted') };
 });
 
 /** Builds the app's session services on the saved storage, as a launch does. */
@@ -36,7 +42,7 @@ async function launchApp({ isOnline = true } = {}) {
     documents: { deleteOutputFiles: vi.fn() },
   };
   const offlineCredentials = createOfflineCredentials(device.secureStore, randomUUID);
-  const signOutCleanup = createSignOutCleanup({ device, store, deleteReplica });
+  const signOutCleanup = createSignOutCleanup({ device, store, replicaFiles });
   const services = { device, store, offlineCredentials, signOutCleanup };
   const sessionManager = createSessionManager({ ...services, queryClient: new QueryClient() });
   configureApiClient({
@@ -91,6 +97,20 @@ async function signOutWithUnsyncedData() {
   await app.signOut();
 }
 
+/** Gives the app a real replica whose resend to a restored server is incomplete. */
+async function createReplicaDuringResend() {
+  const phone = await openTestPhone(account);
+  await runSupportCommand(server, 'new-sync-epoch');
+  phone.network = vi.fn(OFFLINE).mockImplementationOnce(ONLINE);
+  await phone.ledger.syncNow();
+  await phone.ledger.close();
+  const driver = createLibsqlDriver(phone.directory);
+  replicaFiles = createReplicaFiles(driver);
+  return { driver, getFileNames: () => readdirSync(phone.directory).join() };
+}
+
+const requestDeletion = () => account.api.post('/account/deletion-request', { pin: account.pin });
+const completeDeletion = () => runSupportCommand(server, 'complete-deletion', account.phone);
 const getStoredText = (values) => [...values.values()].join();
 
 test('an offline sign-out is revoked at the next online launch', async () => {
@@ -116,11 +136,12 @@ test('a token that the server has already revoked leaves the secure store', asyn
 });
 
 test('a failed deletion of the replica is retried until it succeeds', async () => {
-  deleteReplica.mockRejectedValueOnce(new Error('Disk I/O error'));
+  const { deleteSyncedReplica } = replicaFiles;
+  deleteSyncedReplica.mockRejectedValueOnce(new Error('Disk I/O error'));
   await signInAndOut();
   await launchApp();
   await launchApp();
-  expect(deleteReplica.mock.calls).toEqual([[account.userId], [account.userId]]);
+  expect(deleteSyncedReplica.mock.calls).toEqual([[account.userId], [account.userId]]);
 });
 
 test('a PIN that the server accepts after sign-out is not cached', async () => {
@@ -137,9 +158,46 @@ test('unsynced data is kept while the account exists', async () => {
 });
 
 test('unsynced data is erased after support deletes the account', async () => {
-  await account.api.post('/account/deletion-request', { pin: account.pin });
+  await requestDeletion();
   await signOutWithUnsyncedData();
-  await runSupportCommand(server, 'complete-deletion', account.phone);
+  await completeDeletion();
   await launchApp();
   expect(getStoredText(asyncStorageValues)).not.toMatch(/Rahim|1712345678/);
+});
+
+test('a corrupt queue leaves no copy that would outlive its account', async () => {
+  await signOutWithUnsyncedData();
+  asyncStorageValues.set('ledgerQueue', asyncStorageValues.get('ledgerQueue').slice(0, -1));
+  await launchApp();
+  expect(getStoredText(asyncStorageValues)).not.toContain('Rahim');
+});
+
+test('a replica that a restored server needs is kept while the account exists', async () => {
+  const { getFileNames } = await createReplicaDuringResend();
+  await signInAndOut();
+  await launchApp();
+  expect(getFileNames()).toContain(account.userId);
+});
+
+test('a retained replica is erased when the deletion ends the session', async () => {
+  const { getFileNames } = await createReplicaDuringResend();
+  const app = await launchApp();
+  await app.signIn();
+  await requestDeletion();
+  await completeDeletion();
+  await app.signOut();
+  expect(getFileNames()).toBe('');
+});
+
+test("a retained replica is erased when the number's new account signs in", async () => {
+  const { driver, getFileNames } = await createReplicaDuringResend();
+  await requestDeletion();
+  const app = await signInAndOut();
+  await completeDeletion();
+  const newAccount = await server.createAccount({ phone: account.phone });
+  const newReplica = new LedgerDatabase(driver, newAccount.userId, async () => undefined);
+  await newReplica.open();
+  await app.signIn(newAccount);
+  await newReplica.close();
+  expect(getFileNames()).toBe(`ledger-${newAccount.userId}.db`);
 });

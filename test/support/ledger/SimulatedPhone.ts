@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { type SyncRequest, type SyncResponse, syncResponseSchema } from '@domain/contracts/ledger';
 import { ApiError } from '@/api/errors/ApiError';
 import { type Ledger, openLedger } from '@/services/ledger/openLedger';
-import { deleteSyncedReplica } from '@/storage/ledger/LedgerDatabase';
+import { createReplicaFiles } from '@/storage/ledger/replicaFiles';
 import type { SqliteDriver } from '@/storage/ledger/sqliteDriver';
 import type { LedgerChange } from '@/store/ledgerQueueSlice';
 import { createAppStore, waitForRehydration } from '@/store/store';
@@ -105,7 +105,8 @@ export class SimulatedPhone {
   async signOut(): Promise<void> {
     this.kill();
     await this.ledger.close();
-    await deleteSyncedReplica(createLibsqlDriver(this.directory), this.account.userId);
+    const replicaFiles = createReplicaFiles(createLibsqlDriver(this.directory));
+    await replicaFiles.deleteSyncedReplica(this.account.userId);
   }
 
   async dispose(): Promise<void> {
