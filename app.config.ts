@@ -75,6 +75,7 @@ const config: ExpoConfig = {
     '@sentry/react-native/expo',
     './plugins/withBackupExclusion',
     './plugins/withCleartextDisabled',
+    './plugins/withLocalCodegenPod',
     './plugins/withRecentsScreenshotDisabled',
   ],
 };

@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-contacts',
     '@react-native-vector-icons/ionicons',
+    '../plugins/withLocalCodegenPod',
     './plugins/withLocalNotifications',
   ],
 };

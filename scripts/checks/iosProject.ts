@@ -48,6 +48,13 @@ export function checkIosProject(projectRoot: string): void {
     assert.deepEqual({ ...infoPlist.NSAppTransportSecurity }, { NSAllowsArbitraryLoads: false });
   });
 
+  it('takes the React-Codegen pod from the project and not from the public registry', () => {
+    assert.match(
+      readFile('../Podfile'),
+      /pod 'React-Codegen', :path => '\.\.\/plugins\/codegenPod'/
+    );
+  });
+
   it('excludes the ledger from backups', () => {
     assert.match(readFile('AppDelegate.swift'), /isExcludedFromBackup = true/);
   });
