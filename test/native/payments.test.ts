@@ -1,6 +1,6 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { notificationAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import NativeWebBrowser from 'expo-web-browser/build/ExpoWebBrowser';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { CHECKOUT_RETURN_URL } from '@domain/contracts/payments';
@@ -64,7 +64,8 @@ describe('feedback', () => {
   it('plays a haptic for each PIN digit and for the result', async () => {
     await completeRecharge();
 
-    expect(selectionAsync).toHaveBeenCalledTimes(4);
+    const playKeyHaptic = Platform.OS === 'android' ? performAndroidHapticsAsync : selectionAsync;
+    expect(playKeyHaptic).toHaveBeenCalledTimes(4);
     await waitFor(() => expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]));
   });
 

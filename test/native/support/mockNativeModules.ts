@@ -35,6 +35,7 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual<object>('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
   selectionAsync: jest.fn(async () => undefined),
 }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));

@@ -1,4 +1,11 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  NotificationFeedbackType,
+  notificationAsync,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import type { Haptics } from '../types';
 
@@ -8,10 +15,17 @@ const NOTIFICATION_TYPES = {
   error: NotificationFeedbackType.Error,
 };
 
+// On Android `selectionAsync` is a 50 ms vibration, not the system's key click.
+function playSelection(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : selectionAsync();
+}
+
 export const haptics: Haptics = {
   playFeedback(feedback) {
     const playback =
-      feedback === 'selection' ? selectionAsync() : notificationAsync(NOTIFICATION_TYPES[feedback]);
+      feedback === 'selection' ? playSelection() : notificationAsync(NOTIFICATION_TYPES[feedback]);
     // Feedback is optional, and a device may have no vibration motor.
     playback.catch(() => undefined);
   },
