@@ -13,7 +13,9 @@ export const contacts: Contacts = {
 
     try {
       const [name, phones] = await Promise.all([contact.getFullName(), contact.getPhones()]);
-      return { status: 'picked', name, phoneNumbers: phones.flatMap(({ number }) => number ?? []) };
+      const phoneNumbers = phones.flatMap(({ number }) => number ?? []);
+      // Despite its type, `name` is null on Android for a contact without a display name.
+      return { status: 'picked', name: name ?? '', phoneNumbers };
     } catch (error) {
       // With limited access, the iOS picker also lists contacts that the app may not read.
       if (permission.accessPrivileges === 'limited') return { status: 'denied' };
