@@ -6,10 +6,10 @@ const onUnauthorized = vi.fn();
 let currentToken;
 
 /** Returns the error of a request whose transport fails with `code` and `response`. */
-function getFailure({ code, response, onSend }) {
+function getFailure({ code, xhr, response, onSend }) {
   async function sendRequest(request) {
     onSend?.();
-    throw new AxiosError('Request failed', code, request, null, response);
+    throw new AxiosError('Request failed', code, request, xhr, response);
   }
   return postJson('/auth/unlock', { pin: '4821' }, { adapter: sendRequest }).catch(
     (error) => error
@@ -42,6 +42,11 @@ test.each([
   ['unknown_error', { response: { status: 409, data: { error: { code: 'newer', message: '' } } } }],
 ])('rejects with %s', async (expectedCode, failure) => {
   expect((await getFailure(failure)).code).toBe(expectedCode);
+});
+
+test('a timeout on Android, which arrives as a network error, rejects with timeout', async () => {
+  const failure = { code: AxiosError.ERR_NETWORK, xhr: { responseText: 'timeout' } };
+  expect((await getFailure(failure)).code).toBe('timeout');
 });
 
 test('the last wrong PIN rejects with pin_disabled', async () => {

@@ -8,6 +8,12 @@ const TRANSPORT_ERROR_CODES: Partial<Record<string, ErrorCode>> = {
   [AxiosError.ERR_CANCELED]: 'cancelled',
 };
 
+function getTransportErrorCode({ code = '', request }: AxiosError): ErrorCode {
+  // React Native on Android reports a timeout as a network error whose text is OkHttp's message.
+  if (request?.responseText === 'timeout') return 'timeout';
+  return TRANSPORT_ERROR_CODES[code] ?? 'network_error';
+}
+
 /** The last wrong PIN disables the PIN, so a screen must treat it as `pin_disabled`. */
 function getEffectiveCode({ code, details }: ErrorResponse['error']): ErrorCode {
   return code === 'wrong_pin' && details?.attemptsLeft === 0 ? 'pin_disabled' : code;
@@ -15,9 +21,7 @@ function getEffectiveCode({ code, details }: ErrorResponse['error']): ErrorCode 
 
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError('unknown_error');
-  if (!error.response) {
-    return new ApiError(TRANSPORT_ERROR_CODES[error.code ?? ''] ?? 'network_error');
-  }
+  if (!error.response) return new ApiError(getTransportErrorCode(error));
 
   const { status, data } = error.response;
   const body = errorResponseSchema.safeParse(data).data;
