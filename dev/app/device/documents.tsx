@@ -40,14 +40,21 @@ export const documents: Documents = {
 
   async shareTextFile({ fileName, mimeType, chunks }) {
     let text = '';
-    for await (const chunk of chunks) text += chunk;
+    let preview = '';
+    const parts: Blob[] = [];
+    // Encoding or slicing the whole text at once would block the page for a large export.
+    for await (const chunk of chunks) {
+      text += chunk;
+      preview += chunk.slice(0, PREVIEW_LENGTH - preview.length);
+      parts.push(new Blob([chunk]));
+    }
 
     const outputFileName = sanitizeFileName(fileName);
-    const downloadUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    const downloadUrl = URL.createObjectURL(new Blob(parts, { type: mimeType }));
     deviceOutputs.push({ kind: 'file', fileName: outputFileName, mimeType, text });
     void openSystemSheet(outputFileName, () => (
       <>
-        <pre tabIndex={0}>{text.slice(0, PREVIEW_LENGTH)}</pre>
+        <pre tabIndex={0}>{preview}</pre>
         <a className="dev-button" href={downloadUrl} download={outputFileName}>
           Download
         </a>
