@@ -29,7 +29,7 @@ export async function findEntryByTransaction(executor: LedgerExecutor, transacti
 }
 
 /** The customer's balance without its `offset` newest entries. */
-async function getBalanceAtOffset(executor: LedgerExecutor, customerId: string, offset: number) {
+function selectBalanceAtOffset(executor: LedgerExecutor, customerId: string, offset: number) {
   const newerEntries = executor
     .select({ amount: signedAmount.as('signed_amount') })
     .from(entries)
@@ -37,11 +37,10 @@ async function getBalanceAtOffset(executor: LedgerExecutor, customerId: string, 
     .orderBy(...NEWEST_ENTRY_FIRST)
     .limit(offset);
   const newerSum = sql`(select coalesce(sum(signed_amount), 0) from ${newerEntries})`;
-  const [row] = await executor
-    .select({ balance: sql<Poisha>`${customers.balance} - ${newerSum}` })
+  return executor
+    .select({ balance: sql`${customers.balance} - ${newerSum}` })
     .from(customers)
     .where(eq(customers.id, customerId));
-  return row?.balance ?? ZERO_POISHA;
 }
 
 /** A customer's entries, newest first, each with the balance after it. */
@@ -49,16 +48,17 @@ export async function listTimeline(
   executor: LedgerExecutor,
   { customerId, offset = 0, limit }: TimelineQuery
 ) {
-  const storedEntries = await executor
-    .select()
+  const firstBalance = sql<Poisha | null>`${selectBalanceAtOffset(executor, customerId, offset)}`;
+  const storedRows = await executor
+    .select({ entry: entries, firstBalance })
     .from(entries)
     .where(eq(entries.customerId, customerId))
     .orderBy(...NEWEST_ENTRY_FIRST)
     .limit(limit + 1)
     .offset(offset);
 
-  let balance = await getBalanceAtOffset(executor, customerId, offset);
-  const rows = storedEntries.map((entry) => {
+  let balance = storedRows[0]?.firstBalance ?? ZERO_POISHA;
+  const rows = storedRows.map(({ entry }) => {
     const runningBalance = balance;
     balance = subtractPoisha(balance, getSignedAmount(entry));
     return { ...entry, runningBalance };
