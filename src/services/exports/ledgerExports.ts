@@ -1,9 +1,18 @@
 import type { StoredCustomer } from '@/storage/ledger/customerQueries';
 import type { LedgerExecutor } from '@/storage/ledger/executor';
-import { mapEntryBatches, ROWS_PER_BATCH } from '@/storage/reports/entryBatches';
-import { listCustomersById, listCustomerSizes } from '@/storage/reports/exportQueries';
+import {
+  addRunningBalances,
+  type EntryWithBalance,
+  mapEntryBatches,
+  ROWS_PER_BATCH,
+} from '@/storage/reports/entryBatches';
+import {
+  listCustomersById,
+  listCustomerSizes,
+  listEntriesOfCustomers,
+} from '@/storage/reports/exportQueries';
 import type { Language } from '@domain/language';
-import { toAbsolutePoisha } from '@domain/money';
+import { toAbsolutePoisha, ZERO_POISHA } from '@domain/money';
 import { formatPhone } from '@domain/phone';
 import type { Ledger } from '../ledger/openLedger';
 import { runReportQuery } from '../reports/runReportQuery';
@@ -29,7 +38,14 @@ const BALANCE_COLUMNS = [
   ...DETAIL_COLUMNS,
 ] as const;
 
-/** `customerNumber` tells apart two customers with the same name. */
+/** Consecutive customers with at most `ROWS_PER_BATCH` rows in all, or one customer with more. */
+interface CustomerBatch {
+  firstNumber: number;
+  rowCount: number;
+  ids: string[];
+}
+
+/** `customerNumber` distinguishes two customers with the same name. */
 function getIdentityCells({ name, phone }: StoredCustomer, customerNumber: number) {
   return {
     customerNumber: { literal: customerNumber },
@@ -43,38 +59,47 @@ function getDetailCells({ promisedDate, note }: StoredCustomer) {
 }
 
 /** A customer's details are on their first row. A customer with no entries has only that row. */
-async function formatCustomerEntries(
-  executor: LedgerExecutor,
+function formatEntries(
   customer: StoredCustomer,
-  customerNumber: number
-): Promise<CsvChunk[]> {
+  customerNumber: number,
+  entries: EntryWithBalance[],
+  offset = 0
+): CsvChunk {
   const identityCells = getIdentityCells(customer, customerNumber);
   const firstRowCells = { ...identityCells, ...getDetailCells(customer) };
-  if (customer.entryCount === 0) {
-    return [
-      {
-        text: formatCsvRows(ENTRY_COLUMNS, [{ ...firstRowCells, balance: customer.balance }]),
-        recordCount: 0,
-      },
-    ];
+  const entryRows = entries.map(({ date, type, amount, runningBalance, note }, index) => ({
+    date: { literal: date },
+    credit: type === 'credit' ? amount : null,
+    payment: type === 'payment' ? amount : null,
+    balance: runningBalance,
+    note,
+    ...(offset + index === 0 ? firstRowCells : identityCells),
+  }));
+  const rows = customer.entryCount > 0 ? entryRows : [{ ...firstRowCells, balance: ZERO_POISHA }];
+  return { text: formatCsvRows(ENTRY_COLUMNS, rows), recordCount: entries.length };
+}
+
+async function formatBatchEntries(
+  executor: LedgerExecutor,
+  { firstNumber, ids, rowCount }: CustomerBatch
+): Promise<CsvChunk[]> {
+  const customers = await listCustomersById(executor, ids);
+  const [firstCustomer] = customers;
+  if (firstCustomer && rowCount > ROWS_PER_BATCH) {
+    return mapEntryBatches(executor, { customerId: firstCustomer.id }, (entries, offset) =>
+      formatEntries(firstCustomer, firstNumber, entries, offset)
+    );
   }
 
-  return mapEntryBatches(executor, { customerId: customer.id }, (batch, offset) => {
-    const rows = batch.map(({ date, type, amount, runningBalance, note }, index) => ({
-      ...(offset + index === 0 ? firstRowCells : identityCells),
-      date: { literal: date },
-      credit: type === 'credit' ? amount : null,
-      payment: type === 'payment' ? amount : null,
-      balance: runningBalance,
-      note,
-    }));
-    return { text: formatCsvRows(ENTRY_COLUMNS, rows), recordCount: rows.length };
+  const batchEntries = await listEntriesOfCustomers(executor, ids);
+  return customers.map((customer, index) => {
+    const entries = batchEntries.filter(({ customerId }) => customerId === customer.id);
+    return formatEntries(customer, firstNumber + index, addRunningBalances(entries, ZERO_POISHA));
   });
 }
 
-/** Consecutive customers with at most `ROWS_PER_BATCH` rows in all, or one customer with more. */
 async function planBatches(ledger: Ledger, getRowCount: (entryCount: number) => number) {
-  const batches: { firstNumber: number; rowCount: number; ids: string[] }[] = [];
+  const batches: CustomerBatch[] = [];
   const sizes = await runReportQuery(ledger, listCustomerSizes);
   sizes.forEach(({ id, entryCount }, index) => {
     const rowCount = getRowCount(entryCount);
@@ -93,16 +118,8 @@ async function planBatches(ledger: Ledger, getRowCount: (entryCount: number) => 
 export async function* exportEntries(ledger: Ledger, language: Language): AsyncGenerator<CsvChunk> {
   yield { text: formatCsvHeader(ENTRY_COLUMNS, language), recordCount: 0 };
   const batches = await planBatches(ledger, (entryCount) => Math.max(entryCount, 1));
-  for (const { firstNumber, ids } of batches) {
-    const chunks = await runReportQuery(ledger, async (executor) => {
-      const customers = await listCustomersById(executor, ids);
-      return Promise.all(
-        customers.map((customer, index) =>
-          formatCustomerEntries(executor, customer, firstNumber + index)
-        )
-      );
-    });
-    yield* chunks.flat();
+  for (const batch of batches) {
+    yield* await runReportQuery(ledger, (executor) => formatBatchEntries(executor, batch));
   }
 }
 

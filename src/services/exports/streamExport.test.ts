@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { streamExport } from './streamExport';
 
-const ROW = `${'x'.repeat(999)}\n`;
+const ROW = `${'x'.repeat(3999)}\n`;
 
 async function* generateChunks(rowCount: number) {
   for (let index = 0; index < rowCount; index++) yield { text: ROW, recordCount: 1 };

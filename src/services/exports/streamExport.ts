@@ -1,7 +1,7 @@
 import type { CsvChunk } from './csv';
 
 /** Each write opens the file and each progress update renders, so small chunks are joined. */
-const MIN_WRITE_LENGTH = 32 * 1024;
+const MIN_WRITE_LENGTH = 128 * 1024;
 
 interface StreamOptions {
   signal: AbortSignal;

@@ -7,7 +7,7 @@ import type { LedgerExecutor } from '../ledger/executor';
 import { entries } from '../ledger/tables';
 
 /** Small enough to format between two frames. Each read lets the event loop run. */
-export const ROWS_PER_BATCH = 250;
+export const ROWS_PER_BATCH = 500;
 
 interface EntryBatchQuery {
   customerId: string;
@@ -16,8 +16,22 @@ interface EntryBatchQuery {
   openingBalance?: Poisha;
 }
 
-export interface EntryWithBalance extends Pick<StoredEntry, 'date' | 'type' | 'amount' | 'note'> {
+type DocumentEntry = Pick<StoredEntry, 'date' | 'type' | 'amount' | 'note'>;
+
+export interface EntryWithBalance extends DocumentEntry {
   runningBalance: Poisha;
+}
+
+/** `rows` are one customer's, oldest first. */
+export function addRunningBalances(
+  rows: DocumentEntry[],
+  openingBalance: Poisha
+): EntryWithBalance[] {
+  let runningBalance = openingBalance;
+  return rows.map(({ date, type, amount, note }) => {
+    runningBalance = addPoisha(runningBalance, getSignedAmount({ type, amount }));
+    return { date, type, amount, note, runningBalance };
+  });
 }
 
 /** A customer's entries, oldest first. Each batch is reduced by `mapBatch` and then released. */
@@ -28,7 +42,7 @@ export async function mapEntryBatches<Result>(
 ): Promise<Result[]> {
   const { date, createdAt, id, type, amount, note } = entries;
   const results: Result[] = [];
-  let runningBalance = openingBalance;
+  let carriedBalance = openingBalance;
   let cursor: { date: string; createdAtMs: number; id: string } | undefined = {
     date: range?.from ?? '',
     createdAtMs: Number.MIN_SAFE_INTEGER,
@@ -43,10 +57,8 @@ export async function mapEntryBatches<Result>(
       .where(and(eq(entries.customerId, customerId), isAfterCursor, range && lte(date, range.to)))
       .orderBy(date, createdAt, id)
       .limit(ROWS_PER_BATCH);
-    const batch = rows.map((entry) => {
-      runningBalance = addPoisha(runningBalance, getSignedAmount(entry));
-      return { ...entry, runningBalance };
-    });
+    const batch = addRunningBalances(rows, carriedBalance);
+    carriedBalance = batch.at(-1)?.runningBalance ?? carriedBalance;
     results.push(mapBatch(batch, results.length * ROWS_PER_BATCH));
     cursor = rows[ROWS_PER_BATCH - 1];
   }

@@ -1,6 +1,6 @@
 import { selectCustomers } from '../ledger/customerQueries';
 import { type LedgerExecutor, matchAnyId } from '../ledger/executor';
-import { customers } from '../ledger/tables';
+import { customers, entries } from '../ledger/tables';
 
 const NAME_ORDER = [customers.nameKey, customers.id];
 
@@ -16,4 +16,14 @@ export async function listCustomersById(executor: LedgerExecutor, ids: string[])
   return selectCustomers(executor)
     .where(matchAnyId(customers.id, ids))
     .orderBy(...NAME_ORDER);
+}
+
+/** All entries of these customers, each customer's oldest first. */
+export async function listEntriesOfCustomers(executor: LedgerExecutor, customerIds: string[]) {
+  const { customerId, date, createdAt, id, type, amount, note } = entries;
+  return executor
+    .select({ customerId, date, type, amount, note })
+    .from(entries)
+    .where(matchAnyId(customerId, customerIds))
+    .orderBy(customerId, date, createdAt, id);
 }

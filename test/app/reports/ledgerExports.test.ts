@@ -76,6 +76,21 @@ test('customers with the same name get different numbers, across batches too', a
   );
 });
 
+test('a running balance continues across batches and restarts for the next customer', async () => {
+  const entries = Array.from({ length: 2 * ROWS_PER_BATCH }, () => ({ poisha: 100 }));
+  const { ledger } = await openLedgerWith([
+    { name: 'Abul', entries },
+    { name: 'Babul', entries: [{ poisha: 700 }] },
+  ]);
+
+  const rows = parseCsv(await joinChunks(exportEntries(ledger, 'en')));
+
+  expect(rows.map((row) => Number(row.Balance))).toEqual([
+    ...entries.map((_, index) => index + 1),
+    7,
+  ]);
+});
+
 test('a customer renamed during the export appears once', async () => {
   const { ledger, customerIds } = await openLedgerWith([
     { name: 'Abul', entries: [{ poisha: 100 }] },
