@@ -124,7 +124,9 @@ export const syncResponseSchema = z.object({
       'JSON text: `{ [customerId]: [id, signedAmount, date, createdAtMs, ' +
         'updatedAtMs - createdAtMs, note, transactionId][] }`. A payment is negative.'
     ),
-  restoreProgress: z.object({ restoredCount: z.int(), totalCount: z.int() }).optional(),
+  restoreProgress: z
+    .object({ restoredCount: z.int(), totalCount: z.int(), hasMoreCustomers: z.boolean() })
+    .optional(),
   resendRequired: z
     .boolean()
     .optional()

@@ -3,14 +3,17 @@
  * `rhim`. Sounds that spellings confuse share a letter. The sound "a" is dropped after the first
  * letter, because Bangla does not write it. A letter with several readings gives several keys.
  */
-import { EXPANSIONS_BY_ABBREVIATION, SOUNDS_BY_SPELLING } from './soundRules';
+import {
+  EXPANSIONS_BY_ABBREVIATION,
+  LOOSE_SOUNDS_BY_SPELLING,
+  SOUNDS_BY_SPELLING,
+} from './soundRules';
 
 const MAX_KEYS_PER_WORD = 16;
+/** Fewer consonants do not identify a name: "jamal" and "jamil" share three. */
+const MIN_CONSONANT_KEY_LENGTH = 4;
 
-const SPELLINGS_LONGEST_FIRST = [...SOUNDS_BY_SPELLING.keys()].sort(
-  (left, right) => right.length - left.length
-);
-const SPELLING = new RegExp(SPELLINGS_LONGEST_FIRST.join('|'), 'g');
+const INNER_VOWEL = /(?!^)[iu]/g;
 const WORD = /[a-z\d\u0980-\u09E3]+/g;
 
 /** A consonant with no vowel sign or hasanta after it carries the inherent vowel. */
@@ -33,23 +36,35 @@ function appendSounds(keys: string[], sounds: string[]): string[] {
   return longerKeys;
 }
 
-function computeWordKeys(word: string): string[] {
-  let keys = [''];
-  for (const spelling of `${word.replace(BARE_CONSONANT, '$&অ')}#`.match(SPELLING) ?? []) {
-    keys = appendSounds(keys, SOUNDS_BY_SPELLING.get(spelling) ?? []);
+/** Returns a function that gives the keys of one word under these rules. */
+function createWordEncoder(soundsBySpelling: Map<string, string[]>) {
+  const spellings = [...soundsBySpelling.keys()].sort((left, right) => right.length - left.length);
+  const longestSpelling = new RegExp(spellings.join('|'), 'g');
+  // A restore indexes thousands of names at once, and most of their words repeat.
+  const keysByWord = new Map<string, string[]>();
+
+  function computeKeys(word: string): string[] {
+    let keys = [''];
+    for (const spelling of `${word.replace(BARE_CONSONANT, '$&অ')}#`.match(longestSpelling) ?? []) {
+      keys = appendSounds(keys, soundsBySpelling.get(spelling) ?? []);
+    }
+    return [...new Set(keys.map(simplifySounds))].filter((key) => key !== '');
   }
-  return [...new Set(keys.map(simplifySounds))].filter((key) => key !== '');
+
+  return function encodeWord(word: string): string[] {
+    const cachedKeys = keysByWord.get(word);
+    if (cachedKeys) return cachedKeys;
+    const keys = [word, ...(EXPANSIONS_BY_ABBREVIATION.get(word) ?? [])].flatMap(computeKeys);
+    keysByWord.set(word, keys);
+    return keys;
+  };
 }
 
-/** A restore indexes thousands of names at once, and most of their words repeat. */
-const keysByWord = new Map<string, string[]>();
+const encodeWord = createWordEncoder(SOUNDS_BY_SPELLING);
+const encodeWordLoosely = createWordEncoder(LOOSE_SOUNDS_BY_SPELLING);
 
-function getWordKeys(word: string): string[] {
-  const cachedKeys = keysByWord.get(word);
-  if (cachedKeys) return cachedKeys;
-  const keys = [word, ...(EXPANSIONS_BY_ABBREVIATION.get(word) ?? [])].flatMap(computeWordKeys);
-  keysByWord.set(word, keys);
-  return keys;
+function encodeWords(searchKey: string, encode: (word: string) => string[]): string[][] {
+  return (searchKey.match(WORD) ?? []).map(encode).filter((keys) => keys.length > 0);
 }
 
 /** Applies `simplifySounds` to the boundary only, since both keys are already simplified. */
@@ -63,10 +78,20 @@ function joinKeys(left: string, right: string): string {
  * the word joined to the next one, so that "nurjahan" matches নূর জাহান.
  */
 export function getSoundKeys(searchKey: string): string[][] {
-  const wordKeys = (searchKey.match(WORD) ?? []).map(getWordKeys).filter((keys) => keys.length > 0);
+  const wordKeys = encodeWords(searchKey, encodeWord);
   return wordKeys.map((keys, index) => {
     const nextKeys = wordKeys[index + 1] ?? [];
     const joinedKeys = keys.flatMap((key) => nextKeys.map((nextKey) => joinKeys(key, nextKey)));
     return [...keys, ...joinedKeys.slice(0, MAX_KEYS_PER_WORD)];
+  });
+}
+
+/** Like `getSoundKeys`, with the rarer readings too. A long word also has a key without vowels. */
+export function getLooseSoundKeys(searchKey: string): string[][] {
+  return encodeWords(searchKey, encodeWordLoosely).map((keys) => {
+    const consonantKeys = keys
+      .map((key) => key.replace(INNER_VOWEL, ''))
+      .filter((key) => key.length >= MIN_CONSONANT_KEY_LENGTH);
+    return [...new Set([...keys, ...consonantKeys])];
   });
 }

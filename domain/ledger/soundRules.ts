@@ -16,6 +16,7 @@ const BANGLA_RULES: SoundRule[] = [
   ['ঞ ণ ন', 'n'],
   ['প', 'p'],
   ['ফ', 'f'],
+  ['ফঅফ', 'faf', 'f'],
   ['ব ভ', 'b'],
   ['ম', 'm'],
   ['র', 'r'],
@@ -70,6 +71,20 @@ const LATIN_RULES: SoundRule[] = [
   ...[...'ahilmnpru0123456789'].map((character): SoundRule => [character, character]),
 ];
 
+/** Rarer readings, which replace the rules above for a loose match. */
+const LOOSE_RULES: SoundRule[] = [
+  // As in "ahmad" for আহমেদ, "munir" for মনির and "shajahan" for শাহজাহান.
+  ['ে', 'i', 'a'],
+  ['u', 'u', 'a'],
+  ['শাহঅ', 'saha', 'sa'],
+  // The English words in the names of shops and trades.
+  ['ge gi', 'gi', 'ji', 'ga', 'ja'],
+  ['s# se#', 's', 'j'],
+  ['th', 't', 'd'],
+  ['tion sion shion', 'san'],
+  ['ture', 'car'],
+];
+
 /** The abbreviations that begin many names, separated by spaces, and the words they stand for. */
 const ABBREVIATIONS: SoundRule[] = [
   ['md mohd মো মোঃ মুঃ', 'mohammad'],
@@ -87,4 +102,9 @@ function indexBySpelling(rules: SoundRule[]): Map<string, string[]> {
 }
 
 export const SOUNDS_BY_SPELLING = indexBySpelling([...BANGLA_RULES, ...LATIN_RULES]);
+export const LOOSE_SOUNDS_BY_SPELLING = indexBySpelling([
+  ...BANGLA_RULES,
+  ...LATIN_RULES,
+  ...LOOSE_RULES,
+]);
 export const EXPANSIONS_BY_ABBREVIATION = indexBySpelling(ABBREVIATIONS);

@@ -4,7 +4,12 @@ import type { Poisha } from '@domain/money';
 import { accountDeleted } from './sessionSlice';
 
 export type LedgerChange =
-  | { kind: 'customer'; record: CustomerRecord & { seenBalance?: Poisha } }
+  | {
+      kind: 'customer';
+      record: CustomerRecord & { seenBalance?: Poisha };
+      /** Set if this version replaced another. */
+      isEdit?: boolean;
+    }
   | {
       kind: 'entry';
       record: EntryRecord;

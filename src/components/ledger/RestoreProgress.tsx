@@ -8,7 +8,7 @@ export function RestoreProgress() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRestoring = useLedgerStatus((status) => status.isRestoring);
-  const progress = useLedgerStatus((status) => status.restoreProgress ?? 0);
+  const progress = useLedgerStatus((status) => status.restoreProgress);
   const isPaused = useLedgerStatus((status) => status.syncErrorCode !== null && !status.isSyncing);
   if (!isRestoring) return null;
 

@@ -22,6 +22,17 @@ export function getChangeKey({ record }: LedgerChange): string {
   return `${record.id}/${record.updatedAt}`;
 }
 
+/**
+ * Omits the edits of customers that the queue did not create. Stored before the server's version,
+ * such a customer would have the balance of its queued entries alone.
+ */
+function omitEditsAwaitingDownload(pending: LedgerChange[]): LedgerChange[] {
+  const isCustomerEdit = (change: LedgerChange) =>
+    change.kind === 'customer' && change.isEdit && !change.record.deleted;
+  const keptIds = new Set(getRecordIds(pending.filter((change) => !isCustomerEdit(change))));
+  return pending.filter(({ record }) => keptIds.has(record.id));
+}
+
 /** The queue and the SQLite replica of one account, and the order in which they are written. */
 export class LocalLedger {
   readonly queue: ChangeQueue;
@@ -108,7 +119,10 @@ export class LocalLedger {
     this.committedState = await readSyncState(executor);
     const queue = this.queue.getState();
     if (queue.pending.length > 0) {
-      await this.updateReplica(executor, {}, queue, () => storeChanges(executor, queue.pending));
+      const changes = this.syncState.hasDownloadedCustomers
+        ? queue.pending
+        : omitEditsAwaitingDownload(queue.pending);
+      await this.updateReplica(executor, {}, queue, () => storeChanges(executor, changes));
     } else {
       await this.recoverLostQueue(executor);
     }

@@ -41,7 +41,7 @@ export function buildCustomerChange(
     note: change.note || null,
     promisedDate: change.promisedDate ?? null,
   };
-  return { kind: 'customer', record } satisfies LedgerChange;
+  return { kind: 'customer', record, ...(replaced && { isEdit: true }) } satisfies LedgerChange;
 }
 
 export function buildEntryChange(

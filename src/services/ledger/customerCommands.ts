@@ -6,7 +6,7 @@ import { findCustomer, getTotals } from '@/storage/ledger/customerQueries';
 import type { LedgerExecutor } from '@/storage/ledger/executor';
 import { LedgerError } from '@/storage/ledger/LedgerError';
 import { isRecordDeleted } from '@/storage/ledger/recordWrites';
-import { splitByKind } from '@/store/ledgerQueueSlice';
+import { getRecordIds, splitByKind } from '@/store/ledgerQueueSlice';
 import {
   buildCustomerChange,
   buildEntryChange,
@@ -48,6 +48,11 @@ export function createCustomerCommands(local: LocalLedger, createId: () => strin
         if (stored) {
           const changes = hasSameContent(change.record, stored) ? [] : [change];
           return local.commitChanges(executor, changes, [input.id]);
+        }
+        const wasRejected = getRecordIds(local.queue.getState().rejected).includes(input.id);
+        // A rejected edit of a customer that has not been downloaded yet would get a balance of 0.
+        if (wasRejected && !local.syncState.hasDownloadedCustomers) {
+          throw new LedgerError('restore_incomplete');
         }
         await assertCanAddCustomer(executor, input.id);
         const entryChanges = buildInitialEntries(input.id, openingBalance);

@@ -48,7 +48,7 @@ export function createLedgerReads(local: LocalLedger) {
       runQuery(async (executor) => ({
         ...(await getTotals(executor)),
         // Read with the totals: the status changes earlier, and would present stale zeros as final.
-        hasDownloadedCustomers: local.syncState.cursor !== null,
+        hasDownloadedCustomers: local.syncState.hasDownloadedCustomers,
       })),
     findCustomer: (id: string) => runQuery((executor) => findCustomer(executor, id)),
     findCustomerByPhone: (phone: string) =>

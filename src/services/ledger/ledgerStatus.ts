@@ -13,24 +13,23 @@ export interface LedgerStatus {
   rejectedChanges: RejectedChange[];
   /** True until this phone has received the entire ledger once. */
   isRestoring: boolean;
-  /** From 0 to 1. Null until the first page, which brings the customers, has arrived. */
-  restoreProgress: number | null;
+  /** From 0 to 1. */
+  restoreProgress: number;
 }
 
 function buildStatus(
   queue: AccountQueue,
-  { cursor, isRestoring, restoredCount, totalCount }: SyncState,
+  { isRestoring, restoredCount, totalCount }: SyncState,
   isSyncing: boolean,
   syncErrorCode: SyncErrorCode | null
 ): LedgerStatus {
-  const restoredFraction = isRestoring ? restoredCount / Math.max(totalCount, 1) : 1;
   return {
     isSyncing,
     syncErrorCode,
     pendingCount: new Set(getRecordIds(queue.pending)).size,
     rejectedChanges: queue.rejected,
     isRestoring,
-    restoreProgress: cursor === null ? null : restoredFraction,
+    restoreProgress: isRestoring ? restoredCount / Math.max(totalCount, 1) : 1,
   };
 }
 

@@ -69,11 +69,13 @@ async function storeRecords(
 function getStateUpdate(state: SyncState, exchange: SyncExchange): Partial<SyncState> {
   const { batch, response } = exchange;
   const lastAcknowledged = batch.resend ? undefined : batch.changes.at(-1);
+  const { hasMoreCustomers = response.hasMore, ...counts } = response.restoreProgress ?? {};
   return {
-    ...response.restoreProgress,
+    ...counts,
     ...(lastAcknowledged && { lastAcknowledgedChangeKey: getChangeKey(lastAcknowledged) }),
     cursor: response.cursor,
     isRestoring: state.isRestoring && response.hasMore,
+    hasDownloadedCustomers: state.hasDownloadedCustomers || !hasMoreCustomers,
     clockOffsetMs: estimateClockOffset(state.clockOffsetMs, exchange),
     resendPosition: response.resendRequired ? RESEND_START : (batch.resend?.nextPosition ?? null),
   };
@@ -123,9 +125,11 @@ export function storeSyncResponse(local: LocalLedger, received: SyncExchange): P
     } finally {
       const recordCount =
         batch.changes.length + response.customers.length + response.entries.length;
-      const completesRestore = state.isRestoring && !response.hasMore;
+      const completesPhase =
+        state.isRestoring !== local.syncState.isRestoring ||
+        state.hasDownloadedCustomers !== local.syncState.hasDownloadedCustomers;
       // Packed pages emit one change event, at the end: a read restarted for each would never finish.
-      if (recordCount > 0 || completesRestore) local.changes.emit();
+      if (recordCount > 0 || completesPhase) local.changes.emit();
       else local.statusChanges.emit();
     }
   });

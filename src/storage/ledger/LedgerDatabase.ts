@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createExecutor, type LedgerExecutor, runStatements, runTransaction } from './executor';
 import { LedgerError, toLedgerError } from './LedgerError';
 import { MIGRATIONS } from './migrations';
+import { reindexCustomers } from './recordWrites';
 import type { SqliteConnection, SqliteDriver } from './sqliteDriver';
 
 const CONNECTION_PRAGMAS = [
@@ -36,7 +37,10 @@ async function migrateSchema(executor: LedgerExecutor): Promise<void> {
     ...MIGRATIONS.slice(version).flat(),
     `pragma user_version = ${MIGRATIONS.length}`,
   ];
-  await runTransaction(executor, () => runStatements(executor, statements));
+  await runTransaction(executor, async () => {
+    await runStatements(executor, statements);
+    await reindexCustomers(executor);
+  });
 }
 
 /** An account's SQLite replica. It replaces its file whenever a task finds it corrupt. */

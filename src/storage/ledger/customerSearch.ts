@@ -1,32 +1,44 @@
 import { and, type Column, or, type SQL, sql } from 'drizzle-orm';
 import type { CustomerRecord } from '@domain/contracts/ledger';
 import { toSearchKey } from '@domain/ledger/searchKey';
-import { getSoundKeys } from '@domain/ledger/soundKey';
+import { getLooseSoundKeys, getSoundKeys } from '@domain/ledger/soundKey';
 import { customers } from './tables';
 
 /** Keeps a pasted paragraph within SQLite's limit on the depth of an expression. */
 const MAX_SEARCH_LENGTH = 120;
+/** A shorter loose key starts too many unrelated names. */
+const MIN_LOOSE_PREFIX_LENGTH = 4;
 const PARTIAL_PHONE_NUMBER = /^[+(]*\d[\d\s().\-\u2010-\u2015]*$/;
 
 /** The values of a customer's search columns. Spaces surround each sound key. */
-export function createSearchColumns({ name, phone, note }: CustomerRecord) {
+export function createSearchColumns({
+  name,
+  phone,
+  note,
+}: Pick<CustomerRecord, 'name' | 'phone' | 'note'>) {
   const nameKey = toSearchKey(name);
   return {
     nameKey,
     searchKey: `${nameKey} ${phone ?? ''} ${note ? toSearchKey(note) : ''}`,
     soundKeys: ` ${getSoundKeys(nameKey).flat().join(' ')} `,
+    looseSoundKeys: ` ${getLooseSoundKeys(nameKey).flat().join(' ')} `,
   };
 }
 
 // `instr` has no wildcards, so `%` and `_` in the search are plain text.
 const matchSubstring = (column: Column | SQL, text: string) => sql`instr(${column}, ${text}) > 0`;
 
-/** Matches the start of a name's sound key, or all of it if `terminator` is a space. */
-function matchSound(text: string, terminator = '') {
-  const matchAnyKey = (keys: string[]) =>
-    or(...keys.map((key) => matchSubstring(customers.soundKeys, ` ${key}${terminator}`)));
-  return and(...getSoundKeys(text).map(matchAnyKey)) ?? sql`false`;
+/** Each word needs a key that equals a stored key, or starts one if it has `minPrefixLength`. */
+function matchKeys(column: Column, wordKeys: string[][], minPrefixLength: number) {
+  const matchKey = (key: string) =>
+    matchSubstring(column, key.length >= minPrefixLength ? ` ${key}` : ` ${key} `);
+  return and(...wordKeys.map((keys) => or(...keys.map(matchKey)))) ?? sql`false`;
 }
+
+const matchSound = (text: string) => matchKeys(customers.soundKeys, getSoundKeys(text), Infinity);
+const matchSoundPrefix = (text: string) => matchKeys(customers.soundKeys, getSoundKeys(text), 1);
+const matchLooseSound = (text: string) =>
+  matchKeys(customers.looseSoundKeys, getLooseSoundKeys(text), MIN_LOOSE_PREFIX_LENGTH);
 
 function matchPhone(searchKey: string) {
   if (!PARTIAL_PHONE_NUMBER.test(searchKey)) return undefined;
@@ -40,19 +52,22 @@ export function buildCustomerSearch(search: string) {
 
   const words = searchKey.split(' ');
   const matchLiteral = (word: string) => matchSubstring(customers.searchKey, word);
+  const matchClosely = (word: string) => or(matchLiteral(word), matchSoundPrefix(word));
   const literalMatch = or(and(...words.map(matchLiteral)), matchPhone(searchKey));
   const nameStartMatch = matchSubstring(sql`' ' || ${customers.nameKey}`, ` ${searchKey}`);
+  // "ala uddin" finds আলাউদ্দিন.
+  const compoundMatch = words.length > 1 ? matchSoundPrefix(words.join('')) : undefined;
   return {
     condition: or(
       literalMatch,
-      and(...words.map((word) => or(matchLiteral(word), matchSound(word)))),
-      // "ala uddin" finds আলাউদ্দিন.
-      words.length > 1 ? matchSound(words.join('')) : undefined
+      and(...words.map((word) => or(matchClosely(word), matchLooseSound(word)))),
+      compoundMatch
     ),
     rank: sql`case
       when ${nameStartMatch} then 0
       when ${literalMatch} then 1
-      when ${matchSound(searchKey, ' ')} then 2
-      else 3 end`,
+      when ${matchSound(searchKey)} then 2
+      when ${or(and(...words.map(matchClosely)), compoundMatch)} then 3
+      else 4 end`,
   };
 }

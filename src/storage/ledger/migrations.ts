@@ -58,5 +58,14 @@ const INITIAL_SCHEMA = [
   'insert into sync_state default values',
 ];
 
+const LOOSE_SOUND_KEYS = [
+  `alter table customers add column loose_sound_keys text not null default ''`,
+];
+
+const CUSTOMER_DOWNLOAD_FLAG = [
+  'alter table sync_state add column has_downloaded_customers integer not null default 0',
+  'update sync_state set has_downloaded_customers = cursor is not null',
+];
+
 /** The statements of each schema version. SQLite's `user_version` counts the applied ones. */
-export const MIGRATIONS = [INITIAL_SCHEMA];
+export const MIGRATIONS = [INITIAL_SCHEMA, LOOSE_SOUND_KEYS, CUSTOMER_DOWNLOAD_FLAG];

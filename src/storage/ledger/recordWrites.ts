@@ -1,15 +1,18 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { CustomerRecord, EntryRecord } from '@domain/contracts/ledger';
 import { getRecordIds, type LedgerChange, splitByKind } from '@/store/ledgerQueueSlice';
 import { createSearchColumns } from './customerSearch';
 import { type LedgerExecutor, matchAnyId, toJsonTable } from './executor';
 import { customers, entries, tombstones } from './tables';
 
-async function upsertCustomers(executor: LedgerExecutor, records: CustomerRecord[]) {
+async function upsertCustomers(
+  executor: LedgerExecutor,
+  records: Omit<CustomerRecord, 'deleted'>[]
+) {
   if (records.length === 0) return;
   const rows = records.map((record) => {
     const { id, name, phone, note, promisedDate, updatedAt } = record;
-    const { nameKey, searchKey, soundKeys } = createSearchColumns(record);
+    const { nameKey, searchKey, soundKeys, looseSoundKeys } = createSearchColumns(record);
     return [
       id,
       name,
@@ -20,20 +23,26 @@ async function upsertCustomers(executor: LedgerExecutor, records: CustomerRecord
       nameKey,
       searchKey,
       soundKeys,
+      looseSoundKeys,
     ];
   });
   await executor.run(sql`
-    insert into customers
-      (id, name, phone, note, promised_date, updated_at, name_key, search_key, sound_keys)
+    insert into customers (id, name, phone, note, promised_date,
+      updated_at, name_key, search_key, sound_keys, loose_sound_keys)
     select value->>0, value->>1, value->>2, value->>3, value->>4,
-      value->>5, value->>6, value->>7, value->>8
+      value->>5, value->>6, value->>7, value->>8, value->>9
     from ${toJsonTable(rows)}
     where value->>0 not in (select id from tombstones)
     on conflict do update
     set name = excluded.name, phone = excluded.phone, note = excluded.note,
       promised_date = excluded.promised_date, updated_at = excluded.updated_at,
       name_key = excluded.name_key, search_key = excluded.search_key,
-      sound_keys = excluded.sound_keys`);
+      sound_keys = excluded.sound_keys, loose_sound_keys = excluded.loose_sound_keys`);
+}
+
+/** Recomputes every customer's search columns with the current rules. */
+export async function reindexCustomers(executor: LedgerExecutor): Promise<void> {
+  await upsertCustomers(executor, await executor.select().from(customers));
 }
 
 async function upsertEntries(executor: LedgerExecutor, records: EntryRecord[]) {
@@ -101,5 +110,9 @@ export async function discardRecords(executor: LedgerExecutor, ids: string[]): P
 }
 
 export async function isRecordDeleted(executor: LedgerExecutor, id: string): Promise<boolean> {
-  return (await executor.$count(tombstones, matchAnyId(tombstones.id, [id]))) > 0;
+  const rows = await executor
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .where(eq(tombstones.id, id));
+  return rows.length > 0;
 }

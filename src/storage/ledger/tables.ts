@@ -27,6 +27,7 @@ export const customers = sqliteTable('customers', {
   nameKey: text().notNull(),
   searchKey: text().notNull(),
   soundKeys: text().notNull(),
+  looseSoundKeys: text().notNull(),
   serverBalance: poishaColumn(),
   balance: poishaColumn(),
   entryCount: integer().notNull(),
@@ -81,6 +82,8 @@ export interface ResendPosition {
 export const syncState = sqliteTable('sync_state', {
   cursor: text(),
   isRestoring: defineBooleanColumn(),
+  /** Until then the list and its totals are incomplete. */
+  hasDownloadedCustomers: defineBooleanColumn(),
   restoredCount: integer().notNull(),
   totalCount: integer().notNull(),
   /** The server's clock minus the phone's. */

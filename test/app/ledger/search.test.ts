@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { addCustomer, openTestPhone } from '@test/support/ledger/testPhone';
+import { openLedgerWith } from '../reports/ledgerFixtures';
 
 const CUSTOMERS = [
   { name: 'রহিম উদ্দিন', phone: '01712345678' },
@@ -34,4 +35,39 @@ test.each([
   const { items } = await phone.ledger.listCustomers({ search, limit: 10 });
 
   expect(items.map(({ name }) => name)).toEqual(expectedNames.map((name) => name.normalize()));
+});
+
+async function searchNames(names: string[], search: string) {
+  const { ledger } = await openLedgerWith(names.map((name) => ({ name })));
+  return (await ledger.listCustomers({ search, limit: 10 })).items.map(({ name }) => name);
+}
+
+test.each([
+  ['ahmad', 'আহমেদ'],
+  ['munir', 'মনির'],
+  ['mumtaz', 'মমতাজ'],
+  ['salim', 'সেলিম'],
+  ['russel', 'রাসেল'],
+  ['mehdi', 'মেহেদী'],
+  ['paul', 'পাল'],
+  ['enterprise', 'এন্টারপ্রাইজ'],
+  ['general', 'জেনারেল'],
+])('%s and %s find each other by a loose match', async (latin, bangla) => {
+  expect(await searchNames([bangla], latin)).toEqual([bangla]);
+  expect(await searchNames([latin], bangla)).toEqual([latin]);
+});
+
+test('a whole word comes before the start of a word, and both before a loose match', async () => {
+  const names = ['মুনির', 'মুনিরুল', 'আবু মনির'];
+
+  expect(await searchNames(names, 'munir')).toEqual(names);
+});
+
+test.each([
+  ['rahim', 'করিম'],
+  ['rahim', 'রহমান'],
+  ['jamal', 'জামিল'],
+  ['paul', 'পলাশ'],
+])('%s does not find %s', async (search, name) => {
+  expect(await searchNames([name], search)).toEqual([]);
 });

@@ -172,12 +172,14 @@ test('changes made elsewhere during a restore arrive, for stored and for unsent 
   await expectConvergence(account.api, [phone]);
 });
 
-test('customers that fill more than one page all arrive', async () => {
+test('customers that fill two pages count as downloaded only after both', async () => {
   const wholesaler = await server.createAccount();
   const size = { customerCount: 2600, entryCount: 100 };
   await seedGeneratedLedger(server.dependencies, wholesaler.userId, size);
+  const phone = await startNewPhone(wholesaler);
 
-  const phone = await openTestPhone(wholesaler);
-
-  expect(await phone.ledger.getTotals()).toMatchObject(size);
+  await syncUntilDisconnect(phone, 1);
+  expect(await phone.ledger.getTotals()).toMatchObject({ hasDownloadedCustomers: false });
+  await syncUntilDisconnect(phone, 1);
+  expect(await phone.ledger.getTotals()).toMatchObject({ ...size, hasDownloadedCustomers: true });
 });

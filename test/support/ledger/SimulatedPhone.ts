@@ -104,7 +104,7 @@ export class SimulatedPhone {
 
   async signOut(): Promise<void> {
     this.kill();
-    await this.ledger.close();
+    await this.ledger?.close();
     const replicaFiles = createReplicaFiles(createLibsqlDriver(this.directory));
     await replicaFiles.deleteSyncedReplica(this.account.userId);
   }

@@ -29,6 +29,7 @@ export const CustomerListHeader = memo(function CustomerListHeader({
   const styles = useStyles();
   const { data: totals } = useLedgerTotals();
   const isStorageFull = useLedgerStatus((status) => status.syncErrorCode === 'storage_full');
+  const hasCustomers = totals !== undefined && totals.customerCount > 0;
 
   function createOption(value: BalanceStatus | 'all', label: string, total: number) {
     return { value, label: t('ledger.list.filterChip', { label, total }) };
@@ -38,7 +39,7 @@ export const CustomerListHeader = memo(function CustomerListHeader({
 
   return (
     <View style={styles.header}>
-      {totals && totals.customerCount > 0 && (
+      {hasCustomers && (
         <ChipGroup
           scrollable
           label={t('ledger.list.filter')}
@@ -60,7 +61,7 @@ export const CustomerListHeader = memo(function CustomerListHeader({
           message={t('ledger.errors.storage_full')}
         />
       )}
-      {totals?.hasDownloadedCustomers && <RestoreProgress />}
+      {hasCustomers && <RestoreProgress />}
     </View>
   );
 });
