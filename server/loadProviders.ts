@@ -1,4 +1,5 @@
 import { pathToFileURL } from 'node:url';
+import { DAY_MS, MINUTE_MS } from '@domain/duration';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { toConfigError } from './config';
@@ -8,7 +9,9 @@ const functionSchema = z.custom<(argument: unknown) => unknown>(
   (value) => typeof value === 'function',
   'Expected a function'
 );
-const durationSchema = z.number().positive();
+
+/** A value given in seconds by mistake would refund a payment that is still being sent. */
+const durationSchema = z.number().min(MINUTE_MS);
 
 const moduleSchema = z.object({ createProviders: functionSchema });
 
@@ -25,7 +28,8 @@ const providersSchema = z.object({
   airtime: deliveryProviderSchema,
   bills: deliveryProviderSchema.extend({ fetchBill: functionSchema }),
   checkout: z.object({
-    unpaidFinalAfterMs: durationSchema,
+    // The sweep sends a checkout that has not expired after a day to support.
+    unpaidFinalAfterMs: durationSchema.max(DAY_MS),
     createSession: functionSchema,
     queryPayment: functionSchema,
     verifyCallback: functionSchema,

@@ -49,7 +49,7 @@ export const billPaymentRequestSchema = paymentRequestSchema.safeExtend({
   billNumber: targetInputSchema.nullish(),
 });
 
-const billSchema = z.object({
+export const billSchema = z.object({
   number: z.string(),
   /** The total to pay, `lateCharge` included. */
   amount: poishaSchema,

@@ -4,6 +4,7 @@ import { CODE_LIFETIME_MS, MAX_RESEND_COUNT, RESEND_INTERVAL_MS } from '@domain/
 import { addMilliseconds, countSecondsUntil, HOUR_MS, SECOND_MS } from '@domain/duration';
 import type { Language } from '@domain/language';
 import { and, eq } from 'drizzle-orm';
+import { z } from 'zod';
 import type { QueryExecutor } from '../db/database';
 import { getFirstRow } from '../db/rows';
 import type { ServerDependencies } from '../dependencies';
@@ -84,7 +85,7 @@ export async function deliverCode(
 ): Promise<ChallengeResponse> {
   const { sms } = CATALOGUES[challenge.language];
   const text = challenge.purpose === 'passwordReset' ? sms.resetCode(code) : sms.signInCode(code);
-  const isAccepted = await callProvider(logger, 'send code', async (signal) => {
+  const isAccepted = await callProvider(logger, 'send code', z.boolean(), async (signal) => {
     await providers.sms.sendCode({ to: challenge.phone, text, code }, signal);
     return true;
   });

@@ -4,7 +4,7 @@ import { devices, users } from '../accounts/tables';
 import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { callProvider } from '../providers/callProvider';
-import type { PushMessage, PushProvider } from '../providers/push';
+import { type PushMessage, type PushProvider, pushResultSchema } from '../providers/push';
 import { renderNotification } from './renderNotification';
 import { notifications } from './tables';
 
@@ -53,7 +53,7 @@ async function sendMessage(
   provider: PushProvider,
   message: PushMessage
 ): Promise<void> {
-  const result = await callProvider(logger, 'send push', (signal) =>
+  const result = await callProvider(logger, 'send push', pushResultSchema, (signal) =>
     provider.sendPush(message, signal)
   );
   if (result === 'invalidToken') await clearPushToken(database.executor, message.pushToken);

@@ -1,12 +1,11 @@
 import type { Bill, BillFetchRequest } from '@domain/contracts/payments';
-import { normalizeLine } from '@domain/text';
 import { and, eq } from 'drizzle-orm';
 import { getBiller, requireBillAccount } from '../catalog/catalog';
 import type { BillerRow } from '../catalog/tables';
 import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
-import type { BillFetchResult, BillQuery } from '../providers/bills';
+import { type BillFetchResult, billFetchResultSchema, type BillQuery } from '../providers/bills';
 import { callProvider } from '../providers/callProvider';
 import { IS_CHARGED_BILL, transactions } from './tables';
 
@@ -39,8 +38,11 @@ export async function queryBiller(
   { providers, logger }: ServerDependencies,
   query: BillQuery
 ): Promise<BillFetchResult> {
-  const result = await callProvider(logger, `fetch from ${query.biller}`, (signal) =>
-    providers.bills.fetchBill(query, signal)
+  const result = await callProvider(
+    logger,
+    `fetch from ${query.biller}`,
+    billFetchResultSchema,
+    (signal) => providers.bills.fetchBill(query, signal)
   );
   return result ?? { status: 'unavailable' };
 }
@@ -52,16 +54,9 @@ export function requireDueBill(result: BillFetchResult): Bill {
       `The biller returned ${result.status}`
     );
   }
-  const { number, amount, lateCharge, dueDate, month, name } = result.bill;
+  const { amount } = result.bill;
   if (amount <= 0) throw new RequestError('no_bill_due', `The bill's amount is ${amount}`);
-  return {
-    number: normalizeLine(number),
-    amount,
-    lateCharge,
-    dueDate,
-    month,
-    name: name && normalizeLine(name),
-  };
+  return result.bill;
 }
 
 /** A biller reports a bill as due until our payment reaches it, so our own records count too. */

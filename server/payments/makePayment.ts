@@ -7,7 +7,7 @@ import type { QueryExecutor } from '../db/database';
 import type { Clock, ServerDependencies } from '../dependencies';
 import { recordCreditSale } from '../ledger/creditSales';
 import { callProvider } from '../providers/callProvider';
-import type { DeliveryResult } from '../providers/delivery';
+import { type DeliveryResult, deliveryResultSchema } from '../providers/delivery';
 import { lockWallet } from '../wallet/wallets';
 import { formatCreditSaleNote } from './creditSaleNote';
 import type { PaymentIdentity, PaymentKey } from './idempotency';
@@ -96,8 +96,11 @@ export async function makePayment(
   if (debit.isReplay) return debit;
 
   const { transaction } = debit;
-  const result = await callProvider(logger, `send ${transaction.reference}`, (signal) =>
-    order.sendToProvider(transaction, signal)
+  const result = await callProvider(
+    logger,
+    `send ${transaction.reference}`,
+    deliveryResultSchema,
+    (signal) => order.sendToProvider(transaction, signal)
   );
   const outcome = toDeliveryOutcome(result);
   if (outcome !== null) return settlePayment(dependencies, transaction, outcome);

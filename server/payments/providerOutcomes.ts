@@ -1,29 +1,16 @@
 import { addMilliseconds } from '@domain/duration';
-import { normalizeLine } from '@domain/text';
 import type { ServerDependencies } from '../dependencies';
-import { type CheckoutResult, WALLET_CURRENCY } from '../providers/checkout';
-import type { DeliveryResult } from '../providers/delivery';
 import { callProvider } from '../providers/callProvider';
+import { type CheckoutResult, checkoutResultSchema, WALLET_CURRENCY } from '../providers/checkout';
+import { deliveryQueryResultSchema, type DeliveryResult } from '../providers/delivery';
 import type { TransactionRow } from './tables';
 import type { PaymentOutcome } from './transitions';
 
 type PaidCheckout = Extract<CheckoutResult, { status: 'paid' }>;
 
-/** Normalises the provider's text, since one NUL in it would fail every attempt to settle. */
-function createSuccess(providerRef = '', meterTokens: string[] = []): PaymentOutcome {
-  return {
-    status: 'success',
-    providerRef: normalizeLine(providerRef) || undefined,
-    meterTokens: meterTokens.map(normalizeLine),
-  };
-}
-
 /** Null if the payment's state is still unknown. */
 export function toDeliveryOutcome(result: DeliveryResult | null): PaymentOutcome | null {
-  if (result === null || result.status === 'pending') return null;
-  return result.status === 'success'
-    ? createSuccess(result.providerRef, result.meterTokens)
-    : result;
+  return result?.status === 'pending' ? null : result;
 }
 
 async function queryDelivery(
@@ -33,8 +20,11 @@ async function queryDelivery(
   const provider = kind === 'recharge' ? providers.airtime : providers.bills;
   // Evaluated before the query: a slow response describes the time at which it was requested.
   const isNotFoundFinal = addMilliseconds(createdAt, provider.notFoundFinalAfterMs) <= clock.now();
-  const result = await callProvider(logger, `query ${reference}`, (signal) =>
-    provider.queryPayment(reference, signal)
+  const result = await callProvider(
+    logger,
+    `query ${reference}`,
+    deliveryQueryResultSchema,
+    (signal) => provider.queryPayment(reference, signal)
   );
   if (result?.status !== 'not_found') return toDeliveryOutcome(result);
   return isNotFoundFinal ? { status: 'failed', reason: 'not_received' } : null;
@@ -54,13 +44,13 @@ async function queryCheckout(
 ): Promise<PaymentOutcome | null> {
   const { reference, createdAt, checkoutSessionId } = topup;
   const isUnpaidFinal = addMilliseconds(createdAt, checkout.unpaidFinalAfterMs) <= clock.now();
-  const result = await callProvider(logger, `query ${reference}`, (signal) =>
+  const result = await callProvider(logger, `query ${reference}`, checkoutResultSchema, (signal) =>
     checkout.queryPayment({ reference, sessionId: checkoutSessionId ?? reference }, signal)
   );
   switch (result?.status) {
     case 'paid':
       return matchesTopup(result, topup)
-        ? createSuccess(result.providerRef)
+        ? { status: 'success', providerRef: result.providerRef }
         : { status: 'mismatch' };
     case 'unpaid':
       return isUnpaidFinal ? { status: 'failed', reason: 'expired' } : null;

@@ -4,6 +4,7 @@ import { createRoute } from '@hono/zod-openapi';
 import { z } from 'zod';
 import { RequestError } from '../http/errors';
 import { createRouter, defineJsonResponses } from '../http/router';
+import { verifiedCallbackSchema } from '../providers/callback';
 import { callProvider } from '../providers/callProvider';
 import { refreshPayment, requeryAfterCallback } from './requery';
 import { findTransactionByReference } from './transactionStore';
@@ -26,8 +27,11 @@ export const providerRoutes = createRouter().openapi(callbackRoute, async (conte
     query: new URL(context.req.url).searchParams,
     rawBody: Buffer.from(await context.req.arrayBuffer()),
   };
-  const verified = await callProvider(dependencies.logger, `verify ${provider} callback`, () =>
-    dependencies.providers[provider].verifyCallback(callback)
+  const verified = await callProvider(
+    dependencies.logger,
+    `verify ${provider} callback`,
+    verifiedCallbackSchema,
+    () => dependencies.providers[provider].verifyCallback(callback)
   );
   if (verified === null) {
     throw new RequestError('invalid_signature', 'The callback is not verified');

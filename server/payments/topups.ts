@@ -3,7 +3,7 @@ import { publishChange } from '../changes/publishChange';
 import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
 import { callProvider } from '../providers/callProvider';
-import { type CheckoutOrder, WALLET_CURRENCY } from '../providers/checkout';
+import { type CheckoutOrder, checkoutSessionSchema, WALLET_CURRENCY } from '../providers/checkout';
 import { lockWallet } from '../wallet/wallets';
 import type { PaymentIdentity } from './idempotency';
 import { insertTopup } from './insertTransaction';
@@ -22,8 +22,12 @@ async function createCheckoutSession(
     returnPath: `/checkout-return/${order.reference}`,
     callbackPath: '/callbacks/checkout',
   };
-  const session = await callProvider(logger, `create checkout ${order.reference}`, (signal) =>
-    providers.checkout.createSession({ ...order, ...paths, currency: WALLET_CURRENCY }, signal)
+  const session = await callProvider(
+    logger,
+    `create checkout ${order.reference}`,
+    checkoutSessionSchema,
+    (signal) =>
+      providers.checkout.createSession({ ...order, ...paths, currency: WALLET_CURRENCY }, signal)
   );
   if (session === null) {
     throw new RequestError('checkout_unavailable', 'The checkout provider did not open a session');

@@ -1,6 +1,8 @@
-import type { Bill } from '@domain/contracts/payments';
+import { billSchema } from '@domain/contracts/payments';
 import type { Poisha } from '@domain/money';
+import { z } from 'zod';
 import type { DeliveryProvider } from './delivery';
+import { defineOptionalField, providerTextSchema } from './resultFields';
 
 export interface BillQuery {
   /** A `code` of the `billers` table. */
@@ -10,9 +12,23 @@ export interface BillQuery {
   month: string | null;
 }
 
-export type BillFetchResult =
-  | { status: 'due'; bill: Bill }
-  | { status: 'already_paid' | 'no_bill' | 'unknown_account' | 'unavailable' };
+export const billFetchResultSchema = z.discriminatedUnion('status', [
+  z.object({
+    status: z.literal('due'),
+    bill: z.object({
+      number: providerTextSchema,
+      /** The total to pay, `lateCharge` included. */
+      amount: billSchema.shape.amount,
+      lateCharge: defineOptionalField(billSchema.shape.lateCharge),
+      dueDate: defineOptionalField(billSchema.shape.dueDate),
+      month: defineOptionalField(billSchema.shape.month),
+      name: defineOptionalField(providerTextSchema),
+    }),
+  }),
+  z.object({ status: z.enum(['already_paid', 'no_bill', 'unknown_account', 'unavailable']) }),
+]);
+
+export type BillFetchResult = z.output<typeof billFetchResultSchema>;
 
 export interface BillOrder extends BillQuery {
   reference: string;

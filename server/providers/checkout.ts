@@ -1,6 +1,8 @@
 import type { Language } from '@domain/language';
-import type { Poisha } from '@domain/money';
+import { type Poisha, poishaSchema } from '@domain/money';
+import { z } from 'zod';
 import type { CallbackVerifier } from './callback';
+import { defineOptionalField, providerTextSchema } from './resultFields';
 
 export const WALLET_CURRENCY = 'BDT';
 
@@ -15,11 +17,13 @@ export interface CheckoutOrder {
   callbackPath: string;
 }
 
-interface CheckoutSession {
+export const checkoutSessionSchema = z.object({
   /** The gateway's own id. A gateway that has none can repeat our reference. */
-  sessionId: string;
-  checkoutUrl: string;
-}
+  sessionId: z.string().min(1),
+  checkoutUrl: z.url({ protocol: /^https?$/ }),
+});
+
+type CheckoutSession = z.output<typeof checkoutSessionSchema>;
 
 interface CheckoutQuery {
   reference: string;
@@ -27,18 +31,21 @@ interface CheckoutQuery {
 }
 
 /** In `paid`, copy the three checked fields from the gateway's answer, never from the query. */
-export type CheckoutResult =
-  | {
-      status: 'paid';
-      reference: string;
-      currency: string;
-      /** What the user paid, before the gateway's fees. */
-      grossAmount: Poisha;
-      providerRef?: string;
-    }
-  | { status: 'unpaid' }
-  | { status: 'pending' }
-  | { status: 'failed'; reason: 'declined' | 'cancelled' | 'expired' };
+export const checkoutResultSchema = z.discriminatedUnion('status', [
+  z.object({
+    status: z.literal('paid'),
+    reference: z.string(),
+    currency: z.string(),
+    /** What the user paid, before the gateway's fees. */
+    grossAmount: poishaSchema,
+    providerRef: defineOptionalField(providerTextSchema),
+  }),
+  z.object({ status: z.literal('unpaid') }),
+  z.object({ status: z.literal('pending') }),
+  z.object({ status: z.literal('failed'), reason: z.enum(['declined', 'cancelled', 'expired']) }),
+]);
+
+export type CheckoutResult = z.output<typeof checkoutResultSchema>;
 
 export interface CheckoutProvider extends CallbackVerifier {
   /** How long after its creation an `unpaid` checkout expires as failed. */

@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+export const pushResultSchema = z.enum(['accepted', 'invalidToken']);
+
 export interface PushMessage {
   /** The token that the app's `PushChannel.register()` returned. */
   pushToken: string;
@@ -9,5 +13,5 @@ export interface PushMessage {
 
 export interface PushProvider {
   /** Called at most once per message. On `invalidToken` the server deletes the token. */
-  sendPush(message: PushMessage, signal: AbortSignal): Promise<'accepted' | 'invalidToken'>;
+  sendPush(message: PushMessage, signal: AbortSignal): Promise<z.output<typeof pushResultSchema>>;
 }

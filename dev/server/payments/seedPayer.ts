@@ -32,7 +32,7 @@ export function createSeedPayer(
   plan: SeedPlan
 ) {
   const clock = createMovableClock();
-  const standIns = createPaymentStandIns({ clock, getServerUrl: () => '' });
+  const standIns = createPaymentStandIns({ clock, getServerUrl: () => 'http://localhost' });
   const providers = { ...baseDependencies.providers, ...standIns.providers };
   const dependencies = { ...baseDependencies, clock, providers };
   const createContext = (): PaymentContext => ({
