@@ -37,3 +37,8 @@ test("the error does not contain a secret's value", () => {
     /^Invalid configuration:\n {2}SECRET_PEPPER: Expected at least 32 characters$/
   );
 });
+
+test('rejects TLS files that are not a certificate and its key', () => {
+  const files = { TLS_CERT_FILE: import.meta.filename, TLS_KEY_FILE: import.meta.filename };
+  expect(() => parseServerConfig({ ...VALID_ENVIRONMENT, ...files })).toThrow('TLS_KEY_FILE');
+});

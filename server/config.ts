@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
 import { contactPhoneSchema } from '@domain/contracts/common';
 import { z } from 'zod';
 import type { ServerSettings } from './dependencies';
@@ -68,11 +69,23 @@ export function parseDatabaseUrl(environment: object): string {
   return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
 }
 
+function readCertificate(certFile: string, keyFile: string): ListenOptions['tls'] {
+  try {
+    const tls = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
+    createSecureContext(tls);
+    return tls;
+  } catch (error) {
+    throw new ConfigError(
+      `Expected a PEM certificate in TLS_CERT_FILE and its key in TLS_KEY_FILE (${error})`
+    );
+  }
+}
+
 export function parseServerConfig(environment: object) {
   const env = parseEnvironment(serverEnvironmentSchema, environment);
   const tls =
     env.TLS_CERT_FILE && env.TLS_KEY_FILE
-      ? { cert: readFileSync(env.TLS_CERT_FILE), key: readFileSync(env.TLS_KEY_FILE) }
+      ? readCertificate(env.TLS_CERT_FILE, env.TLS_KEY_FILE)
       : undefined;
   // Plain HTTP is for the proxy alone, so it is exposed beyond loopback only on request.
   const listenOptions: ListenOptions = {

@@ -1,9 +1,8 @@
 import { assertPepperMatches } from './accounts/assertPepperMatches';
 import { createSecretHasher } from './accounts/secrets';
 import { createApp } from './app';
-import { assertDatabaseReachable } from './assertDatabaseReachable';
 import { startChangeListener } from './changes/changeListener';
-import { ConfigError, loadEnvironment, parseServerConfig } from './config';
+import { loadEnvironment, parseServerConfig } from './config';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { ServerDependencies } from './dependencies';
@@ -12,6 +11,7 @@ import { createLogger } from './http/logger';
 import { startScheduler } from './jobs';
 import { loadProviders } from './loadProviders';
 import { shutDownServer, waitForShutdownSignal } from './shutdown';
+import { assertDatabaseUsable, describeStartupError } from './startupErrors';
 
 async function serveUntilShutdown(): Promise<void> {
   const config = parseServerConfig(loadEnvironment());
@@ -19,7 +19,7 @@ async function serveUntilShutdown(): Promise<void> {
   const providers = await loadProviders(config.providersModule, logger);
   const database = connectDatabase(config.databaseUrl, logger);
   const secretHasher = createSecretHasher(config.secretPepper);
-  await assertDatabaseReachable(database);
+  await assertDatabaseUsable(database);
   await migrateDatabase(database);
   await assertPepperMatches(database.executor, secretHasher);
 
@@ -44,7 +44,7 @@ async function serveUntilShutdown(): Promise<void> {
 try {
   await serveUntilShutdown();
 } catch (error) {
-  console.error(error instanceof ConfigError ? error.message : error);
+  console.error(describeStartupError(error));
   process.exitCode = 1;
 }
 // A provider adapter may hold sockets or timers that would keep the process alive.

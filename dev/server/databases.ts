@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { getConnectionFailureReason } from '@server/assertDatabaseReachable';
 import { ConfigError, loadEnvironment } from '@server/config';
+import { getConnectionFailureReason } from '@server/startupErrors';
 import pg from 'pg';
 
 const DEV_DATABASE_NAME = 'doel_khata_dev';

@@ -1,7 +1,7 @@
 import { formatPhone } from '@domain/phone';
-import { ConfigError } from '@server/config';
 import { createLogger } from '@server/http/logger';
 import { waitForShutdownSignal } from '@server/shutdown';
+import { describeStartupError } from '@server/startupErrors';
 import { program } from 'commander';
 import { DEMO_ACCOUNTS, LARGE_ACCOUNT } from '../demoAccounts';
 import { createTemporaryDatabase, ensureDevDatabase } from './databases';
@@ -51,12 +51,6 @@ async function serveUntilShutdown(databaseUrl: string): Promise<void> {
   }
   await shutdownSignal;
   await server.stop();
-}
-
-function describeStartupError(error: unknown): unknown {
-  if (error instanceof ConfigError) return error.message;
-  const isPortInUse = error instanceof Error && 'code' in error && error.code === 'EADDRINUSE';
-  return isPortInUse ? `Port ${port} is in use: set PORT to a free one.` : error;
 }
 
 try {

@@ -43,9 +43,9 @@ export async function startHttpServer(
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
-      const timer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      await once(server.close(), 'close');
-      clearTimeout(timer);
+      // The wait itself times out: `closeAllConnections` omits sockets in a TLS handshake.
+      const signal = AbortSignal.timeout(SHUTDOWN_TIMEOUT_MS);
+      await once(server.close(), 'close', { signal }).catch(() => server.closeAllConnections());
     },
   };
 }

@@ -1,16 +1,16 @@
 import { CommanderError } from 'commander';
-import { assertDatabaseReachable } from '../assertDatabaseReachable';
-import { ConfigError, loadEnvironment, parseDatabaseUrl } from '../config';
+import { loadEnvironment, parseDatabaseUrl } from '../config';
 import { connectDatabase } from '../db/database';
 import { RequestError } from '../http/errors';
 import { createLogger } from '../http/logger';
+import { assertDatabaseUsable, describeStartupError } from '../startupErrors';
 import { type Invocation, runAuditedAction } from './auditedAction';
 import { createSupportProgram } from './commands';
 
 async function runInvocation(invocation: Invocation): Promise<void> {
   const database = connectDatabase(parseDatabaseUrl(loadEnvironment()), createLogger('error'));
   try {
-    await assertDatabaseReachable(database);
+    await assertDatabaseUsable(database);
     const result = await runAuditedAction(database, invocation, new Date());
     console.log(result.message);
     if (result.rows?.length) console.table(result.rows);
@@ -24,7 +24,6 @@ try {
   await createSupportProgram(runInvocation).parseAsync();
 } catch (error) {
   if (error instanceof CommanderError) process.exit(error.exitCode);
-  const isExpected = error instanceof RequestError || error instanceof ConfigError;
-  console.error(isExpected ? error.message : error);
+  console.error(error instanceof RequestError ? error.message : describeStartupError(error));
   process.exitCode = 1;
 }
