@@ -12,6 +12,7 @@ export { Touchable } from './basics/Touchable';
 export { useAnnouncement } from './basics/useAnnouncement';
 
 export { type Action, Button } from './buttons/Button';
+export { ButtonRow } from './buttons/ButtonRow';
 export { HeaderButton, IconButton } from './buttons/IconButton';
 
 export { Card } from './cards/Card';

@@ -2,10 +2,12 @@ import { type ReactNode, use, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Modal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { createStyles } from '@/theme/createStyles';
 import { Text } from '../basics/Text';
 import { useAnnouncement } from '../basics/useAnnouncement';
 import { type Action, Button } from '../buttons/Button';
+import { ButtonRow } from '../buttons/ButtonRow';
 import { IsOverlayOpenContext, Overlay } from './Overlay';
 
 interface DialogSurfaceProps {
@@ -45,6 +47,7 @@ function DialogSurface({
   const styles = useStyles();
   // Paper fades in only when `visible` changes, so the first render passes false.
   const isVisible = useDeferredValue(use(IsOverlayOpenContext), false);
+  const isMotionReduced = useReducedMotion();
   useAnnouncement(title, message);
 
   return (
@@ -52,6 +55,8 @@ function DialogSurface({
       visible={isVisible}
       onDismiss={() => onClose()}
       overlayAccessibilityLabel={t('common.dismiss')}
+      // PaperProvider ignores reduced motion once it is given a theme, and resets that theme's scale.
+      theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
       style={styles.wrapper}
       contentContainerStyle={styles.surface}
     >
@@ -70,19 +75,14 @@ function DialogSurface({
         {message ? <Text color="textSecondary">{message}</Text> : null}
         {children}
         <View style={styles.actions}>
-          <Button
-            variant={confirm ? 'neutral' : 'main'}
-            label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.ok')}
-            onPress={onClose}
-            style={styles.action}
-          />
-          {confirm && (
+          <ButtonRow>
             <Button
-              {...confirm}
-              variant={destructive ? 'destructive' : 'main'}
-              style={styles.action}
+              variant={confirm ? 'neutral' : 'main'}
+              label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.ok')}
+              onPress={onClose}
             />
-          )}
+            {confirm && <Button {...confirm} variant={destructive ? 'destructive' : 'main'} />}
+          </ButtonRow>
         </View>
       </ScrollView>
     </Modal>
@@ -101,12 +101,5 @@ const useStyles = createStyles(({ colors, spacing, radii, borders }) => ({
   },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.sheetGutter },
-  // Long labels stack, with the confirming button on top.
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
-  action: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  actions: { marginTop: spacing.sm },
 }));
