@@ -8,6 +8,7 @@ import {
   TextInput,
   type View,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** Room below the input for its error message or the button that follows it. */
 const CLEARANCE_BELOW_INPUT = 72;
@@ -17,6 +18,7 @@ export function useScrollToFocusedInput() {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     scrollOffsetRef.current = nativeEvent.contentOffset.y;
@@ -31,7 +33,7 @@ export function useScrollToFocusedInput() {
       (_left, top, _width, height) => {
         const requiredOffset = Math.min(top, top + height + CLEARANCE_BELOW_INPUT - viewportHeight);
         if (requiredOffset > scrollOffsetRef.current)
-          scrollViewRef.current?.scrollTo({ y: requiredOffset });
+          scrollViewRef.current?.scrollTo({ y: requiredOffset, animated: !isMotionReduced });
       }
     );
   }
