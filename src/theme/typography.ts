@@ -25,4 +25,7 @@ export const typography = {
   badge: { fontFamily: medium, fontSize: 12, lineHeight: 18 },
 } as const;
 
+/** The font's deep descent sets glyphs this far above the centre of their line. */
+export const BASELINE_OFFSET_EM = 0.08;
+
 export type TextVariant = keyof typeof typography;

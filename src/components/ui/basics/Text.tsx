@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ForegroundColor, resolveForegroundColor } from '@/theme/foregroundColor';
-import type { TextVariant } from '@/theme/typography';
+import { BASELINE_OFFSET_EM, type TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 export const MAX_FONT_SCALE = 2;
@@ -15,13 +15,18 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const theme = useTheme();
+  const variantStyle = theme.typography[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        theme.typography[variant],
-        { color: resolveForegroundColor(theme, color), textAlign: align },
+        variantStyle,
+        {
+          top: variantStyle.fontSize * BASELINE_OFFSET_EM,
+          color: resolveForegroundColor(theme, color),
+          textAlign: align,
+        },
         style,
       ]}
     />

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
+import { BASELINE_OFFSET_EM } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 import { MAX_FONT_SCALE } from '../basics/Text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -79,6 +80,8 @@ const useStyles = createStyles(({ colors, spacing, sizes, typography }) => ({
     paddingHorizontal: spacing.md,
     fontFamily: typography.input.fontFamily,
     fontSize: typography.input.fontSize,
+    position: 'relative',
+    top: typography.input.fontSize * BASELINE_OFFSET_EM,
     color: colors.text,
     // The frame draws the focus indicator.
     outlineStyle: 'solid',
@@ -89,6 +92,7 @@ const useStyles = createStyles(({ colors, spacing, sizes, typography }) => ({
     minHeight: 56,
     fontFamily: typography.figure.fontFamily,
     fontSize: typography.figure.fontSize,
+    top: typography.figure.fontSize * BASELINE_OFFSET_EM,
   },
   multilineInput: {
     minHeight: 80,
