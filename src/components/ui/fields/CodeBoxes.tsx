@@ -63,7 +63,6 @@ export function CodeBoxes({ label, value, onChangeText, onComplete, error, ref }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus
-          caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
           style={[StyleSheet.absoluteFill, styles.input]}
