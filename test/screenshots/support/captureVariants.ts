@@ -6,12 +6,14 @@ const LARGE_VIEWPORT = { width: 412, height: 915 };
 const MAX_CAPTURE_ATTEMPTS = 5;
 const CAPTURE_INTERVAL_MS = 150;
 const SCHEME_CHANGE_TIMEOUT_MS = 3000;
+const FITTED_TEXT_SELECTOR = '[dir][style*="align-self: stretch"]';
 
 const VARIANTS = [
-  { name: 'light-360', colorScheme: 'light', viewport: SMALL_VIEWPORT },
-  { name: 'dark-360', colorScheme: 'dark', viewport: SMALL_VIEWPORT },
-  { name: 'dark-412', colorScheme: 'dark', viewport: LARGE_VIEWPORT },
-  { name: 'light-412', colorScheme: 'light', viewport: LARGE_VIEWPORT },
+  { name: 'light-360', colorScheme: 'light', viewport: SMALL_VIEWPORT, textSize: '100%' },
+  { name: 'dark-360', colorScheme: 'dark', viewport: SMALL_VIEWPORT, textSize: '100%' },
+  { name: 'dark-412', colorScheme: 'dark', viewport: LARGE_VIEWPORT, textSize: '100%' },
+  { name: 'light-412', colorScheme: 'light', viewport: LARGE_VIEWPORT, textSize: '100%' },
+  { name: 'large-text-360', colorScheme: 'light', viewport: SMALL_VIEWPORT, textSize: '130%' },
 ] as const;
 
 /** `VARIANT` is a regular expression, such as `dark-360` or `light`. */
@@ -31,6 +33,14 @@ async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
       timeout: SCHEME_CHANGE_TIMEOUT_MS,
     });
   }).toPass();
+}
+
+/** Skips `FittedText`, which scales itself by `fontScale`. In a browser that is always 1. */
+async function applyTextSize(page: Page, textSize: string) {
+  await page.addStyleTag({
+    content: `main { text-size-adjust: ${textSize} }
+      ${FITTED_TEXT_SELECTOR} { text-size-adjust: 100% }`,
+  });
 }
 
 /** Captures until two images in a row are equal. A spinner never settles, hence the limit. */
@@ -60,9 +70,10 @@ async function findSeriousViolations(page: Page) {
 export async function captureVariants(page: Page, pathPrefix: string) {
   const checkedSchemes = new Set<string>();
 
-  for (const { name, colorScheme, viewport } of SELECTED_VARIANTS) {
+  for (const { name, colorScheme, viewport, textSize } of SELECTED_VARIANTS) {
     await applyColorScheme(page, colorScheme);
     await page.setViewportSize(viewport);
+    await applyTextSize(page, textSize);
     await saveStableScreenshot(page, `${pathPrefix}-${name}.png`);
 
     if (checkedSchemes.has(colorScheme)) continue;

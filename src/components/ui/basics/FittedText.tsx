@@ -21,21 +21,26 @@ function estimateWidthEm(figure: string): number {
  * The parent's width must not depend on its content.
  */
 export function FittedText({ variant = 'amount', children, ...props }: FittedTextProps) {
-  const { typography } = useTheme();
+  const { fontSize, lineHeight } = useTheme().typography[variant];
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [availableWidth, setAvailableWidth] = useState(Infinity);
-  const fittingFontSize = availableWidth / estimateWidthEm(children) / fontScale;
-  const fontSize = Math.min(typography[variant].fontSize, fittingFontSize);
+  const fittingFontSize = availableWidth / estimateWidthEm(children);
 
   return (
     <Text
       {...props}
       variant={variant}
+      // Android 14 scales each font size by its own factor, so only a size set here is exact.
+      allowFontScaling={false}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen reports zero width.
         if (layout.width > 0) setAvailableWidth(layout.width);
       }}
-      style={{ alignSelf: 'stretch', fontSize }}
+      style={{
+        alignSelf: 'stretch',
+        fontSize: Math.min(fontSize * fontScale, fittingFontSize),
+        lineHeight: lineHeight * fontScale,
+      }}
     >
       {children}
     </Text>

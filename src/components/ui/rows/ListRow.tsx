@@ -46,31 +46,33 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.description}>
-        <Text variant="row" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={maxSubtitleLines}>
-            {subtitle}
+      <View style={styles.columns}>
+        <View style={styles.description}>
+          <Text variant="row" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {hasValueColumn && (
-        <View style={styles.valueColumn}>
-          {value ? (
-            <Text variant="row" color={valueColor}>
-              {value}
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={maxSubtitleLines}>
+              {subtitle}
             </Text>
           ) : null}
-          {valueCaption ? (
-            <Text variant="caption" color="textSecondary" align="right">
-              {valueCaption}
-            </Text>
-          ) : null}
-          {badge && <Badge {...badge} />}
         </View>
-      )}
+        {hasValueColumn && (
+          <View style={styles.valueColumn}>
+            {value ? (
+              <Text variant="row" color={valueColor}>
+                {value}
+              </Text>
+            ) : null}
+            {valueCaption ? (
+              <Text variant="caption" color="textSecondary" align="right">
+                {valueCaption}
+              </Text>
+            ) : null}
+            {badge && <Badge {...badge} />}
+          </View>
+        )}
+      </View>
       {hasChevron && <Icon name="chevron-forward" size={16} />}
     </>
   );
@@ -103,7 +105,16 @@ const useStyles = createStyles(({ tones, spacing }) => ({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.panelHorizontal,
   },
-  description: { flex: 1 },
-  valueColumn: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  // A value that would leave the description less than its basis wraps below it.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  description: { flexGrow: 1, flexBasis: '45%' },
+  valueColumn: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 }));
