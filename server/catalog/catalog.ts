@@ -1,5 +1,7 @@
+import type { SavePayeeRequest } from '@domain/contracts/payees';
 import type { Biller, LocalizedText, Operator } from '@domain/contracts/paymentCatalog';
 import { parseBillAccount } from '@domain/payments/billAccount';
+import { parseMobileNumber } from '@domain/phone';
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../db/database';
 import { RequestError } from '../http/errors';
@@ -58,4 +60,18 @@ export function requireBillAccount(input: string, biller: BillerRow): string {
     throw new RequestError('invalid_bill_account', `account: expected ${biller.accountHint.en}`);
   }
   return account;
+}
+
+/** The canonical form of a typed number or bill identifier. Throws if it is invalid. */
+export async function normalizeTarget(
+  executor: QueryExecutor,
+  { kind, target, operatorOrBiller }: Omit<SavePayeeRequest, 'nickname'>
+): Promise<string> {
+  if (kind === 'bill') {
+    return requireBillAccount(target, await getBiller(executor, operatorOrBiller));
+  }
+  await getOperator(executor, operatorOrBiller);
+  const phone = parseMobileNumber(target);
+  if (phone === null) throw new RequestError('invalid_request', 'target: expected a mobile number');
+  return phone;
 }

@@ -30,6 +30,17 @@ function decodeCursor(secretHasher: SecretHasher, text = ''): ChangeCursor | nul
   return encodeCursor(secretHasher, cursor) === text ? cursor : null;
 }
 
+/** A snapshot's text is `xmin:xmax:xip_list`. */
+function getNextXid({ snapshot }: ChangeCursor): number {
+  return Number(snapshot.split(':')[1]);
+}
+
+/** A cursor from before a database restore is ahead of the database and would hide new events. */
+function isCursorUsable(previous: ChangeCursor, current: ChangeCursor): boolean {
+  const ageMs = current.databaseTimeMs - previous.databaseTimeMs;
+  return ageMs < CURSOR_LIFETIME_MS && getNextXid(previous) <= getNextXid(current);
+}
+
 /** The topics changed since `cursorText`, or all of them if it is missing, invalid or expired. */
 export async function readChanges(
   { database, secretHasher }: ServerDependencies,
@@ -49,12 +60,11 @@ export async function readChanges(
           and not pg_visible_in_snapshot(${changeEvents.xid}, ${previousSnapshot})
       ) as "topics"`);
   const current = getFirstRow(rows);
-  const isCursorUsable =
-    previous !== null && current.databaseTimeMs - previous.databaseTimeMs < CURSOR_LIFETIME_MS;
+  const hasUsableCursor = previous !== null && isCursorUsable(previous, current);
 
   return {
     cursor: encodeCursor(secretHasher, current),
-    topics: CHANGE_TOPICS.filter((topic) => !isCursorUsable || current.topics.includes(topic)),
+    topics: CHANGE_TOPICS.filter((topic) => !hasUsableCursor || current.topics.includes(topic)),
   };
 }
 

@@ -65,8 +65,9 @@ export async function markNotificationRead(
     .update(notifications)
     .set({ read: true })
     .where(and(eq(notifications.userId, userId), eq(notifications.id, notificationId)));
-  if (rowCount === 0)
+  if (rowCount === 0) {
     throw new RequestError('not_found', `No notification has the id ${notificationId}`);
+  }
   await publishChange(executor, userId, 'notifications', deviceId);
 }
 

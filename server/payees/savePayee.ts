@@ -1,9 +1,8 @@
 import type { Payee, SavePayeeRequest } from '@domain/contracts/payees';
 import { MAX_SAVED_PAYEE_COUNT } from '@domain/payments/limits';
 import { findByTarget } from '@domain/payments/paymentTarget';
-import { parseMobileNumber } from '@domain/phone';
 import { and, eq } from 'drizzle-orm';
-import { getBiller, getOperator, requireBillAccount } from '../catalog/catalog';
+import { normalizeTarget } from '../catalog/catalog';
 import { publishChange } from '../changes/publishChange';
 import type { QueryExecutor } from '../db/database';
 import { getFirstRow } from '../db/rows';
@@ -17,25 +16,13 @@ function createNotFoundError(id: string): RequestError {
   return new RequestError('not_found', `No payee has the id ${id}`);
 }
 
-async function normalizeTarget(
-  executor: QueryExecutor,
-  { kind, target, operatorOrBiller }: SavePayeeRequest
-): Promise<string> {
-  if (kind === 'bill')
-    return requireBillAccount(target, await getBiller(executor, operatorOrBiller));
-
-  await getOperator(executor, operatorOrBiller);
-  const phone = parseMobileNumber(target);
-  if (phone === null) throw new RequestError('invalid_request', 'target: expected a mobile number');
-  return phone;
-}
-
 /** The id of the row to overwrite, or undefined to add one. */
 function findReplacedId(savedPayees: PayeeRow[], payee: SavePayeeRequest, editedId?: string) {
   const sameTargetId = findByTarget(savedPayees, payee)?.id;
   if (editedId === undefined) {
-    if (sameTargetId !== undefined || savedPayees.length < MAX_SAVED_PAYEE_COUNT)
+    if (sameTargetId !== undefined || savedPayees.length < MAX_SAVED_PAYEE_COUNT) {
       return sameTargetId;
+    }
     throw new RequestError(
       'too_many_payees',
       `At most ${MAX_SAVED_PAYEE_COUNT} payees can be saved`

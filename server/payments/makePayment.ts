@@ -13,6 +13,7 @@ import { formatCreditSaleNote } from './creditSaleNote';
 import type { PaymentIdentity, PaymentKey } from './idempotency';
 import { insertAndDebitPayment } from './insertTransaction';
 import { assertFeeUnchanged, assertNoDuplicate, assertSufficientBalance } from './paymentChecks';
+import { logPayment } from './paymentLog';
 import { checkPreconditions } from './preconditions';
 import { toDeliveryOutcome } from './providerOutcomes';
 import { generateReference } from './reference';
@@ -96,6 +97,7 @@ export async function makePayment(
   if (debit.isReplay) return debit;
 
   const { transaction } = debit;
+  logPayment(logger, transaction);
   const result = await callProvider(
     logger,
     `send ${transaction.reference}`,

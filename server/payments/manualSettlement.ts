@@ -1,16 +1,23 @@
+import { publishChange } from '../changes/publishChange';
 import type { QueryExecutor } from '../db/database';
 import { RequestError } from '../http/errors';
 import { settleInTransaction } from './settle';
-import { saveSettlement } from './settlementStore';
+import { lockTransaction, saveSettlement } from './settlementStore';
 import type { TransactionRow } from './tables';
 import { findTransactionByReference } from './transactionStore';
 import type { PaymentOutcome } from './transitions';
 
-interface ManualSettlement {
+export interface ManualSettlement {
   reference: string;
   outcome: 'success' | 'failed';
   providerRef?: string;
   meterTokens?: string[];
+}
+
+/** Unlike a provider's answer, support's values replace stored ones, which may be mistyped. */
+function correctReceipt(row: TransactionRow, settlement: ManualSettlement): TransactionRow {
+  const { providerRef = row.providerRef, meterTokens = row.meterTokens } = settlement;
+  return row.status === 'success' ? { ...row, providerRef, meterTokens } : row;
 }
 
 /**
@@ -19,18 +26,25 @@ interface ManualSettlement {
  */
 export async function settlePaymentManually(
   executor: QueryExecutor,
-  { reference, outcome, ...receiptDetails }: ManualSettlement,
+  settlement: ManualSettlement,
   now: Date
 ): Promise<TransactionRow> {
-  const payment = await findTransactionByReference(executor, reference.trim().toUpperCase());
+  const { reference, outcome } = settlement;
+  const payment = await findTransactionByReference(executor, reference);
   if (!payment) throw new RequestError('not_found', `No payment has the reference ${reference}`);
 
   const paymentOutcome: PaymentOutcome =
     outcome === 'success'
-      ? { status: 'success', ...receiptDetails }
+      ? { status: 'success' }
       : { status: 'failed', reason: 'failed_by_support' };
+  const { wallet } = await lockTransaction(executor, payment.id);
   const { transaction } = await settleInTransaction(executor, payment.id, paymentOutcome, now);
   const closedCase = { ...transaction, sentToSupportAt: null };
-  await saveSettlement(executor, closedCase);
+  const isAccountDeleted = wallet.closedAt !== null;
+  await saveSettlement(
+    executor,
+    isAccountDeleted ? closedCase : correctReceipt(closedCase, settlement)
+  );
+  await publishChange(executor, payment.userId, 'wallet');
   return closedCase;
 }

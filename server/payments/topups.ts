@@ -8,11 +8,12 @@ import { lockWallet } from '../wallet/wallets';
 import type { PaymentIdentity } from './idempotency';
 import { insertTopup } from './insertTransaction';
 import type { PaymentContext } from './makePayment';
+import { logPayment } from './paymentLog';
 import { checkPreconditions } from './preconditions';
 import { generateReference } from './reference';
 import type { TransactionRow } from './tables';
 
-const TOPUP_TARGET = 'wallet';
+export const TOPUP_TARGET = 'wallet';
 
 async function createCheckoutSession(
   { providers, logger }: ServerDependencies,
@@ -44,14 +45,14 @@ export async function startTopup(
   { language, ...key }: PaymentContext,
   amount: Poisha
 ): Promise<TransactionRow> {
-  const { database, clock } = dependencies;
+  const { database, clock, logger } = dependencies;
   const identity: PaymentIdentity = { kind: 'topup', target: TOPUP_TARGET, amount };
   const { replayed } = await checkPreconditions(database.executor, key, identity, clock.now());
   if (replayed) return replayed;
 
   const reference = generateReference();
   const session = await createCheckoutSession(dependencies, { reference, amount, language });
-  return database.runTransaction(async (executor) => {
+  const topup = await database.runTransaction(async (executor) => {
     await lockWallet(executor, key.userId);
     const now = clock.now();
     const { replayed: parallelTopup } = await checkPreconditions(executor, key, identity, now);
@@ -67,4 +68,6 @@ export async function startTopup(
       createdAt: now,
     });
   });
+  if (topup.reference === reference) logPayment(logger, topup);
+  return topup;
 }

@@ -33,7 +33,7 @@ function sendToSupport(row: TransactionRow, reason: SupportReason, now: Date): T
   return { ...row, supportReason: reason, sentToSupportAt: now, nextCheckAt: null, updatedAt: now };
 }
 
-/** Fills in what is missing. A stored provider reference or token is never replaced. */
+/** Fills in what is missing. A later answer never replaces a stored reference or token. */
 function addReceiptDetails(row: TransactionRow, outcome: SuccessOutcome, now: Date) {
   const providerRef = row.providerRef ?? outcome.providerRef ?? null;
   const meterTokens = row.meterTokens.length > 0 ? row.meterTokens : (outcome.meterTokens ?? []);

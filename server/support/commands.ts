@@ -1,12 +1,24 @@
 import { userInfo } from 'node:os';
 import { type Poisha, ZERO_POISHA } from '@domain/money';
+import { normalizeLine } from '@domain/text';
 import { Argument, Command, Option } from 'commander';
 import { startSyncEpoch } from '../ledger/maintenance';
 import { allowPasswordReset, removeAllDevices, setAccountFrozen } from './accountActions';
-import { appendMeterToken, parseAmountArgument, parsePhoneArgument } from './argumentParsers';
+import {
+  appendMeterToken,
+  parseAmountArgument,
+  parseLogLineArgument,
+  parsePhoneArgument,
+  parseReferenceArgument,
+} from './argumentParsers';
 import type { ActionContext, ActionResult, Invocation } from './auditedAction';
 import { cancelDeletion, completeDeletion, listDeletionRequests } from './deletionActions';
-import { checkWallets, listStuckPayments, settleStuckPayment } from './paymentActions';
+import {
+  checkWallets,
+  listStuckPayments,
+  restoreLostPayment,
+  settleStuckPayment,
+} from './paymentActions';
 
 interface SupportCommand {
   name: string;
@@ -47,9 +59,12 @@ const COMMANDS: SupportCommand[] = [
     name: 'settle',
     description: 'settle a payment; a failure refunds the wallet',
     parameters: [
-      new Argument('<reference>', "the payment's reference"),
+      new Argument('<reference>', "the payment's reference").argParser(parseReferenceArgument),
       new Argument('<outcome>', 'what the provider confirmed').choices(['success', 'failed']),
-      new Option('--provider-ref <reference>', "the provider's reference, for the receipt"),
+      new Option(
+        '--provider-ref <reference>',
+        "the provider's reference, for the receipt"
+      ).argParser(normalizeLine),
       new Option('--meter-token <digits>', 'a prepaid token; repeatable').argParser(
         appendMeterToken
       ),
@@ -104,6 +119,18 @@ const COMMANDS: SupportCommand[] = [
     async run({ executor }) {
       await startSyncEpoch(executor);
       return { message: 'Each phone will send its full ledger at its next sync.' };
+    },
+  },
+  {
+    name: 'restore-payment',
+    description: 'after a restore, store a lost payment again',
+    parameters: [
+      new Argument('<log-line>', 'its "Payment created" log line').argParser(parseLogLineArgument),
+      new Option('--target <number>', "the number or bill account, from the provider's statement"),
+    ],
+    run(context, command) {
+      const [payment] = command.processedArgs;
+      return restoreLostPayment(context, payment, command.opts<{ target?: string }>().target);
     },
   },
   {

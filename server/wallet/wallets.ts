@@ -1,6 +1,7 @@
 import { addPoisha, type Poisha, toPoisha } from '@domain/money';
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../db/database';
+import { RequestError } from '../http/errors';
 import { walletJournal, wallets } from './tables';
 
 export type Wallet = typeof wallets.$inferSelect;
@@ -63,7 +64,10 @@ export async function getWalletBalance(executor: QueryExecutor, userId: string):
  * own: only later statements see what the previous holder of the lock committed.
  */
 export async function lockWallet(executor: QueryExecutor, userId: string): Promise<Wallet> {
-  return requireWallet(await getLockQuery(executor).execute({ userId }), userId);
+  const wallet = requireWallet(await getLockQuery(executor).execute({ userId }), userId);
+  // A request that was authenticated just before the account's deletion must not write after it.
+  if (wallet.closedAt !== null) throw new RequestError('unauthorized', 'The account was deleted');
+  return wallet;
 }
 
 /** An entry's values and the balance after its insert. `lockedWallet` comes from `lockWallet`. */

@@ -49,6 +49,15 @@ test('a poll with an altered cursor returns every topic', async () => {
   expect((await pollChanges()).body.topics).toEqual(ALL_TOPICS);
 });
 
+test('a poll with a cursor from before a database restore returns every topic', async () => {
+  const laterState = { snapshot: '4000000000:4000000000:', databaseTimeMs: Date.now(), topics: [] };
+  const readLog = vi.spyOn(server.dependencies.database.executor, 'execute');
+  readLog.mockResolvedValueOnce({ rows: [laterState] });
+  cursor = (await account.api.get('/changes')).body.cursor;
+  readLog.mockRestore();
+  expect((await pollChanges()).body.topics).toEqual(ALL_TOPICS);
+});
+
 test('a poll that times out returns no topics', async () => {
   const startTimer = vi.spyOn(globalThis, 'setTimeout');
   const { response } = await openPoll();

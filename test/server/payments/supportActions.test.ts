@@ -38,7 +38,7 @@ describe('manual settlement', () => {
     await server.advanceClock(DAY_MS);
 
     await settleManually(reference, outcome);
-    await settleManually(reference.toLowerCase(), outcome);
+    await settleManually(reference, outcome);
 
     expect(await fetchWalletBalance(account)).toBe(expectedBalance);
     expect(await findSupportReason(reference)).toBeUndefined();

@@ -70,6 +70,17 @@ describe('a payment pending for 24 hours', () => {
     expect(await fetchWalletBalance(account)).toBe(400_00);
   });
 
+  test('is found by a pasted reference in lower case', async () => {
+    await runCommand('settle', `\u2068${payment.reference.toLowerCase()}\u2069`, 'success');
+    expect((await fetchTransaction(account, payment.id)).status).toBe('success');
+  });
+
+  test('settled again, has a mistyped meter token replaced', async () => {
+    await runCommand('settle', payment.reference, 'success', '--meter-token', '1'.repeat(20));
+    await runCommand('settle', payment.reference, 'success', '--meter-token', '2'.repeat(20));
+    expect((await fetchTransaction(account, payment.id)).meterTokens).toEqual(['2'.repeat(20)]);
+  });
+
   test('settled as failed twice, is refunded once', async () => {
     await runCommand('settle', payment.reference, 'failed');
     await runCommand('settle', payment.reference, 'failed');
@@ -161,6 +172,6 @@ test('check-wallets reports only a wallet that differs from its journal', async 
     alter table wallets enable trigger user`);
   expect(await runCommand('check-wallets')).toMatchObject({
     isFailure: true,
-    rows: [{ userId: account.userId, balance: '1.00', journalSum: '500.00' }],
+    rows: [{ phone: account.phone, balance: '1.00', journalSum: '500.00' }],
   });
 });

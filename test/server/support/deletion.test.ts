@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@domain/duration';
+import { savePayee } from '@server/payees/savePayee';
 import { dumpRows } from '@test/support/databaseDump';
 import { createPopulatedAccount, findOccurrences } from '@test/support/populatedAccount';
 import { countOutcomes, sendInParallel } from '@test/support/responses';
@@ -137,6 +138,16 @@ describe('after completion', () => {
 
   test('the session is revoked', async () => {
     expect((await account.api.get('/account')).errorCode).toBe('unauthorized');
+  });
+
+  test('a request that was already authenticated cannot save a number', async () => {
+    const payee = {
+      kind: 'recharge',
+      target: account.phone,
+      operatorOrBiller: 'robi',
+      nickname: 'Me',
+    };
+    await expect(savePayee(server.dependencies, account.userId, payee)).rejects.toThrow('deleted');
   });
 
   test('the number registers again as an empty account', async () => {
