@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PayeeKind } from '@domain/contracts/payees';
+import type { TransactionKind } from '@domain/contracts/transactions';
 import type { Poisha } from '@domain/money';
 import { accountDeleted } from './sessionSlice';
 
@@ -7,14 +7,14 @@ import { accountDeleted } from './sessionSlice';
 export interface UnresolvedPayment {
   idempotencyKey: string;
   accountId: string;
-  kind: PayeeKind;
+  kind: TransactionKind;
   target: string;
   amount: Poisha;
 }
 
 interface UnresolvedPaymentsState {
   payments: UnresolvedPayment[];
-  /** Keys that an open confirm sheet may still send. Not persisted, so a restart abandons them. */
+  /** Keys that an open form may still send. Not persisted, so a restart abandons them. */
   activeKeys: string[];
 }
 

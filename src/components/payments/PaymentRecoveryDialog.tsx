@@ -4,9 +4,10 @@ import { useAbandonedPaymentResolution } from '@/hooks/payments/useAbandonedPaym
 import { useOpenResult } from '@/hooks/payments/useOpenResult';
 import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useFormatters } from '@/i18n/useFormatters';
-import type { Transaction } from '@domain/contracts/transactions';
+import type { Transaction, TransactionKind } from '@domain/contracts/transactions';
 
-function getOutcomeName(transaction: Transaction | null) {
+function getOutcomeName(kind: TransactionKind, transaction: Transaction | null) {
+  if (kind === 'topup') return transaction ? 'topupStarted' : 'topupVoided';
   if (!transaction) return 'voided';
   return transaction.status === 'refunded' ? 'refunded' : 'received';
 }
@@ -21,12 +22,12 @@ export function PaymentRecoveryDialog() {
   if (!resolution) return null;
 
   const { payment, transaction, acknowledgeResolution } = resolution;
-  const outcomeName = getOutcomeName(transaction);
+  const outcomeName = getOutcomeName(payment.kind, transaction);
 
   // Any dismissal opens Result, so that the filled form of a completed payment cannot be sent again.
   function closeDialog() {
     acknowledgeResolution();
-    if (transaction) openResult(transaction.id);
+    if (transaction) openResult(transaction);
   }
 
   return (

@@ -16,7 +16,7 @@ export function TransactionActions({ transaction }: TransactionActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const shareReceipt = useShareReceipt();
+  const shareReceipt = useShareReceipt(transaction);
   const repeatPayment = useRepeatPayment();
 
   // Repeating a payment whose outcome is unknown could pay it twice.
@@ -33,11 +33,7 @@ export function TransactionActions({ transaction }: TransactionActionsProps) {
   return (
     <View style={styles.row}>
       <Button {...secondaryAction} variant="outline" style={styles.button} />
-      <Button
-        label={t('receipts.share')}
-        onPress={() => shareReceipt(transaction)}
-        style={styles.button}
-      />
+      <Button label={t('receipts.share')} onPress={shareReceipt} style={styles.button} />
     </View>
   );
 }

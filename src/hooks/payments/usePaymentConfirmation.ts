@@ -33,7 +33,7 @@ export function usePaymentConfirmation() {
     if (outcome.status === 'accepted') {
       // `isSending` stays set, so that nothing can be sent while the screen closes.
       setState(null);
-      openResult(outcome.response.transaction.id);
+      openResult(outcome.response.transaction);
       return null;
     }
     const nextState = getStateAfterSend(order, credential, outcome);

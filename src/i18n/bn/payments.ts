@@ -47,7 +47,6 @@ export const payments: typeof english = {
     pay: '{{amount}} পরিশোধ করুন',
     title: 'আপনার বিল',
     name: 'নাম',
-    number: 'বিল নম্বর',
     dueDate: 'শেষ তারিখ',
     baseAmount: 'বিলের পরিমাণ',
     lateCharge: 'বিলম্ব মাশুল',
@@ -128,6 +127,10 @@ export const payments: typeof english = {
     refundedMessage: '{{target}} নম্বরে {{amount}} যায়নি। টাকা ওয়ালেটে ফেরত এসেছে।',
     voidedTitle: 'আগের পেমেন্টটি পাঠানো হয়নি',
     voidedMessage: '{{target}} নম্বরের {{amount}} পেমেন্ট বাতিল হয়েছে। কোনো টাকা কাটা হয়নি।',
+    topupStartedTitle: 'আপনি টাকা যোগ করছিলেন',
+    topupStartedMessage: 'আবার পেমেন্ট করার আগে দেখে নিন {{amount}} যোগ হয়েছে কি না।',
+    topupVoidedTitle: 'টাকা যোগ হয়নি',
+    topupVoidedMessage: '{{amount}} দেওয়ার পাতাটি খোলা যায়নি। কোনো টাকা কাটা হয়নি।',
     viewResult: 'ফলাফল দেখুন',
   },
   addMoney: {

@@ -10,6 +10,7 @@ export const receipts: typeof english = {
   account: 'অ্যাকাউন্ট',
   accountName: 'গ্রাহকের নাম',
   billNumber: 'বিল নম্বর',
+  invoiceNumber: 'ইনভয়েস নম্বর',
   billMonth: 'বিলের মাস',
   date: 'তারিখ',
   amount: 'পরিমাণ',

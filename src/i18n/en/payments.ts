@@ -45,7 +45,6 @@ export const payments = {
     pay: 'Pay {{amount}}',
     title: 'Your bill',
     name: 'Name',
-    number: 'Bill number',
     dueDate: 'Due date',
     baseAmount: 'Bill amount',
     lateCharge: 'Late charge',
@@ -127,6 +126,10 @@ export const payments = {
       '{{amount}} to {{target}} did not go through. The money is back in your wallet.',
     voidedTitle: 'Your last payment was not sent',
     voidedMessage: '{{amount}} to {{target}} was cancelled. Nothing was charged.',
+    topupStartedTitle: 'You were adding money',
+    topupStartedMessage: 'See whether the {{amount}} was added before you pay again.',
+    topupVoidedTitle: 'Money not added',
+    topupVoidedMessage: 'The checkout for {{amount}} never opened. Nothing was charged.',
     viewResult: 'See result',
   },
   addMoney: {

@@ -8,6 +8,7 @@ export const receipts = {
   account: 'Account',
   accountName: 'Account holder',
   billNumber: 'Bill number',
+  invoiceNumber: 'Invoice number',
   billMonth: 'Bill month',
   date: 'Date',
   amount: 'Amount',

@@ -6,16 +6,15 @@ import { ReceiptCard } from '@/components/transactions/ReceiptCard';
 import { StatusTimeline } from '@/components/transactions/StatusTimeline';
 import { TransactionActions } from '@/components/transactions/TransactionActions';
 import { Banner, ErrorState, PushedHeader, ScrollScreen, SkeletonRows } from '@/components/ui';
+import { useBuildReceipt } from '@/hooks/transactions/useBuildReceipt';
 import { useTransaction } from '@/hooks/transactions/useTransaction';
 import { useTransactionPresenter } from '@/hooks/transactions/useTransactionPresenter';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useLanguage } from '@/i18n/useLanguage';
 import type { StackScreenProps } from '@/navigation/types';
-import { buildReceipt } from '@/services/transactions/receipt';
 
 export function TransactionDetailScreen({ route }: StackScreenProps<'TransactionDetail'>) {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const buildReceipt = useBuildReceipt();
   const { getTitle, formatTarget } = useTransactionPresenter();
   const getErrorMessage = useErrorMessage();
   const { transaction, error, refetch } = useTransaction(route.params.transactionId);
@@ -32,7 +31,7 @@ export function TransactionDetailScreen({ route }: StackScreenProps<'Transaction
     );
   }
 
-  const receipt = buildReceipt(transaction, language);
+  const receipt = buildReceipt(transaction);
   const isWithSupport = transaction.sentToSupportAt !== null;
 
   return (

@@ -6,9 +6,9 @@ import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
 import { AmountFields } from '@/components/payments/form/AmountFields';
 import { PaymentScreen } from '@/components/payments/form/PaymentScreen';
 import { PendingPaymentWarning } from '@/components/payments/PendingPaymentWarning';
-import { Banner, Card, Text } from '@/components/ui';
+import { Banner, Card, Text, useToast } from '@/components/ui';
 import { useNewPaymentBlock } from '@/hooks/payments/useNewPaymentBlock';
-import { useTopup } from '@/hooks/payments/useTopup';
+import { useTopupSender } from '@/hooks/payments/useTopupSender';
 import { usePendingPayments } from '@/hooks/transactions/useLatestTransactions';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -25,7 +25,8 @@ export function AddMoneyScreen({ navigation, route }: StackScreenProps<'AddMoney
   const { t } = useTranslation();
   const language = useLanguage();
   const block = useNewPaymentBlock();
-  const { createCheckout, openCheckout } = useTopup();
+  const { showToast } = useToast();
+  const sendTopup = useTopupSender();
   const pendingTopup = usePendingPayments().find(({ kind }) => kind === 'topup');
   const initialAmount = route.params?.amount;
 
@@ -36,10 +37,13 @@ export function AddMoneyScreen({ navigation, route }: StackScreenProps<'AddMoney
       // The keyboard's return key submits even while the button is disabled.
       if (block) return;
       Keyboard.dismiss();
-      const checkout = await createCheckout(amount);
-      if (!navigation.isFocused()) return;
-      await openCheckout(checkout);
-      if (navigation.isFocused()) navigation.replace('Result', checkout);
+      const outcome = await sendTopup(amount);
+      if (outcome.status === 'storageFailed') {
+        showToast({ message: t('payments.confirm.unsent.storageFailed'), isError: true });
+      } else if (outcome.status === 'checkoutClosed' && navigation.isFocused()) {
+        const { transaction, checkoutUrl } = outcome.response;
+        navigation.replace('Result', { transactionId: transaction.id, checkoutUrl });
+      }
     },
   });
 

@@ -4,7 +4,7 @@ import type { User } from '@domain/contracts/accounts';
 import type { Transaction } from '@domain/contracts/transactions';
 import type { Language } from '@domain/language';
 import { formatMeterTokenRows } from '@domain/payments/meterTokens';
-import { buildReceipt, type ReceiptRow } from '../transactions/receipt';
+import type { Receipt, ReceiptRow } from '../transactions/receipt';
 import type { DocumentContent } from './documentLayout';
 import { html, type Html } from './html';
 
@@ -63,14 +63,12 @@ function renderMeterTokens(tokens: string[], language: Language): Html | null {
 
 export function buildReceiptDocument(
   transaction: Transaction,
+  receipt: Receipt,
   issuer: Pick<User, 'name' | 'shopName'>,
   language: Language
 ): DocumentContent {
   const t = getTranslator(language);
-  const { title, status, notice, details, amounts, total, creditSale, references } = buildReceipt(
-    transaction,
-    language
-  );
+  const { title, status, notice, details, amounts, total, creditSale, references } = receipt;
 
   return {
     fileName: `${t('receipts.title')}-${transaction.reference}.pdf`,

@@ -1,13 +1,7 @@
-import { ApiError, isTransientError } from '@/api/errors/ApiError';
-import type { PersistedStore } from '@/store/store';
-import {
-  paymentAbandoned,
-  paymentResolved,
-  paymentStarted,
-  unresolvedPaymentsSlice,
-} from '@/store/unresolvedPaymentsSlice';
+import type { ApiError } from '@/api/errors/ApiError';
 import type { Credential } from '@domain/contracts/credentials';
 import type { PaymentResponse, ResolveKeyResponse } from '@domain/contracts/payments';
+import { createPaymentKeyStore, isRejection, type PaymentKeyStoreOptions } from './paymentKeyStore';
 import type { PaymentOrder, sendPaymentOrder } from './paymentOrder';
 
 export type UnsentReason = 'storageFailed' | 'customerNotSynced';
@@ -23,37 +17,16 @@ export type SendOutcome =
   /** `abandonPayment` was called first. Resolving the saved key reports the result. */
   | { status: 'abandoned' };
 
-interface PaymentSenderOptions {
-  accountId: string;
-  persistence: PersistedStore;
-  createKey: () => string;
+interface PaymentSenderOptions extends PaymentKeyStoreOptions {
   ensureCustomerSynced: (customerId: string) => Promise<boolean>;
   sendOrder: typeof sendPaymentOrder;
   resolveKey: (idempotencyKey: string) => Promise<ResolveKeyResponse>;
 }
 
-/** A 4xx without one of our codes comes from a proxy, and proves nothing about the payment. */
-function isRejection(error: unknown): error is ApiError {
-  return error instanceof ApiError && !isTransientError(error) && error.code !== 'unknown_error';
-}
-
-/**
- * Sends one confirmed payment. Its idempotency key is on disk from before the first request until
- * the outcome is known, and every retry in between reuses it.
- */
+/** Sends one confirmed payment. Every retry reuses its saved key until the outcome is known. */
 export function createPaymentSender(options: PaymentSenderOptions) {
-  const { store, persistor, storage } = options.persistence;
-  let savedKey: string | null = null;
+  const keyStore = createPaymentKeyStore(options);
   let isAbandoned = false;
-
-  async function persistKey(idempotencyKey: string, { kind, target, amount }: PaymentOrder) {
-    savedKey = idempotencyKey;
-    store.dispatch(
-      paymentStarted({ idempotencyKey, accountId: options.accountId, kind, target, amount })
-    );
-    await persistor.flush();
-    await storage.confirmWrite(unresolvedPaymentsSlice.name);
-  }
 
   async function postOrder(
     order: PaymentOrder,
@@ -74,12 +47,8 @@ export function createPaymentSender(options: PaymentSenderOptions) {
     }
     if (isAbandoned) return { status: 'abandoned' };
 
-    const key = options.createKey();
-    try {
-      await persistKey(key, order);
-    } catch {
-      return { status: 'unsent', reason: 'storageFailed' };
-    }
+    const key = await keyStore.saveNewKey(order);
+    if (key === null) return { status: 'unsent', reason: 'storageFailed' };
     return postOrder(order, credential, key);
   }
 
@@ -104,22 +73,20 @@ export function createPaymentSender(options: PaymentSenderOptions) {
 
   return {
     async sendPayment(order: PaymentOrder, credential: Credential): Promise<SendOutcome> {
-      const outcome = await (savedKey === null
-        ? sendWithNewKey(order, credential)
-        : sendWithSavedKey(order, credential, savedKey));
+      const savedPayment = keyStore.getSavedPayment();
+      const outcome = await (savedPayment
+        ? sendWithSavedKey(order, credential, savedPayment.idempotencyKey)
+        : sendWithNewKey(order, credential));
       if (isAbandoned) return { status: 'abandoned' };
 
-      if (savedKey !== null && outcome.status !== 'outcomeUnknown') {
-        store.dispatch(paymentResolved(savedKey));
-        savedKey = null;
-      }
+      if (outcome.status !== 'outcomeUnknown') keyStore.deleteKey();
       return outcome;
     },
 
     /** Stops all sending. An unresolved key stays saved, for the server to resolve. */
     abandonPayment(): void {
       isAbandoned = true;
-      if (savedKey !== null) store.dispatch(paymentAbandoned(savedKey));
+      keyStore.abandonKey();
     },
   };
 }

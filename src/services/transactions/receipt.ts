@@ -1,6 +1,7 @@
 import { createFormatters } from '@/i18n/formatters';
 import { getTranslator } from '@/i18n/i18n';
 import type { Tone } from '@/theme/colors';
+import type { LocalizedText } from '@domain/contracts/paymentCatalog';
 import type { Transaction, TransactionStatus } from '@domain/contracts/transactions';
 import type { Language } from '@domain/language';
 import {
@@ -8,6 +9,7 @@ import {
   getCreditSaleAmount,
   getTotalCharge,
 } from '@domain/payments/transactionRules';
+import { getBillNumberRow } from './billNumberRow';
 import { createTransactionPresenter } from './transactionPresenter';
 
 export const STATUS_TONES: Record<TransactionStatus, Tone> = {
@@ -52,11 +54,18 @@ function getNoticeName({ kind, status, sentToSupportAt }: Transaction) {
   return kind === 'topup' && status === 'pending' ? 'topupPending' : status;
 }
 
-export function buildReceipt(transaction: Transaction, language: Language): Receipt {
+/** `accountLabel` is the biller's own name for the target, if the catalog has it. */
+export function buildReceipt(
+  transaction: Transaction,
+  language: Language,
+  accountLabel?: LocalizedText
+): Receipt {
   const t = getTranslator(language);
   const { formatDateTime, formatExactTaka, formatMonth } = createFormatters(language);
   const presenter = createTransactionPresenter(language);
-  const { kind, status, amount, fee, serviceCharge, billMonth } = transaction;
+  const { kind, status, target, amount, fee, serviceCharge, billNumber, billMonth } = transaction;
+  const targetLabel = t(kind === 'bill' ? 'receipts.account' : 'receipts.number');
+  const billNumberRow = getBillNumberRow({ account: target, accountLabel, billNumber }, language);
   const total = getTotalCharge(transaction);
   const noticeName = getNoticeName(transaction);
   const sentences = [
@@ -78,12 +87,9 @@ export function buildReceipt(transaction: Transaction, language: Language): Rece
         t(kind === 'bill' ? 'receipts.biller' : 'receipts.operator'),
         presenter.getProviderName(transaction),
       ],
-      [
-        t(kind === 'bill' ? 'receipts.account' : 'receipts.number'),
-        presenter.getTarget(transaction),
-      ],
+      [accountLabel?.[language] ?? targetLabel, presenter.getTarget(transaction)],
       [t('receipts.accountName'), transaction.billAccountName],
-      [t('receipts.billNumber'), transaction.billNumber],
+      [billNumberRow.label, billNumberRow.value],
       [t('receipts.billMonth'), billMonth && formatMonth(billMonth)],
       [t('receipts.date'), formatDateTime(transaction.createdAt)],
     ]),

@@ -1,49 +1,30 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { ApiError } from '@/api/errors/ApiError';
 import { createPaymentSender } from '@/services/payments/paymentSender';
-import { createAppStore, waitForRehydration } from '@/store/store';
-import { selectAbandonedPayment } from '@/store/unresolvedPaymentsSlice';
 import { ZERO_POISHA } from '@domain/money';
-import { createMemoryStorage } from '@test/support/ledger/memoryStorage';
 import { buildOrder } from '@test/support/paymentBuilders';
+import { setUpKeyStorage } from './setUpKeyStorage';
 
-const ACCOUNT_ID = 'account';
 const CREDENTIAL = { password: 'planted-password-1' };
 const RESPONSE = { transaction: { id: 'transaction' }, walletBalance: 400_00 };
 const TIMEOUT = new ApiError('timeout');
 const REJECTION = new ApiError('rate_limited', { status: 429 });
 
 async function setUpSender() {
-  const storedValues = new Map<string, string>();
-  const backend = createMemoryStorage(storedValues);
-  const persistence = createAppStore(backend);
-  await waitForRehydration(persistence);
+  const keyStorage = await setUpKeyStorage();
   const dependencies = {
     sendOrder: vi.fn().mockResolvedValue(RESPONSE),
     resolveKey: vi.fn().mockResolvedValue({ transaction: null, walletBalance: 500_00 }),
     ensureCustomerSynced: vi.fn().mockResolvedValue(true),
   };
-  const sender = createPaymentSender({
-    accountId: ACCOUNT_ID,
-    persistence,
-    createKey: randomUUID,
-    ...dependencies,
-  });
+  const sender = createPaymentSender({ ...keyStorage.keyStoreOptions, ...dependencies });
 
   return {
+    ...keyStorage,
     ...dependencies,
-    ...persistence,
-    backend,
-    storedValues,
     abandonPayment: sender.abandonPayment,
     sendPayment: (order = buildOrder()) => sender.sendPayment(order, CREDENTIAL),
     getSentKeys: () => dependencies.sendOrder.mock.calls.map(([, , key]) => key),
-    async findPaymentAfterRestart(accountId = ACCOUNT_ID) {
-      const restarted = createAppStore(createMemoryStorage(new Map(storedValues)));
-      await waitForRehydration(restarted);
-      return selectAbandonedPayment(restarted.store.getState(), accountId);
-    },
   };
 }
 
@@ -60,10 +41,8 @@ it('has the key on disk when the request starts', async () => {
 });
 
 it('sends nothing if the key cannot be saved', async () => {
-  const { backend, sendOrder, sendPayment } = await setUpSender();
-  // redux-persist logs each failed write.
-  vi.spyOn(console, 'error').mockReturnValue();
-  vi.spyOn(backend, 'setItem').mockRejectedValue(new Error('database or disk is full'));
+  const { failWrites, sendOrder, sendPayment } = await setUpSender();
+  failWrites();
 
   expect(await sendPayment()).toEqual({ status: 'unsent', reason: 'storageFailed' });
   expect(sendOrder).not.toHaveBeenCalled();
@@ -109,11 +88,11 @@ it.each([
   ['accepted', async () => RESPONSE],
   ['rejected', () => Promise.reject(REJECTION)],
 ])('leaves nothing to resolve once a payment is %s', async (status, sendRequest) => {
-  const { sendOrder, sendPayment, persistor, findPaymentAfterRestart } = await setUpSender();
+  const { sendOrder, sendPayment, flushWrites, findPaymentAfterRestart } = await setUpSender();
   sendOrder.mockImplementation(sendRequest);
 
   expect(await sendPayment()).toMatchObject({ status });
-  await persistor.flush();
+  await flushWrites();
   expect(await findPaymentAfterRestart()).toBeUndefined();
 });
 
@@ -131,13 +110,13 @@ it.each([
 });
 
 it('offers an unresolved payment for resolution only after it is abandoned', async () => {
-  const { sendOrder, sendPayment, abandonPayment, store } = await setUpSender();
+  const { sendOrder, sendPayment, abandonPayment, findAbandonedPayment } = await setUpSender();
   sendOrder.mockRejectedValue(TIMEOUT);
   await sendPayment();
-  expect(selectAbandonedPayment(store.getState(), ACCOUNT_ID)).toBeUndefined();
+  expect(findAbandonedPayment()).toBeUndefined();
 
   abandonPayment();
-  expect(selectAbandonedPayment(store.getState(), ACCOUNT_ID)).toMatchObject({ amount: 100_00 });
+  expect(findAbandonedPayment()).toMatchObject({ amount: 100_00 });
 });
 
 it('never sends an abandoned payment again', async () => {

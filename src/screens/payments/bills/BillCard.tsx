@@ -1,19 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, DetailRow, Divider, useAnnouncement } from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
+import { useLanguage } from '@/i18n/useLanguage';
+import { getBillNumberRow } from '@/services/transactions/billNumberRow';
+import type { LocalizedText } from '@domain/contracts/paymentCatalog';
 import type { Bill } from '@domain/contracts/payments';
 import type { CalendarDate } from '@domain/dates';
 import { subtractPoisha, ZERO_POISHA } from '@domain/money';
 
-interface BillCardProps {
+export interface BillCardProps {
   bill: Bill;
+  account: string;
+  accountLabel: LocalizedText;
   today: CalendarDate;
 }
 
-export function BillCard({ bill, today }: BillCardProps) {
+export function BillCard({ bill, account, accountLabel, today }: BillCardProps) {
   const { t } = useTranslation();
   const { formatTaka, formatDate, formatMonth } = useFormatters();
   const { name, number, month, dueDate, amount, lateCharge = ZERO_POISHA } = bill;
+  const numberRow = getBillNumberRow({ account, accountLabel, billNumber: number }, useLanguage());
   const isOverdue = dueDate !== undefined && dueDate < today;
   const title = t('payments.bill.title');
   useAnnouncement(`${title}: ${formatTaka(amount)}`);
@@ -29,7 +35,7 @@ export function BillCard({ bill, today }: BillCardProps) {
       }
     >
       {name ? <DetailRow label={t('payments.bill.name')} value={name} /> : null}
-      <DetailRow label={t('payments.bill.number')} value={number} />
+      {numberRow.value ? <DetailRow label={numberRow.label} value={numberRow.value} /> : null}
       {month ? <DetailRow label={t('payments.bill.month')} value={formatMonth(month)} /> : null}
       {dueDate ? (
         <DetailRow

@@ -75,9 +75,15 @@ export function BillForm({ biller, prefill }: BillFormProps) {
             })}
           />
         )}
-        {biller.fetchSupported ? (
-          <BillLookupResult lookup={lookup} today={today} />
-        ) : (
+        {biller.fetchSupported && account !== null && (
+          <BillLookupResult
+            lookup={lookup}
+            account={account}
+            accountLabel={biller.accountLabel}
+            today={today}
+          />
+        )}
+        {!biller.fetchSupported && (
           <Card>
             <AmountFields range={biller} presetsInTaka={PRESETS_IN_TAKA} onSubmit={submitForm} />
           </Card>

@@ -3,8 +3,7 @@ import { getErrorCode } from '@/api/errors/ApiError';
 import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
 import { Banner, SkeletonRows } from '@/components/ui';
 import type { BillLookup } from '@/hooks/payments/useBillLookup';
-import type { CalendarDate } from '@domain/dates';
-import { BillCard } from './BillCard';
+import { BillCard, type BillCardProps } from './BillCard';
 
 const LOOKUP_NOTICES = [
   { code: 'bill_already_paid', tone: 'green' },
@@ -14,18 +13,17 @@ const LOOKUP_NOTICES = [
   { code: 'unknown_bill_account', tone: 'red' },
 ] as const;
 
-interface BillLookupResultProps {
+interface BillLookupResultProps extends Omit<BillCardProps, 'bill'> {
   lookup: BillLookup;
-  today: CalendarDate;
 }
 
-export function BillLookupResult({ lookup, today }: BillLookupResultProps) {
+export function BillLookupResult({ lookup, ...cardProps }: BillLookupResultProps) {
   const { t } = useTranslation();
   const { bill, error, isLoading, submitLookup } = lookup;
   const notice = LOOKUP_NOTICES.find(({ code }) => code === getErrorCode(error));
 
   if (isLoading) return <SkeletonRows rowCount={3} />;
-  if (bill) return <BillCard bill={bill} today={today} />;
+  if (bill) return <BillCard bill={bill} {...cardProps} />;
   if (!notice) return <RequestErrorBanner error={error} onRetry={submitLookup} />;
   return (
     <Banner

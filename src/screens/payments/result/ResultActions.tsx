@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { PaymentBlockBanner } from '@/components/payments/PaymentBlockBanner';
 import { Button, useToast } from '@/components/ui';
 import { useShareReceipt } from '@/hooks/documents/useShareReceipt';
-import { useTopup } from '@/hooks/payments/useTopup';
+import { useOpenCheckout } from '@/hooks/payments/useOpenCheckout';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePaymentBlock } from '@/hooks/usePaymentBlock';
 import { getRepeatRoute, isPaymentFormRoute } from '@/navigation/paymentRoutes';
@@ -38,8 +38,8 @@ export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: Re
   const navigation = useNavigation<RootNavigation>();
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
-  const shareReceipt = useShareReceipt();
-  const { openCheckout } = useTopup();
+  const shareReceipt = useShareReceipt(transaction);
+  const openCheckout = useOpenCheckout();
   const isAbovePaymentForm = useIsAbovePaymentForm();
   const paymentBlock = usePaymentBlock();
   const actions = listResultActions(
@@ -57,14 +57,14 @@ export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: Re
   async function reopenCheckout() {
     if (!checkoutUrl) return;
     try {
-      await openCheckout({ transactionId: transaction.id, checkoutUrl });
+      await openCheckout({ transaction, checkoutUrl });
     } catch (error) {
       showToast({ message: getErrorMessage(error), isError: true });
     }
   }
 
   const pressHandlers: Record<ResultAction, () => unknown> = {
-    shareReceipt: () => shareReceipt(transaction),
+    shareReceipt,
     newRecharge: () => navigation.replace('Recharge'),
     tryAgain: reopenForm,
     reopenCheckout,
