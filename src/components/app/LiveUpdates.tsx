@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useChangePolling } from '@/hooks/changes/useChangePolling';
+import { useReadQueueSender } from '@/hooks/notifications/useMarkRead';
 import { usePushChannel } from '@/hooks/notifications/usePushChannel';
 import { useHistoryPrefetch } from '@/hooks/transactions/useHistory';
 
@@ -8,5 +9,6 @@ export function LiveUpdates({ children }: PropsWithChildren) {
   useChangePolling();
   useHistoryPrefetch();
   usePushChannel();
+  useReadQueueSender();
   return children;
 }

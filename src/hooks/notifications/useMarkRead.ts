@@ -1,34 +1,66 @@
 import {
   type InfiniteData,
   type QueryClient,
+  skipToken,
   useMutation,
+  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { getErrorCode } from '@/api/errors/ApiError';
 import { markAllNotificationsRead, markNotificationRead } from '@/api/notifications';
-import { NOTIFICATION_LIST_QUERY_KEY, NOTIFICATIONS_QUERY_KEY } from '@/api/queryKeys';
+import {
+  NOTIFICATION_LIST_QUERY_KEY,
+  NOTIFICATIONS_QUERY_KEY,
+  UNREAD_COUNT_QUERY_KEY,
+} from '@/api/queryKeys';
 import { refreshQueries } from '@/api/refreshQueries';
+import { applyReadMarks } from '@/services/notifications/readMarks';
 import type { NotificationPage } from '@domain/contracts/notifications';
+import { SECOND_MS } from '@domain/duration';
+import { useIsLocked } from '../useIsLocked';
+import { useIsOnline } from '../useIsOnline';
+import { useReadQueue } from './useReadQueue';
 
-function markCachedNotificationRead(queryClient: QueryClient, notificationId: string): void {
-  const updatePage = (page: NotificationPage) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === notificationId ? { ...item, read: true } : item)),
-  });
-  queryClient.setQueriesData<InfiniteData<NotificationPage>>(
-    { queryKey: NOTIFICATION_LIST_QUERY_KEY },
-    (data) => data && { ...data, pages: data.pages.map(updatePage) }
-  );
+const SEND_RETRY_INTERVAL_MS = 5 * SECOND_MS;
+
+async function sendReadMark(queryClient: QueryClient, notificationId: string): Promise<void> {
+  try {
+    const unreadCount = await markNotificationRead(notificationId);
+    // The caches are empty if the account signed out during the request, and must stay so.
+    queryClient.setQueryData(UNREAD_COUNT_QUERY_KEY, (data) => data && unreadCount);
+    queryClient.setQueriesData<InfiniteData<NotificationPage>>(
+      { queryKey: NOTIFICATION_LIST_QUERY_KEY },
+      (data) => data && applyReadMarks(data, [notificationId])
+    );
+  } catch (error) {
+    // A notification that a restored server has lost must not block the rest of the queue.
+    if (getErrorCode(error) !== 'not_found') throw error;
+  }
 }
 
-/** The row changes at once. Offline, the request waits for the connection. */
-export function useMarkRead() {
+/** Sends the queued read marks in turn, whenever the server is reachable. Mount it once. */
+export function useReadQueueSender(): void {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: markNotificationRead,
-    networkMode: 'online',
-    onMutate: (notificationId) => markCachedNotificationRead(queryClient, notificationId),
-    onSettled: () => refreshQueries(queryClient, NOTIFICATIONS_QUERY_KEY),
-  }).mutate;
+  const { queuedIds, dequeueRead } = useReadQueue();
+  const isOnline = useIsOnline();
+  const isLocked = useIsLocked();
+  const [nextId] = queuedIds;
+
+  async function sendQueuedMark(notificationId: string) {
+    await sendReadMark(queryClient, notificationId);
+    dequeueRead(notificationId);
+    void refreshQueries(queryClient, NOTIFICATIONS_QUERY_KEY);
+    return null;
+  }
+
+  useQuery({
+    queryKey: ['readMark', nextId],
+    queryFn: nextId ? () => sendQueuedMark(nextId) : skipToken,
+    enabled: nextId !== undefined && isOnline && !isLocked,
+    staleTime: 0,
+    refetchInterval: SEND_RETRY_INTERVAL_MS,
+    notifyOnChangeProps: [],
+  });
 }
 
 export function useMarkAllRead() {

@@ -6,7 +6,7 @@ import { NOTIFICATIONS_QUERY_KEY } from '@/api/queryKeys';
 import { refreshQueries } from '@/api/refreshQueries';
 import type { PushChannel, PushMessage } from '@/services/device/pushChannel';
 import { useDevice } from '../useDevice';
-import { useMarkRead } from './useMarkRead';
+import { useReadQueue } from './useReadQueue';
 
 async function registerChannel(pushChannel: PushChannel) {
   const registration = await pushChannel.register();
@@ -19,7 +19,7 @@ export function usePushChannel(): void {
   const { pushChannel } = useDevice();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
-  const markRead = useMarkRead();
+  const { enqueueRead } = useReadQueue();
 
   // A query, so that a registration that fails offline is repeated on reconnect.
   useQuery({
@@ -32,7 +32,7 @@ export function usePushChannel(): void {
   const handleOpen = useEffectEvent(({ id, transactionId }: PushMessage) => {
     // Any other notification stays unread, so that it stands out in the list.
     if (!transactionId) return navigation.navigate('Notifications');
-    markRead(id);
+    void enqueueRead(id);
     navigation.navigate('TransactionDetail', { transactionId });
   });
 

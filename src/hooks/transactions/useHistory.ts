@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { createPagedQueryOptions, createSavedPagesSchema } from '@/api/pagedQuery';
 import { HISTORY_FEED_QUERY_KEY, WALLET_QUERY_KEY } from '@/api/queryKeys';
@@ -66,4 +67,5 @@ export function useHistoryPrefetch(): void {
     void queryClient.prefetchQuery(totalsOptions);
   }, PREFETCH_DELAY_MS);
   useServerChange('wallet', prefetchHistory);
+  useEffect(() => prefetchHistory.cancel, [prefetchHistory]);
 }

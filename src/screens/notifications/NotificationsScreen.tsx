@@ -3,8 +3,9 @@ import { DayGroupedList } from '@/components/lists/DayGroupedList';
 import { formatUnreadCount } from '@/components/notifications/formatUnreadCount';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { Button, EmptyState, PushedHeader, Screen, useToast } from '@/components/ui';
-import { useMarkAllRead, useMarkRead } from '@/hooks/notifications/useMarkRead';
+import { useMarkAllRead } from '@/hooks/notifications/useMarkRead';
 import { useNotificationList } from '@/hooks/notifications/useNotifications';
+import { useReadQueue } from '@/hooks/notifications/useReadQueue';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { StackScreenProps } from '@/navigation/types';
 import type { AppNotification } from '@domain/contracts/notifications';
@@ -14,14 +15,14 @@ export function NotificationsScreen({ navigation }: StackScreenProps<'Notificati
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const list = useNotificationList();
-  const markRead = useMarkRead();
+  const { enqueueRead } = useReadQueue();
   const markAllRead = useMarkAllRead();
   const unreadCount = list.data?.pages[0]?.unreadCount ?? 0;
   const summary = unreadCount > 0 ? formatUnreadCount(unreadCount, t) : t('notifications.allRead');
 
   function openNotification(notification: AppNotification) {
     const { id, read, transactionId } = notification;
-    if (!read) markRead(id);
+    if (!read) void enqueueRead(id);
 
     if (transactionId !== null) {
       navigation.navigate('TransactionDetail', { transactionId });
