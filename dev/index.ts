@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { BrowserRoot } from './app/BrowserRoot';
-import { PhoneRoot } from './app/PhoneRoot';
+import { createPhoneRoot } from './app/createPhoneRoot';
 
-registerRootComponent(Platform.OS === 'web' ? BrowserRoot : PhoneRoot);
+registerRootComponent(Platform.OS === 'web' ? BrowserRoot : createPhoneRoot());

@@ -2,7 +2,7 @@ import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { App } from '@/App';
-import type { Device } from '@/services/device/types';
+import { type AppRuntime, createAppRuntime } from '@/services/appRuntime';
 import { devConfig } from './config';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { deviceOutputs } from './device/outputs';
@@ -13,7 +13,7 @@ import { startSmsInbox } from './smsInbox';
 import { restoreSwitches, updateSwitches } from './switches';
 import { acquireTabOwnership, isInactiveTab } from './tabOwnership';
 
-async function setUpBrowser(): Promise<Device> {
+async function setUpBrowser(): Promise<AppRuntime> {
   restoreSwitches();
   connectOfflineSwitch();
   // The browser tests drive the stand-ins through this global.
@@ -21,17 +21,17 @@ async function setUpBrowser(): Promise<Device> {
   if (devConfig.isSmsInboxEnabled) startSmsInbox();
   // Phone builds link the icon font natively.
   await Promise.all([loadAsync({ Ionicons: iconFont }), acquireTabOwnership()]);
-  return createBrowserDevice();
+  return createAppRuntime(createBrowserDevice(), devConfig.apiUrl);
 }
 
 function BrowserApp() {
-  const [device, setDevice] = useState<Device | null>(null);
+  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
 
   useEffect(() => {
-    void setUpBrowser().then(setDevice);
+    void setUpBrowser().then(setRuntime);
   }, []);
 
-  return device && <App device={device} apiUrl={devConfig.apiUrl} />;
+  return runtime && <App runtime={runtime} />;
 }
 
 export function BrowserRoot() {

@@ -17,7 +17,10 @@ import type { Device } from './device/types';
 import { createSessionManager } from './session/sessionManager';
 import { createSignOutCleanup } from './session/signOutCleanup';
 
-/** Builds the objects that last as long as the app, and starts loading the saved state. */
+/**
+ * Builds the objects that last as long as the process, and starts loading the saved state. Call it
+ * once, outside React: Android remounts the root component when it recreates the activity.
+ */
 export function createAppRuntime(device: Device, apiUrl: string) {
   const persistedStore = createAppStore(AsyncStorage);
   const { store } = persistedStore;
@@ -63,6 +66,7 @@ export function createAppRuntime(device: Device, apiUrl: string) {
 
   return {
     ...persistedStore,
+    device,
     queryClient,
     offlineCredentials,
     sessionManager,

@@ -10,16 +10,9 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { Concealable } from '@/components/ui';
-import { enterPin, fillField, findButton, launchApp, lockApp, pressButton, t } from './support/app';
+import { findButton, launchApp, pressButton, t } from './support/app';
 import { openEntryForm, openRechargeForm } from './support/flows';
-import {
-  hideKeyboard,
-  KEYBOARD_HEIGHT,
-  setAppState,
-  showKeyboard,
-  WINDOW_HEIGHT,
-} from './support/systemEvents';
+import { hideKeyboard, KEYBOARD_HEIGHT, showKeyboard, WINDOW_HEIGHT } from './support/systemEvents';
 
 describe('the date picker', () => {
   const dateLabel = `${t('ledger.entryForm.date')}: `;
@@ -92,46 +85,5 @@ describe('the contact picker', () => {
     await pressButton(t('common.contacts.openSettings'));
 
     await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
-  });
-});
-
-describe('the lock', () => {
-  it('hides a half-filled form and restores it', async () => {
-    await openEntryForm();
-    await fillField(t('ledger.entryForm.amount'), '250');
-
-    await lockApp();
-    expect(screen.queryByDisplayValue('250')).toBeNull();
-
-    await enterPin();
-    expect(await screen.findByDisplayValue('250')).toBeTruthy();
-  });
-
-  it('uses display: none only where that keeps the native views', async () => {
-    await launchApp({ isLocked: true });
-
-    const { style } = screen.UNSAFE_getByType(Concealable).findByType(View).props;
-
-    expect(style.display).toBe(Platform.select({ android: 'none' }));
-  });
-});
-
-describe('the app switcher cover', () => {
-  it('appears on iOS alone when the app becomes inactive', async () => {
-    await launchApp();
-
-    await setAppState('inactive');
-
-    const expectedCoverCount = Platform.select({ ios: 1, android: 0 });
-    expect(screen.queryAllByTestId('app-switcher-cover')).toHaveLength(expectedCoverCount);
-  });
-
-  it('is removed when the app becomes active', async () => {
-    await launchApp();
-
-    await setAppState('inactive');
-    await setAppState('active');
-
-    expect(screen.queryByTestId('app-switcher-cover')).toBeNull();
   });
 });

@@ -6,6 +6,9 @@ import { createCrashReporter } from '@/services/device/native/crashReporter';
 import type * as RootCheckModule from '@/services/device/native/rootCheck';
 
 jest.mock('@/App', () => ({ App: 'App' }));
+jest.mock('@/services/appRuntime', () => ({
+  createAppRuntime: (_device: unknown, apiUrl: string) => ({ apiUrl }),
+}));
 jest.mock('@/services/device/native/createNativeDevice', () => ({ createNativeDevice: jest.fn() }));
 
 // The entry and the root check do their work once, so each test loads them anew.
@@ -13,17 +16,16 @@ beforeEach(() => void jest.resetModules());
 
 describe('the production entry', () => {
   function loadEntry(apiUrl: string) {
-    const registerRootComponent = jest.fn<(Root: () => { props: object }) => void>();
+    const registerRootComponent = jest.fn<(Root: () => { props: { runtime: object } }) => void>();
     jest.doMock('expo', () => ({ registerRootComponent }));
     process.env.EXPO_PUBLIC_API_URL = apiUrl;
     jest.requireActual('../../index');
-    return registerRootComponent.mock.lastCall?.[0]();
+    return registerRootComponent.mock.lastCall?.[0];
   }
 
   it('starts the app with an https address', () => {
-    expect(loadEntry('https://api.example')?.props).toMatchObject({
-      apiUrl: 'https://api.example',
-    });
+    const renderRoot = loadEntry('https://api.example');
+    expect(renderRoot?.().props.runtime).toEqual({ apiUrl: 'https://api.example' });
   });
 
   it.each(['http://api.example', ''])('refuses the address "%s"', (apiUrl) => {

@@ -16,6 +16,8 @@ export function watchConnectivity(): () => void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   // Replaces react-query's default listener, so that only the monitor sets the online state.
   onlineManager.setEventListener(() => undefined);
+  // A recreated Android activity can become active before this subscribes again.
+  focusManager.setFocused(AppState.currentState !== 'background');
 
   const unsubscribeFromNetwork = NetInfo.addEventListener(reachabilityMonitor.reportNetworkChange);
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

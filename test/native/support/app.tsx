@@ -4,6 +4,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { App } from '@/App';
 import { getTranslator } from '@/i18n/i18n';
 import { LOCK_TIMEOUT_MS } from '@/security/lockTimeout';
+import { createAppRuntime } from '@/services/appRuntime';
 import { createNativeDevice } from '@/services/device/native/createNativeDevice';
 import type { Device } from '@/services/device/types';
 import { getSuccessBody } from '@test/support/apiClient';
@@ -39,9 +40,18 @@ export async function launchApp({ seedAccount, deviceOverrides, isLocked }: Laun
   };
   await AsyncStorage.setItem('session', JSON.stringify(sessionSlice));
 
-  render(<App device={device} apiUrl={API_URL} />);
+  render(<App runtime={createAppRuntime(device, API_URL)} />);
   await findButton(isLocked ? '0' : t('home.addMoney'));
   return account;
+}
+
+/** Mounts the root again in the same JavaScript runtime, as Android does. */
+export async function recreateActivity() {
+  const { runtime } = screen.UNSAFE_getByType(App).props;
+  await setAppState('background');
+  screen.unmount();
+  await setAppState('active');
+  render(<App runtime={runtime} />);
 }
 
 function getEnclosingButton(element: Element | null): Element | null {

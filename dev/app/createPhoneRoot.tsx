@@ -1,20 +1,16 @@
-import { useState } from 'react';
 import { App } from '@/App';
+import { createAppRuntime } from '@/services/appRuntime';
 import { createNativeDevice } from '@/services/device/native/createNativeDevice';
-import type { Device } from '@/services/device/types';
 import { devConfig } from './config';
 import { phoneDisplay } from './push/phoneDisplay';
 import { createPollingPushChannel } from './push/pollingPushChannel';
 
-function createPhoneDevice(): Device {
-  return {
+/** The app in a development build on a phone: the real adapters, against the dev server. */
+export function createPhoneRoot() {
+  const device = {
     ...createNativeDevice(devConfig.sentryDsn),
     pushChannel: createPollingPushChannel(phoneDisplay),
   };
-}
-
-/** The app in a development build on a phone: the real adapters, against the dev server. */
-export function PhoneRoot() {
-  const [device] = useState(createPhoneDevice);
-  return <App device={device} apiUrl={devConfig.apiUrl} />;
+  const runtime = createAppRuntime(device, devConfig.apiUrl);
+  return () => <App runtime={runtime} />;
 }
