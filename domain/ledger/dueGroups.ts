@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../dates';
 import { getPromiseStatus } from './promise';
 
 /** Days since the unpaid credit was given: 0 to 30, 31 to 60, 61 to 90, and more. */
@@ -8,7 +9,10 @@ export type DueAge = (typeof DUE_AGES)[number];
 export const COLLECT_GROUPS = ['overdue', 'today', 'unpaid'] as const;
 export type CollectGroup = (typeof COLLECT_GROUPS)[number];
 
-export function getCollectGroup(...promise: Parameters<typeof getPromiseStatus>): CollectGroup {
-  const status = getPromiseStatus(...promise);
+export function getCollectGroup(
+  { openPromiseDate }: { openPromiseDate: CalendarDate | null },
+  today: CalendarDate
+): CollectGroup {
+  const status = openPromiseDate && getPromiseStatus(openPromiseDate, today);
   return status === 'overdue' || status === 'today' ? status : 'unpaid';
 }

@@ -20,21 +20,21 @@ export function CollectCard({ customer, today }: CollectCardProps) {
   const navigation = useNavigation();
   const { shareReminder, draftSmsReminder, callCustomer } = useCustomerMessaging();
   const lastReminderDate = useLastReminderDate(customer.id);
-  const { id: customerId, name, promisedDate, lastPaymentDate, oldestUnpaidDate } = customer;
+  const { id: customerId, name, openPromiseDate, lastPaymentDate, oldestUnpaidDate } = customer;
 
   function getPromiseBadge(): BadgeProps | undefined {
-    const status = getPromiseStatus(customer, today);
-    if (!status || !promisedDate) return undefined;
+    if (!openPromiseDate) return undefined;
+    const status = getPromiseStatus(openPromiseDate, today);
     if (status === 'today') return { tone: 'amber', label: t('collect.groups.today') };
     if (status === 'overdue') {
       return {
         tone: 'red',
-        label: t('collect.daysLate', { count: countDaysBetween(promisedDate, today) }),
+        label: t('collect.daysLate', { count: countDaysBetween(openPromiseDate, today) }),
       };
     }
     return {
       tone: 'blue',
-      label: t('collect.promisedFor', { date: formatShortDate(promisedDate, today) }),
+      label: t('collect.promisedFor', { date: formatShortDate(openPromiseDate, today) }),
     };
   }
 
@@ -53,7 +53,7 @@ export function CollectCard({ customer, today }: CollectCardProps) {
     lastReminderDate &&
     t('ledger.customer.reminded', { day: formatRelativeDay(lastReminderDate, today) });
   const phoneActions = [
-    createAction(t('ledger.customer.sms'), () => draftSmsReminder(customer)),
+    createAction(t('ledger.customer.sms'), () => draftSmsReminder(customerId)),
     createAction(t('ledger.customer.call'), () => callCustomer(customer)),
   ];
 
@@ -69,7 +69,7 @@ export function CollectCard({ customer, today }: CollectCardProps) {
       />
       <CardActions
         actions={[
-          createAction(t('ledger.customer.remind'), () => shareReminder(customer)),
+          createAction(t('ledger.customer.remind'), () => shareReminder(customerId)),
           ...(customer.phone ? phoneActions : []),
           createAction(t('ledger.entryType.payment'), () =>
             navigation.navigate('EntryForm', { customerId, type: 'payment' })

@@ -44,32 +44,39 @@ export function useCustomerMessaging() {
     if (balance > 0) setCachedValue(getReminderKey(id), getToday());
   }
 
-  async function shareReminder(customer: Recipient) {
+  /** Reads the customer again, because a screen shows the old balance until its query reruns. */
+  async function messageCustomer(
+    customerId: string,
+    channel: 'share' | 'sms',
+    openMessage: (customer: Recipient) => Promise<unknown>
+  ) {
     try {
-      if (await textShare.shareText(buildReminder(customer))) recordReminder(customer);
+      const customer = await findCustomer(customerId);
+      if (customer) await openMessage(customer);
+      else showToast({ message: t('ledger.customer.missing'), isError: true });
     } catch {
-      showFailure('share');
+      showFailure(channel);
     }
   }
 
-  async function draftSmsReminder(customer: Recipient) {
-    if (!customer.phone) return;
-    try {
+  function shareReminder(customerId: string) {
+    return messageCustomer(customerId, 'share', async (customer) => {
+      if (await textShare.shareText(buildReminder(customer))) recordReminder(customer);
+    });
+  }
+
+  function draftSmsReminder(customerId: string) {
+    return messageCustomer(customerId, 'sms', async (customer) => {
+      if (!customer.phone) return;
       await telephony.openSmsDraft(customer.phone, buildReminder(customer));
       recordReminder(customer);
-    } catch {
-      showFailure('sms');
-    }
+    });
   }
 
-  async function shareEntry(entry: SharedEntry & { customerId: string }) {
-    try {
-      const customer = await findCustomer(entry.customerId);
-      if (!customer) return showToast({ message: t('ledger.customer.missing'), isError: true });
-      await textShare.shareText(buildEntryMessage({ customer, sender, language }, entry));
-    } catch {
-      showFailure('share');
-    }
+  function shareEntry(entry: SharedEntry & { customerId: string }) {
+    return messageCustomer(entry.customerId, 'share', (customer) =>
+      textShare.shareText(buildEntryMessage({ customer, sender, language }, entry))
+    );
   }
 
   async function callCustomer({ phone }: Recipient) {

@@ -1,4 +1,5 @@
 import { and, count, desc, eq, gt, lt, ne, or, type SQL, sql } from 'drizzle-orm';
+import type { CalendarDate } from '@domain/dates';
 import type { BalanceStatus } from '@domain/ledger/balance';
 import { toSearchKey } from '@domain/ledger/searchKey';
 import { type Poisha, ZERO_POISHA } from '@domain/money';
@@ -12,6 +13,17 @@ import { customers } from './tables';
 const MAX_DUPLICATE_COUNT = 5;
 
 const lastActivityAt = sql`coalesce(${customers.lastEntryAt}, ${customers.updatedAt})`;
+
+/**
+ * The promised date, until the credit given up to it is paid. A promise that precedes all credit,
+ * as one entered with an opening balance can, applies to the first credit.
+ */
+export const openPromiseDate = sql<CalendarDate | null>`case
+  when promised_date >= oldest_unpaid_date then promised_date
+  when promised_date < oldest_unpaid_date and not exists (
+    select 1 from entries
+    where customer_id = customers.id and type = 'credit' and date < oldest_unpaid_date
+  ) then promised_date end`;
 
 const BALANCE_CONDITIONS: Record<BalanceStatus, SQL> = {
   due: gt(customers.balance, ZERO_POISHA),
@@ -50,6 +62,7 @@ export function selectCustomers(executor: LedgerExecutor) {
       phone: customers.phone,
       note: customers.note,
       promisedDate: customers.promisedDate,
+      openPromiseDate,
       updatedAt: customers.updatedAt,
       balance: customers.balance,
       entryCount: customers.entryCount,

@@ -2,7 +2,7 @@ import { and, desc, gt, type SQL, sql } from 'drizzle-orm';
 import type { CalendarDate } from '@domain/dates';
 import type { CollectGroup } from '@domain/ledger/dueGroups';
 import { ZERO_POISHA } from '@domain/money';
-import { selectCustomers } from '../ledger/customerQueries';
+import { openPromiseDate, selectCustomers } from '../ledger/customerQueries';
 import type { LedgerExecutor } from '../ledger/executor';
 import { toPage } from '../ledger/page';
 import { customers } from '../ledger/tables';
@@ -18,9 +18,6 @@ interface CollectPageQuery {
 const { balance, promisedDate, oldestUnpaidDate, lastPaymentDate } = customers;
 
 const hasDue = gt(balance, ZERO_POISHA);
-
-/** The SQL form of the rule in `getPromiseStatus`: a promise older than the due has been kept. */
-const openPromiseDate = sql`iif(${promisedDate} >= ${oldestUnpaidDate}, ${promisedDate}, null)`;
 
 const unpaidSinceDate = sql`max(coalesce(${lastPaymentDate}, ''), ${oldestUnpaidDate})`;
 

@@ -63,6 +63,29 @@ test('leaves out a customer who has paid, whatever their promised date', async (
   expect(await listNames([{ promisedDate: getDateDaysAgo(5), entries }])).toEqual([]);
 });
 
+test.each([
+  ['open while its credit is partly paid', [createEntry(100, 10), createEntry(-60, 4)], true],
+  ['kept once its credit is paid', [createEntry(100, 10), createEntry(-100, 4)], false],
+  [
+    'not reopened by later credit',
+    [createEntry(100, 10), createEntry(-100, 4), createEntry(50, 1)],
+    false,
+  ],
+  ['open if it precedes the opening balance', [createEntry(100, 2)], true],
+  [
+    'kept once that opening balance is paid',
+    [createEntry(100, 2), createEntry(50, 1), createEntry(-100, 0)],
+    false,
+  ],
+])('a promise is %s', async (_description, entries, isOpen) => {
+  const promisedDate = getDateDaysAgo(5);
+  const { ledger, customerIds } = await openLedgerWith([{ promisedDate, entries }]);
+
+  const customer = await ledger.findCustomer(customerIds[0]);
+
+  expect(customer.openPromiseDate).toBe(isOpen ? promisedDate : null);
+});
+
 test('the SQL groups agree with getCollectGroup', async () => {
   const property = fc.asyncProperty(ledgerArbitrary, async (customers) => {
     const { ledger } = await openLedgerWith(customers);

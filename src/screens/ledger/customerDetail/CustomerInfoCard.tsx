@@ -28,7 +28,8 @@ export function CustomerInfoCard({ customer }: CustomerInfoCardProps) {
   const { formatShortDate, formatRelativeDay } = useFormatters();
   const styles = useStyles();
   const today = useToday();
-  const promiseStatus = getPromiseStatus(customer, today);
+  const { openPromiseDate } = customer;
+  const promiseStatus = openPromiseDate && getPromiseStatus(openPromiseDate, today);
   const lastReminderDate = useLastReminderDate(customer.id);
   const reminderDate = customer.balance > 0 ? lastReminderDate : null;
   const hasLongName = customer.name.length > MAX_HEADER_NAME_LENGTH;
@@ -37,12 +38,12 @@ export function CustomerInfoCard({ customer }: CustomerInfoCardProps) {
   return (
     <Card style={styles.card}>
       {hasLongName && <InfoRow icon="person-outline" color="text" text={customer.name} />}
-      {promiseStatus && customer.promisedDate ? (
+      {promiseStatus && openPromiseDate ? (
         <InfoRow
           icon="calendar-outline"
           color={PROMISE_COLORS[promiseStatus]}
           text={t(`ledger.customer.promise.${promiseStatus}`, {
-            date: formatShortDate(customer.promisedDate, today),
+            date: formatShortDate(openPromiseDate, today),
           })}
         />
       ) : null}

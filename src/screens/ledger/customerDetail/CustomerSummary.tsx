@@ -29,13 +29,13 @@ export const CustomerSummary = memo(function CustomerSummary({ customer }: Custo
     label: t(hasDue ? 'ledger.customer.remind' : 'common.share'),
     icon: hasDue ? 'notifications-outline' : 'share-social-outline',
     tone: hasDue ? 'amber' : 'green',
-    onPress: () => shareReminder(customer),
+    onPress: () => shareReminder(customerId),
   };
   const smsTile: Tile = {
     label: t('ledger.customer.sms'),
     icon: 'chatbubble-outline',
     tone: shareTile.tone,
-    onPress: () => draftSmsReminder(customer),
+    onPress: () => draftSmsReminder(customerId),
   };
   const rechargeTile: Tile = {
     label: t('ledger.customer.recharge'),
