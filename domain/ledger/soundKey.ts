@@ -37,7 +37,7 @@ function appendSounds(keys: string[], sounds: string[]): string[] {
 }
 
 /** Returns a function that gives the keys of one word under these rules. */
-function createWordEncoder(soundsBySpelling: Map<string, string[]>) {
+function createWordEncoder(soundsBySpelling: Map<string, string[]>, endMarker = '#') {
   const spellings = [...soundsBySpelling.keys()].sort((left, right) => right.length - left.length);
   const longestSpelling = new RegExp(spellings.join('|'), 'g');
   // A restore indexes thousands of names at once, and most of their words repeat.
@@ -45,7 +45,8 @@ function createWordEncoder(soundsBySpelling: Map<string, string[]>) {
 
   function computeKeys(word: string): string[] {
     let keys = [''];
-    for (const spelling of `${word.replace(BARE_CONSONANT, '$&অ')}#`.match(longestSpelling) ?? []) {
+    const markedWord = word.replace(BARE_CONSONANT, '$&অ') + endMarker;
+    for (const spelling of markedWord.match(longestSpelling) ?? []) {
       keys = appendSounds(keys, soundsBySpelling.get(spelling) ?? []);
     }
     return [...new Set(keys.map(simplifySounds))].filter((key) => key !== '');
@@ -61,6 +62,7 @@ function createWordEncoder(soundsBySpelling: Map<string, string[]>) {
 }
 
 const encodeWord = createWordEncoder(SOUNDS_BY_SPELLING);
+const encodeWordPrefix = createWordEncoder(SOUNDS_BY_SPELLING, '');
 const encodeWordLoosely = createWordEncoder(LOOSE_SOUNDS_BY_SPELLING);
 
 function encodeWords(searchKey: string, encode: (word: string) => string[]): string[][] {
@@ -86,7 +88,12 @@ export function getSoundKeys(searchKey: string): string[][] {
   });
 }
 
-/** Like `getSoundKeys`, with the rarer readings too. A long word also has a key without vowels. */
+/** The keys of words that are still being typed: the "h" of "rah" is not yet a silent ending. */
+export function getPrefixSoundKeys(searchKey: string): string[][] {
+  return encodeWords(searchKey, encodeWordPrefix);
+}
+
+/** The keys of each word with the rarer readings too. A long word also has a key without vowels. */
 export function getLooseSoundKeys(searchKey: string): string[][] {
   return encodeWords(searchKey, encodeWordLoosely).map((keys) => {
     const consonantKeys = keys

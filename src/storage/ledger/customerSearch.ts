@@ -1,7 +1,7 @@
 import { and, type Column, or, type SQL, sql } from 'drizzle-orm';
 import type { CustomerRecord } from '@domain/contracts/ledger';
 import { toSearchKey } from '@domain/ledger/searchKey';
-import { getLooseSoundKeys, getSoundKeys } from '@domain/ledger/soundKey';
+import { getLooseSoundKeys, getPrefixSoundKeys, getSoundKeys } from '@domain/ledger/soundKey';
 import { customers } from './tables';
 
 /** Keeps a pasted paragraph within SQLite's limit on the depth of an expression. */
@@ -36,7 +36,8 @@ function matchKeys(column: Column, wordKeys: string[][], minPrefixLength: number
 }
 
 const matchSound = (text: string) => matchKeys(customers.soundKeys, getSoundKeys(text), Infinity);
-const matchSoundPrefix = (text: string) => matchKeys(customers.soundKeys, getSoundKeys(text), 1);
+const matchSoundPrefix = (text: string) =>
+  or(matchSound(text), matchKeys(customers.soundKeys, getPrefixSoundKeys(text), 1));
 const matchLooseSound = (text: string) =>
   matchKeys(customers.looseSoundKeys, getLooseSoundKeys(text), MIN_LOOSE_PREFIX_LENGTH);
 

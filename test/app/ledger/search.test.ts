@@ -68,6 +68,8 @@ test.each([
   ['rahim', 'রহমান'],
   ['jamal', 'জামিল'],
   ['paul', 'পলাশ'],
+  ['rah', 'রুবেল'],
+  ['শাহ', 'Sumon'],
 ])('%s does not find %s', async (search, name) => {
   expect(await searchNames([name], search)).toEqual([]);
 });

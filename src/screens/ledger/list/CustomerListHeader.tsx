@@ -35,10 +35,10 @@ export const CustomerListHeader = memo(function CustomerListHeader({
     return { value, label: t('ledger.list.filterChip', { label, total }) };
   }
 
-  if (isSearching) return <View style={styles.header} />;
+  if (isSearching) return <View style={[styles.header, styles.belowSearch]} />;
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, hasCustomers && styles.belowSearch]}>
       {hasCustomers && (
         <ChipGroup
           scrollable
@@ -67,6 +67,7 @@ export const CustomerListHeader = memo(function CustomerListHeader({
 });
 
 const useStyles = createStyles(({ spacing }) => ({
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
   // Cancels the list's top padding: the chips' touch targets already separate them from the search.
-  header: { gap: spacing.sm, marginTop: -spacing.lg, paddingBottom: spacing.sm },
+  belowSearch: { marginTop: -spacing.lg },
 }));

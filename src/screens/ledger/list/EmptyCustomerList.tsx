@@ -19,7 +19,12 @@ export function EmptyCustomerList({ search, filter, onFilterChange }: EmptyCusto
   const { hasDownloadedCustomers = false, customerCount = 0 } = useLedgerTotals().data ?? {};
   const hasSyncFailed = useLedgerStatus((status) => status.syncErrorCode !== null);
   const cause = getEmptyListCause({ search, filter, hasDownloadedCustomers, hasSyncFailed });
-  const addCustomer = () => navigation.navigate('CustomerForm', toCustomerPrefill(search));
+
+  function addCustomer() {
+    // This also clears the search. Either could hide the new customer on the return to the list.
+    onFilterChange(undefined);
+    navigation.navigate('CustomerForm', toCustomerPrefill(search));
+  }
 
   switch (cause) {
     case 'downloading':
