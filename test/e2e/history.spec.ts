@@ -8,7 +8,7 @@ import {
   sendRecharge,
 } from '@test/support/testPayments';
 import { HistoryPage } from './pages/HistoryPage';
-import { expect, test } from './support/fixtures';
+import { expect, rejectRequests, test } from './support/paymentFixtures';
 import { scrollUntilVisible } from './support/scrollUntilVisible';
 
 test.beforeEach(({ account }) => fundWallet(account, 1000_00));
@@ -80,13 +80,16 @@ test('scrolling loads older pages, down to the first account event', async ({
 });
 
 test('a failed load offers Retry', async ({ phone, page, account }) => {
-  await page.route(/\/history$/, (route) => route.abort());
+  const history = new HistoryPage(phone);
   await phone.openApp(account);
   await phone.openTab('History');
+  // A filtered feed, since the background prefetch would retry the unfiltered one.
+  await rejectRequests(page, /\/history\?/);
+  await history.selectType('topup');
   await expect(phone.getButton('Retry')).toBeVisible();
 
   await page.unrouteAll();
   await phone.getButton('Retry').click();
 
-  await expect(new HistoryPage(phone).transactionRows).toHaveText([/\+৳1,000/]);
+  await expect(history.transactionRows).toHaveText([/\+৳1,000/]);
 });

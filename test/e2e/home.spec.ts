@@ -6,7 +6,7 @@ import { HomePage } from './pages/HomePage';
 import { SettingsPage } from './pages/SettingsPage';
 import { SignInPages } from './pages/SignInPages';
 import { TransactionPage } from './pages/TransactionPage';
-import { expect, test } from './support/fixtures';
+import { expect, rejectRequests, test, waitForCacheWrites } from './support/paymentFixtures';
 
 test('a new account gets setup steps for payments, the ledger and a PIN', async ({
   phone,
@@ -70,7 +70,7 @@ test('the pending card goes when the payment settles in the background', async (
   await expect(home.balance).toContainText('৳500');
 });
 
-test('Home and an unopened History show their data offline after a restart', async ({
+test('offline after a restart, Home and an unopened History are readable and payments are off', async ({
   phone,
   page,
   account,
@@ -82,14 +82,21 @@ test('Home and an unopened History show their data offline after a restart', asy
   const prefetches = [/\/history$/, /\/history\/totals$/].map((url) => page.waitForResponse(url));
   await phone.openApp(account);
   await Promise.all(prefetches);
-  // Database tasks run in order, so a finished ledger read means that the cache is written.
-  await phone.openTab('Ledger');
-  await expect(phone.getText('No customers yet')).toBeVisible();
+  await phone.getText('Pay again').waitFor();
+  await waitForCacheWrites(phone);
 
   await phone.setSwitches({ isOffline: true });
   await phone.restartApp();
 
-  await expect(phone.getText(phone.t('home.offline'))).toBeVisible();
+  await expect(phone.getText('You are offline. Payments are off.')).toBeVisible();
+  for (const name of [
+    'Recharge',
+    'Bill Pay',
+    'Add Money',
+    `Recharge ${formatPhone(recharge.target)}`,
+  ]) {
+    await expect(phone.getButton(name)).toBeDisabled();
+  }
   await expect(home.balance).toContainText('৳400');
   await expect(home.getRow('৳')).toHaveText([/−৳100/, /\+৳500/]);
   await home.getTile('history').click();
@@ -119,7 +126,7 @@ test('the next account on the phone sees no cached payment of the previous one',
   await new SettingsPage(phone).signOut();
 
   // Failed requests leave on screen whatever a cache still holds.
-  await page.route(/\/(transactions|history|payees)/, (route) => route.abort());
+  await rejectRequests(page, /\/(transactions|history|payees)/);
   await signIn.signIn(nextAccount);
   await signIn.enterReceivedCode(server, nextAccount.phone);
   await expect(new HomePage(phone).balance).toContainText('৳0');

@@ -9,7 +9,7 @@ import { createRecharge, fundWallet } from '@test/support/testPayments';
 import { HomePage } from './pages/HomePage';
 import { NotificationsPage } from './pages/NotificationsPage';
 import { TransactionPage } from './pages/TransactionPage';
-import { expect, test } from './support/fixtures';
+import { expect, test, waitForCacheWrites } from './support/paymentFixtures';
 import { scrollUntilVisible } from './support/scrollUntilVisible';
 
 const LAUNCHES_WITHOUT_PUSH = {
@@ -33,7 +33,7 @@ for (const [name, launchOptions] of Object.entries(LAUNCHES_WITHOUT_PUSH)) {
   });
 }
 
-test('a tap opens the transaction and marks only that notification read', async ({
+test('a notification opened offline counts as read at once, and is sent after a restart', async ({
   phone,
   account,
 }) => {
@@ -42,7 +42,11 @@ test('a tap opens the transaction and marks only that notification read', async 
   const home = new HomePage(phone);
   const notifications = new NotificationsPage(phone);
   await phone.openApp(account);
+  await home.getRow('Refunded').waitFor();
+  await expect(home.bell).toHaveAccessibleName('Notifications, 3 unread');
   await home.bell.click();
+  await expect(notifications.unreadRows).toHaveCount(3);
+  await phone.setSwitches({ isOffline: true });
 
   await notifications.getRow('Recharge refunded').click();
 
@@ -53,7 +57,17 @@ test('a tap opens the transaction and marks only that notification read', async 
   ]);
   await phone.goBack();
   await expect(notifications.unreadRows).toHaveCount(2);
+  await expect(phone.getText('2 unread')).toBeVisible();
   await phone.goBack();
+  await expect(home.bell).toHaveAccessibleName('Notifications, 2 unread');
+
+  await waitForCacheWrites(phone);
+  await phone.restartApp();
+  await expect(home.bell).toHaveAccessibleName('Notifications, 2 unread');
+  await phone.setSwitches({ isOffline: false });
+  await expect
+    .poll(async () => (await account.api.get('/notifications/unread-count')).body)
+    .toEqual({ unreadCount: 2 });
   await expect(home.bell).toHaveAccessibleName('Notifications, 2 unread');
 });
 

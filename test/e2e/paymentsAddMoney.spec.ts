@@ -1,4 +1,10 @@
+import type { TestAccount } from '@test/support/testAccounts';
 import { expect, listTransactions, test } from './support/paymentFixtures';
+
+async function payWithoutRedirect(account: TestAccount) {
+  const [{ reference }] = await listTransactions(account, 'topup');
+  await account.api.post(`/dev/checkout/${reference}`, { outcome: 'success' });
+}
 
 test.beforeEach(async ({ account, phone, addMoney }) => {
   await phone.openApp(account);
@@ -10,8 +16,7 @@ test('P3: a dismissed checkout that the server reports as paid is a success', as
   phone,
   result,
 }) => {
-  const [{ reference }] = await listTransactions(account, 'topup');
-  await account.api.post(`/dev/checkout/${reference}`, { outcome: 'success' });
+  await payWithoutRedirect(account);
   await phone.closeSystemSheet();
 
   await expect(result.getTitle('Money added')).toBeVisible();
@@ -48,13 +53,26 @@ test('a checkout paid just before going offline is not reported as unpaid', asyn
   phone,
   result,
 }) => {
-  const [{ reference }] = await listTransactions(account, 'topup');
   await phone.setSwitches({ isOffline: true });
-  await account.api.post(`/dev/checkout/${reference}`, { outcome: 'success' });
+  await payWithoutRedirect(account);
   await phone.closeSystemSheet();
   await expect(result.getTitle('Checking your payment')).toBeVisible();
 
   await phone.setSwitches({ isOffline: false });
+  await expect(result.getTitle('Money added')).toBeVisible();
+});
+
+test('a restart during the checkout reports its result', async ({
+  account,
+  phone,
+  page,
+  result,
+}) => {
+  await payWithoutRedirect(account);
+  await phone.restartApp();
+  await expect(page.getByRole('dialog', { name: 'You were adding money' })).toContainText('৳500');
+
+  await phone.getButton('See result').click();
   await expect(result.getTitle('Money added')).toBeVisible();
 });
 

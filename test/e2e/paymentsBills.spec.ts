@@ -111,3 +111,23 @@ test('a prepaid meter gets tokens that can be copied', async ({
   const copiedText = await page.evaluate(() => navigator.clipboard.readText());
   expect(copiedText.replaceAll(' ', '').split('\n')).toEqual(meterTokens);
 });
+
+test('a deletion request disables an open form and its return key', async ({
+  account,
+  phone,
+  bill,
+  confirm,
+}) => {
+  await bill.openBiller('DESCO Prepaid');
+  await bill.accountField.fill(generateBillAccount());
+  await bill.amountField.fill('500');
+  await account.api.post('/account/deletion-request', { pin: account.pin });
+  await expect(phone.getText('you asked to delete this account')).toBeVisible();
+
+  await bill.amountField.press('Enter');
+
+  // An opening sheet would cover this preset.
+  await bill.getOption('৳1,000').click();
+  await expect(confirm.dialog).toBeHidden();
+  await expect(bill.continueButton).toBeDisabled();
+});

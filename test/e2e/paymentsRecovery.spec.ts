@@ -1,3 +1,4 @@
+import { formatPhone } from '@domain/phone';
 import { fetchWalletBalance, fundWallet } from '@test/support/testPayments';
 import {
   dropNextRechargeResponse,
@@ -6,22 +7,15 @@ import {
   test,
 } from './support/paymentFixtures';
 
-const NUMBER = '01712345678';
-
-test.beforeEach(({ account }) => fundWallet(account, 500_00));
-
 test('P1: Retry after a lost response pays once', async ({
   account,
   phone,
   page,
-  recharge,
-  confirm,
+  rechargeSheet,
   result,
 }) => {
-  await phone.openApp(account);
   await dropNextRechargeResponse(page);
-  await recharge.startRecharge(NUMBER, '100');
-  await confirm.enterPin(account.pin);
+  await rechargeSheet.enterPin(account.pin);
   await phone.getButton('Retry').click();
 
   await expect(result.getTitle('Recharge successful')).toBeVisible();
@@ -33,10 +27,8 @@ test('P2: a payment cut off at Confirm is not sent on reconnect', async ({
   account,
   phone,
   page,
-  recharge,
-  confirm,
+  rechargeSheet,
 }) => {
-  await phone.openApp(account);
   await page.route(
     '**/recharges',
     async (route) => {
@@ -45,11 +37,10 @@ test('P2: a payment cut off at Confirm is not sent on reconnect', async ({
     },
     { times: 1 }
   );
-  await recharge.startRecharge(NUMBER, '100');
-  await confirm.enterPin(account.pin);
-  await expect(confirm.alert).toContainText('No answer yet');
+  await rechargeSheet.enterPin(account.pin);
+  await expect(rechargeSheet.alert).toContainText('No answer yet');
   await phone.getButton('Stop and check').click();
-  await expect(recharge.continueButton).toBeDisabled();
+  await expect(phone.getButton('Continue')).toBeDisabled();
 
   await phone.setSwitches({ isOffline: false });
   await expect(page.getByRole('dialog', { name: 'Your last payment was not sent' })).toBeVisible();
@@ -58,21 +49,19 @@ test('P2: a payment cut off at Confirm is not sent on reconnect', async ({
 
 test('a restart reports an unresolved payment that reached the server', async ({
   account,
+  target,
   phone,
   page,
-  recharge,
-  confirm,
+  rechargeSheet,
   result,
 }) => {
-  await phone.openApp(account);
   await dropNextRechargeResponse(page);
-  await recharge.startRecharge(NUMBER, '100');
-  await confirm.enterPin(account.pin);
+  await rechargeSheet.enterPin(account.pin);
   await phone.getButton('Retry').waitFor();
 
   await phone.restartApp();
   await expect(page.getByRole('dialog', { name: 'Your last payment was sent' })).toContainText(
-    '৳100 to 01712-345678'
+    `৳100 to ${formatPhone(target)}`
   );
   await phone.getButton('See result').click();
   await expect(result.getTitle('Recharge successful')).toBeVisible();
@@ -83,14 +72,11 @@ test('dismissing the report of a completed payment closes its form', async ({
   account,
   phone,
   page,
-  recharge,
-  confirm,
+  rechargeSheet,
   result,
 }) => {
-  await phone.openApp(account);
   await dropNextRechargeResponse(page);
-  await recharge.startRecharge(NUMBER, '100');
-  await confirm.enterPin(account.pin);
+  await rechargeSheet.enterPin(account.pin);
   await phone.getButton('Stop and check').click();
   await phone.getButton(phone.t('common.dismiss')).click({ position: { x: 5, y: 5 } });
 
@@ -100,21 +86,17 @@ test('dismissing the report of a completed payment closes its form', async ({
 
 test('a late response does not replace a newer balance', async ({
   account,
-  phone,
   page,
-  recharge,
-  confirm,
+  rechargeSheet,
   result,
 }) => {
-  await phone.openApp(account);
   await page.route('**/recharges', async (route) => {
     const response = await route.fetch();
     await fundWallet(account, 300_00);
     await page.getByText('Balance ৳700').waitFor();
     await route.fulfill({ response });
   });
-  await recharge.startRecharge(NUMBER, '100');
-  await confirm.enterPin(account.pin);
+  await rechargeSheet.enterPin(account.pin);
 
   await expect(result.balance).toContainText('৳700');
 });

@@ -1,6 +1,7 @@
 import { DUPLICATE_WINDOW_MS } from '@domain/payments/limits';
 import { getSuccessBody } from '@test/support/apiClient';
 import { createRecharge, fundWallet, generateBillAccount } from '@test/support/testPayments';
+import { HomePage } from './pages/HomePage';
 import { expect, test } from './support/paymentFixtures';
 
 const AMMA = {
@@ -58,7 +59,7 @@ test('an individual’s month: save a number, repeat it, and pay a saved bill', 
   });
 });
 
-test('an earlier recharge opens Confirm from Home in one tap', async ({
+test('an earlier recharge opens Confirm in one tap, from Home and from its detail', async ({
   account,
   phone,
   confirm,
@@ -70,33 +71,43 @@ test('an earlier recharge opens Confirm from Home in one tap', async ({
     amount: 79_00,
   });
   await phone.openApp(account);
-  await phone.getButton('Recharge 01711-223344').click();
 
-  await expect(confirm.getRow('Amount')).toContainText('৳79');
-  await expect(confirm.getRow('Operator')).toContainText('Skitto');
+  async function expectEarlierRecharge() {
+    await expect(confirm.getRow('Amount')).toContainText('৳79');
+    await expect(confirm.getRow('Mobile number')).toContainText('01711-223344');
+    await expect(confirm.getRow('Operator')).toContainText('Skitto');
+  }
+
+  await phone.getButton('Recharge 01711-223344').click();
+  await expectEarlierRecharge();
+
+  await phone.getButton('Close').click();
+  await phone.goBack();
+  await new HomePage(phone).getRow('−৳79').click();
+  await phone.getButton('Recharge again').click();
+  await expectEarlierRecharge();
 });
 
-test.describe('a saved number', () => {
-  test.beforeEach(async ({ account, phone }) => {
-    await getSuccessBody(account.api.post('/payees', AMMA));
-    await phone.openApp(account);
-    await phone.getButton('See all: Pay again').click();
-    await phone.getButton('Edit Amma').click();
-  });
+test('Undo restores a removed number as it was last edited', async ({
+  account,
+  phone,
+  recharge,
+}) => {
+  const savedNumber = phone.getButton(/^আম্মা/);
+  await getSuccessBody(account.api.post('/payees', AMMA));
+  await phone.openApp(account);
+  await phone.getButton('See all: Pay again').click();
 
-  test('can be edited', async ({ phone, page, recharge }) => {
-    await recharge.getField('Nickname').fill('আম্মা');
-    await recharge.numberField.fill('01811223344');
-    await phone.getButton('Save').click();
+  await phone.getButton('Edit Amma').click();
+  await recharge.getField('Nickname').fill('আম্মা');
+  await recharge.numberField.fill('01811223344');
+  await phone.getButton('Save').click();
+  await expect(savedNumber).toContainText('01811-223344 · Robi');
 
-    await expect(page.getByRole('button', { name: /^আম্মা/ })).toContainText('01811-223344 · Robi');
-  });
+  await phone.getButton('Edit আম্মা').click();
+  await phone.getButton('Remove').click();
+  await expect(phone.getText('Nothing saved yet')).toBeVisible();
 
-  test('can be removed, and restored with Undo', async ({ phone }) => {
-    await phone.getButton('Remove').click();
-    await expect(phone.getText('Nothing saved yet')).toBeVisible();
-
-    await phone.getButton('Undo').click();
-    await expect(phone.getButton('Edit Amma')).toBeVisible();
-  });
+  await phone.getButton('Undo').click();
+  await expect(savedNumber).toContainText('01811-223344 · Robi');
 });

@@ -1,6 +1,7 @@
 import type { Fixtures, Page } from '@playwright/test';
 import { getSuccessBody } from '@test/support/apiClient';
-import type { TestAccount } from '@test/support/testAccounts';
+import { generatePhone, type TestAccount } from '@test/support/testAccounts';
+import { fundWallet } from '@test/support/testPayments';
 import { AddMoneyPage } from '../pages/AddMoneyPage';
 import { BillPage } from '../pages/BillPage';
 import { ConfirmSheet } from '../pages/ConfirmSheet';
@@ -25,7 +26,33 @@ export const PAYMENT_PAGE_FIXTURES: Fixtures<PaymentPages, object, { phone: Phon
   result: ({ phone }, use) => use(new ResultPage(phone)),
 };
 
-export const test = base.extend<PaymentPages>(PAYMENT_PAGE_FIXTURES);
+interface RechargeFixtures {
+  /** A Grameenphone number in E.164 that no other test uses. */
+  target: string;
+  /** The app on Recharge, filled in with ৳100 to `target`. The wallet holds ৳500. */
+  filledRecharge: RechargePage;
+  /** The confirm sheet of `filledRecharge`, open. */
+  rechargeSheet: ConfirmSheet;
+}
+
+export const test = base.extend<PaymentPages>(PAYMENT_PAGE_FIXTURES).extend<RechargeFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
+  target: ({}, use) => use(generatePhone()),
+
+  async filledRecharge({ account, phone, recharge, target }, use) {
+    await fundWallet(account, 500_00);
+    await phone.openApp(account);
+    await recharge.openFromHome();
+    await recharge.fillForm(target, '100');
+    await use(recharge);
+  },
+
+  async rechargeSheet({ filledRecharge, confirm }, use) {
+    await filledRecharge.continueButton.click();
+    await confirm.pinPrompt.waitFor();
+    await use(confirm);
+  },
+});
 
 export { expect } from '@playwright/test';
 
@@ -47,4 +74,15 @@ export async function dropNextRechargeResponse(page: Page) {
     },
     { times: 1 }
   );
+}
+
+/** Unlike an aborted request, a 4xx fails without the app's 3 s of retries. */
+export async function rejectRequests(page: Page, urlPattern: RegExp) {
+  await page.route(urlPattern, (route) => route.fulfill({ status: 429 }));
+}
+
+/** Database tasks run in order, so the first read of an empty ledger follows the cache's writes. */
+export async function waitForCacheWrites(phone: Phone) {
+  await phone.openTab('Ledger');
+  await phone.getText('No customers yet').waitFor();
 }
