@@ -25,4 +25,8 @@ export const telephony: Telephony = {
       <p className="sheet-message">{text}</p>
     ));
   },
+
+  async openEmailDraft(address) {
+    void openSystemSheet('Email draft', () => <p className="sheet-message">To: {address}</p>);
+  },
 };

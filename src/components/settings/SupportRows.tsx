@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton, RowGroup, SettingsRow, useCopyText } from '@/components/ui';
+import { RowGroup, SettingsRow, useCopyText } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevice';
 import { useSupportContact } from '@/hooks/useSupportContact';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -28,13 +28,7 @@ export function SupportRows() {
           tone="blue"
           label={t('settings.support.email')}
           detail={email}
-          trailing={
-            <IconButton
-              icon="copy-outline"
-              label={t('settings.support.copyEmail')}
-              onPress={() => copyText(email)}
-            />
-          }
+          onPress={() => telephony.openEmailDraft(email).catch(() => copyText(email))}
         />
       ) : null}
     </RowGroup>

@@ -60,8 +60,7 @@ export const settings: typeof english = {
   support: {
     title: 'সাহায্য',
     call: 'সাপোর্টে কল করুন',
-    email: 'সাপোর্টের ইমেইল',
-    copyEmail: 'ইমেইল ঠিকানা কপি করুন',
+    email: 'সাপোর্টে ইমেইল করুন',
   },
   signOut: {
     label: 'সাইন আউট',

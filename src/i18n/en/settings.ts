@@ -66,7 +66,6 @@ export const settings = {
     title: 'Help',
     call: 'Call support',
     email: 'Email support',
-    copyEmail: 'Copy email address',
   },
   signOut: {
     label: 'Sign out',

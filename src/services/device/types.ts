@@ -72,10 +72,11 @@ export interface DatePicker {
   Host?: ComponentType;
 }
 
-/** Both methods reject on a device that has no dialler or messaging app. */
+/** Each method rejects on a device that has no app to handle it. */
 export interface Telephony {
   openDialler(phone: string): Promise<void>;
   openSmsDraft(phone: string, text: string): Promise<void>;
+  openEmailDraft(address: string): Promise<void>;
 }
 
 export interface Clipboard {

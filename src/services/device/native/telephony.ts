@@ -15,4 +15,5 @@ export const telephony: Telephony = {
     Linking.openURL(
       `sms:${toDialString(phone)}${SMS_BODY_SEPARATOR}body=${encodeURIComponent(text)}`
     ),
+  openEmailDraft: (address) => Linking.openURL(`mailto:${address}`),
 };
