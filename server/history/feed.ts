@@ -4,7 +4,8 @@ import type {
   HistoryPage,
   TransactionPage,
 } from '@domain/contracts/history';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { activityEvents } from '../accounts/tables';
 import type { QueryExecutor } from '../db/database';
 import { encodePageCursor, matchRowsAfter, type PageCursor } from '../http/pageCursor';
@@ -19,6 +20,9 @@ interface PageQuery extends HistoryFilter {
 
 type TransactionItem = Extract<HistoryItem, { itemType: 'transaction' }>;
 
+/** Unqualified, so that it can also order a union. */
+const NEWEST_FIRST = sql`created_at desc, id desc`;
+
 /** An index returns rows in time order for one value of a column, but not for a list of values. */
 function splitByIndexedValue(query: PageQuery): PageQuery[] {
   if (query.status) return query.status.map((status) => ({ ...query, status: [status] }));
@@ -26,27 +30,35 @@ function splitByIndexedValue(query: PageQuery): PageQuery[] {
   return query.type.filter((type) => type !== 'event').map((type) => ({ ...query, type: [type] }));
 }
 
+function selectTransactions(executor: QueryExecutor, userId: string, query: PageQuery) {
+  return executor
+    .select()
+    .from(transactions)
+    .where(
+      and(
+        matchTransactions(userId, query),
+        matchRowsAfter(query.cursor, { at: transactions.createdAt, id: transactions.id })
+      )
+    )
+    .orderBy(NEWEST_FIRST)
+    .limit(query.limit + 1);
+}
+
 async function readTransactions(
   executor: QueryExecutor,
   userId: string,
   query: PageQuery
 ): Promise<TransactionItem[]> {
-  const rowLists = await Promise.all(
-    splitByIndexedValue(query).map(({ cursor, limit, ...filter }) =>
-      executor
-        .select()
-        .from(transactions)
-        .where(
-          and(
-            matchTransactions(userId, filter),
-            matchRowsAfter(cursor, { at: transactions.createdAt, id: transactions.id })
-          )
-        )
-        .orderBy(desc(transactions.createdAt), desc(transactions.id))
-        .limit(limit + 1)
-    )
+  const [first, second, ...others] = splitByIndexedValue(query).map((singleValueQuery) =>
+    selectTransactions(executor, userId, singleValueQuery)
   );
-  return rowLists.flat().map((row) => {
+  if (!first) return [];
+  const rows = await (second
+    ? unionAll(first, second, ...others)
+        .orderBy(NEWEST_FIRST)
+        .limit(query.limit + 1)
+    : first);
+  return rows.map((row) => {
     const transaction = serializeTransaction(row);
     return { itemType: 'transaction', id: row.id, at: transaction.createdAt, transaction };
   });
