@@ -15,6 +15,8 @@ describe('parseMobileNumber', () => {
     '8801712345678',
     'tel:+8801712345678',
     '০১৭১২৩৪৫৬৭৮',
+    '＋880 1712－345678',
+    '\uFE0F01712345678',
   ])('parses %j', (input) => {
     expect(parseMobileNumber(input)).toBe('+8801712345678');
   });

@@ -9,6 +9,9 @@ const ZERO_CODE_POINTS_DESCENDING = [0xff10, 0x09e6, 0x0966, 0x06f0, 0x0660];
 /** Soft hyphen, zero-width space, bidirectional controls, word joiner and byte order mark. */
 const FORMAT_MARK = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const ZERO_WIDTH_JOINERS = /\u200C|\u200D/g;
+/** Left behind by an emoji next to a copied number. */
+const VARIATION_SELECTOR = /[\uFE00-\uFE0F]/g;
+const FULLWIDTH_ASCII = /[\uFF01-\uFF5E]/g;
 
 /** Control characters other than tab and line feed, and unpaired surrogates. */
 const UNSTORABLE_CHARACTER = /(?![\t\n])[\p{Cc}\p{Cs}]/gu;
@@ -29,7 +32,12 @@ export function localizeDigits(value: string | number, language: Language): stri
 
 /** Canonical form of a typed or pasted number, code or identifier. */
 export function normalizeNumericInput(input: string): string {
-  return toLatinDigits(input).replace(FORMAT_MARK, '').replace(ZERO_WIDTH_JOINERS, '').trim();
+  return toLatinDigits(input)
+    .replace(FULLWIDTH_ASCII, (character) => character.normalize('NFKC'))
+    .replace(FORMAT_MARK, '')
+    .replace(ZERO_WIDTH_JOINERS, '')
+    .replace(VARIATION_SELECTOR, '')
+    .trim();
 }
 
 /**

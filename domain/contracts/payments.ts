@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isWholeTaka, poishaSchema } from '../money';
 import { MAX_SERVICE_CHARGE, RECHARGE_RANGE, TOPUP_RANGE } from '../payments/limits';
+import { normalizeNumericInput } from '../text';
 import { dateSchema, idSchema, mobileNumberSchema } from './common';
 import { credentialSchema } from './credentials';
 import { targetInputSchema } from './payees';
@@ -16,7 +17,11 @@ export const idempotencyKeySchema = z
   .string()
   .regex(/^[!-~]{1,128}$/, 'Expected 1 to 128 printable ASCII characters');
 
-const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
+const billNumberSchema = targetInputSchema.overwrite(normalizeNumericInput);
+const monthSchema = z
+  .string()
+  .overwrite(normalizeNumericInput)
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
 
 const paymentRequestSchema = credentialSchema.safeExtend({
   /** The fee that the user confirmed. If the server's differs, the reply is `fee_changed`. */
@@ -46,11 +51,11 @@ export const billFetchRequestSchema = z.object({
 export const billPaymentRequestSchema = paymentRequestSchema.safeExtend({
   ...billFetchRequestSchema.shape,
   amount: poishaSchema.positive(),
-  billNumber: targetInputSchema.nullish(),
+  billNumber: billNumberSchema.nullish(),
 });
 
 export const billSchema = z.object({
-  number: z.string(),
+  number: billNumberSchema,
   /** The total to pay, `lateCharge` included. */
   amount: poishaSchema,
   lateCharge: poishaSchema.optional(),

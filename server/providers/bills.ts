@@ -16,7 +16,7 @@ export const billFetchResultSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('due'),
     bill: z.object({
-      number: providerTextSchema,
+      number: billSchema.shape.number,
       /** The total to pay, `lateCharge` included. */
       amount: billSchema.shape.amount,
       lateCharge: defineOptionalField(billSchema.shape.lateCharge),

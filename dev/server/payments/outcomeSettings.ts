@@ -1,11 +1,12 @@
 import { parseMobileNumber } from '@domain/phone';
+import { toLatinDigits } from '@domain/text';
 
 export const PROVIDER_OUTCOMES = ['success', 'failed', 'pending', 'timeout'] as const;
 
 export type ProviderOutcome = (typeof PROVIDER_OUTCOMES)[number];
 
 function toTargetKey(target: string): string {
-  return parseMobileNumber(target) ?? target.toLowerCase();
+  return parseMobileNumber(target) ?? toLatinDigits(target).replace(/\W/g, '').toLowerCase();
 }
 
 /** How the airtime and bill stand-ins respond: per number or bill account, else the default. */

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@domain/duration';
+import { localizeDigits } from '@domain/text';
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
 import {
   fetchTransaction,
@@ -84,6 +85,13 @@ describe('a fetched bill', () => {
       billAccountName: bill.name,
       billCategory: 'electricity',
     });
+  });
+
+  test('is paid with its number in Bangla digits', async () => {
+    const billNumber = localizeDigits(bill.number, 'bn');
+    const { body } = await sendBillPayment(account, { ...payment, billNumber });
+
+    expect(body.transaction.billNumber).toBe(bill.number);
   });
 
   test('cannot be paid in part, even without its number', async () => {
