@@ -70,6 +70,7 @@ test('long names and large amounts', async ({ server, phone, account, captureScr
     { amount: 999_999_999, note: 'Miniket rice 400 sacks, soybean oil 90 drums, lentils, sugar' },
     { amount: 1_000_000_000 },
   ]);
+  await account.api.patch('/account', { language: phone.environment.language });
   await fundWallet(account, 50_000);
   await sendRecharge(account, { customerId: customer.id });
   const ledgerPage = await openSyncedLedger(phone, account);

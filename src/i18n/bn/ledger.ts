@@ -51,7 +51,7 @@ export const ledger: typeof english = {
     personCount_other: '{{count}} জন',
     collect: 'বাকি আদায়',
     addCustomer: 'কাস্টমার যোগ করুন',
-    search: 'নাম, নম্বর বা নোট খুঁজুন',
+    search: 'নাম বা নম্বর খুঁজুন',
     filter: 'কোন কাস্টমার দেখবেন',
     filterChip: '{{label}} ({{total}})',
     sortTitle: 'যেভাবে সাজাবেন',

@@ -52,7 +52,7 @@ export const ledger = {
     personCount_other: '{{count}} people',
     collect: 'Collect dues',
     addCustomer: 'Add customer',
-    search: 'Search name, phone or note',
+    search: 'Find name or phone',
     filter: 'Show customers',
     filterChip: '{{label}} ({{total}})',
     sortTitle: 'Sort by',

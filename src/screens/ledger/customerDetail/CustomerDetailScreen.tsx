@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ENTRY_ICONS } from '@/components/ledger/ledgerTones';
 import { RecordFallbackScreen } from '@/components/ledger/RecordFallbackScreen';
 import { WindowedList } from '@/components/ledger/WindowedList';
-import { Button, EmptyState, Screen, SkeletonRows } from '@/components/ui';
+import { Button, ButtonRow, EmptyState, Screen, SkeletonRows } from '@/components/ui';
 import { useCustomer } from '@/hooks/ledger/useCustomerQueries';
 import { useLedgerStatus } from '@/hooks/ledger/useLedgerStatus';
 import { useRowWindow } from '@/hooks/ledger/useRowWindow';
 import type { StackScreenProps } from '@/navigation/types';
-import { createStyles } from '@/theme/createStyles';
 import { ENTRY_TYPES } from '@domain/contracts/ledger';
 import { CustomerHeader } from './CustomerHeader';
 import { CustomerSummary } from './CustomerSummary';
@@ -18,7 +16,6 @@ import { getMonthBoundaries } from './timelineViewModel';
 export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'CustomerDetail'>) {
   const { customerId } = route.params;
   const { t } = useTranslation();
-  const styles = useStyles();
   const isRestoring = useLedgerStatus((status) => status.isRestoring);
   const customerQuery = useCustomer(customerId);
   const rowWindow = useRowWindow(['timeline', customerId], (ledger, range) =>
@@ -43,7 +40,6 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
       icon={ENTRY_ICONS[type]}
       variant={type === 'credit' ? 'amber' : 'main'}
       onPress={() => navigation.navigate('EntryForm', { customerId, type })}
-      style={styles.entryButton}
     />
   ));
   const noEntries = (
@@ -57,7 +53,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
   return (
     <Screen
       header={<CustomerHeader customer={customer} />}
-      footer={<View style={styles.entryButtons}>{entryButtons}</View>}
+      footer={<ButtonRow>{entryButtons}</ButtonRow>}
     >
       <WindowedList
         testID="timeline"
@@ -71,8 +67,3 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  entryButtons: { flexDirection: 'row', gap: spacing.md },
-  entryButton: { flex: 1 },
-}));

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { RestoreProgress } from '@/components/ledger/RestoreProgress';
 import { Tiles } from '@/components/ui';
 import { useCustomerMessaging } from '@/hooks/ledger/useCustomerMessaging';
+import { usePaymentBlock } from '@/hooks/usePaymentBlock';
 import type { StoredCustomer } from '@/storage/ledger/customerQueries';
 import { createStyles } from '@/theme/createStyles';
 import { NeedsAttentionLink } from '../attention/NeedsAttentionLink';
@@ -22,6 +23,7 @@ export const CustomerSummary = memo(function CustomerSummary({ customer }: Custo
   const styles = useStyles();
   const navigation = useNavigation();
   const { shareReminder, draftSmsReminder } = useCustomerMessaging();
+  const arePaymentsBlocked = usePaymentBlock() !== null;
   const { id: customerId, phone } = customer;
   const hasDue = customer.balance > 0;
 
@@ -40,6 +42,7 @@ export const CustomerSummary = memo(function CustomerSummary({ customer }: Custo
   const rechargeTile: Tile = {
     label: t('ledger.customer.recharge'),
     icon: 'phone-portrait-outline',
+    disabled: arePaymentsBlocked,
     onPress: () => navigation.navigate('Recharge', { customerId, phone: phone ?? undefined }),
   };
   const statementTile: Tile = {

@@ -57,23 +57,25 @@ export const TimelineRow = memo(function TimelineRow({
           </View>
           <View style={[styles.connector, !isLastOfMonth && styles.visibleConnector]} />
         </View>
-        <View style={styles.description}>
-          <Text variant="row" numberOfLines={2}>
-            {entry.note ?? typeLabel}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {entry.note ? `${day} · ${typeLabel}` : day}
-          </Text>
-        </View>
-        <View style={styles.amounts}>
-          <Text variant="row" color={tone}>
-            {formatSignedTaka(getSignedAmount(entry))}
-          </Text>
-          {entry.runningBalance !== null && (
-            <Text variant="caption" color="textSecondary" align="right">
-              {formatBalance(entry.runningBalance)}
+        <View style={styles.columns}>
+          <View style={styles.description}>
+            <Text variant="row" numberOfLines={2}>
+              {entry.note ?? typeLabel}
             </Text>
-          )}
+            <Text variant="caption" color="textSecondary">
+              {entry.note ? `${day} · ${typeLabel}` : day}
+            </Text>
+          </View>
+          <View style={styles.amounts}>
+            <Text variant="row" color={tone}>
+              {formatSignedTaka(getSignedAmount(entry))}
+            </Text>
+            {entry.runningBalance !== null && (
+              <Text variant="caption" color="textSecondary" align="right">
+                {formatBalance(entry.runningBalance)}
+              </Text>
+            )}
+          </View>
         </View>
       </Touchable>
     </View>
@@ -105,6 +107,16 @@ const useStyles = createStyles(({ colors, spacing, radii, borders }) => ({
   marker: { zIndex: 1 },
   connector: { flex: 1, width: borders.hairline },
   visibleConnector: { backgroundColor: colors.border },
-  description: { flex: 1, paddingVertical: spacing.panelVertical },
-  amounts: { maxWidth: '50%', alignItems: 'flex-end', paddingVertical: spacing.panelVertical },
+  // Amounts that would leave the description less than its basis wrap below it.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingVertical: spacing.panelVertical,
+  },
+  description: { flexGrow: 1, flexBasis: '50%' },
+  amounts: { maxWidth: '100%', alignItems: 'flex-end' },
 }));

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, useToast } from '@/components/ui';
+import { Button, ButtonRow, useToast } from '@/components/ui';
 import { useCustomerMessaging } from '@/hooks/ledger/useCustomerMessaging';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { useLedgerErrors } from '@/hooks/ledger/useLedgerErrors';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { EntryDeletion } from '@/services/ledger/entryCommands';
 import type { StoredEntry } from '@/storage/ledger/entryQueries';
-import { createStyles } from '@/theme/createStyles';
 
 interface EntryActionsProps {
   entry: StoredEntry;
@@ -17,7 +15,6 @@ interface EntryActionsProps {
 export function EntryActions({ entry, onDeleted }: EntryActionsProps) {
   const { t } = useTranslation();
   const { formatTaka } = useFormatters();
-  const styles = useStyles();
   const ledger = useLedger();
   const { showToast } = useToast();
   const { showErrorToast } = useLedgerErrors();
@@ -41,26 +38,19 @@ export function EntryActions({ entry, onDeleted }: EntryActionsProps) {
   }
 
   return (
-    <View style={styles.actions}>
+    <ButtonRow>
       <Button
         variant="neutral"
         icon="share-social-outline"
         label={t('common.share')}
         onPress={() => shareEntry(entry)}
-        style={styles.action}
       />
       <Button
         variant="destructive"
         icon="trash-outline"
         label={t('common.delete')}
         onPress={() => deleteEntry().catch(showErrorToast)}
-        style={styles.action}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', gap: spacing.md },
-  action: { flex: 1 },
-}));
