@@ -55,6 +55,8 @@ export const settings: typeof english = {
     removeDevice: '{{label}} সরিয়ে দিন',
     removeTitle: '{{label}} সরিয়ে দেবেন?',
     removeMessage: 'ডিভাইসটি সাইন আউট হয়ে যাবে। আবার সাইন ইন করতে কোড লাগবে।',
+    removeCurrentMessage:
+      'আপনি এই ফোনটিই ব্যবহার করছেন। এখনই সাইন আউট হয়ে যাবে, আর আবার সাইন ইন করতে কোড লাগবে।',
     removed: 'ডিভাইস সরানো হয়েছে',
   },
   support: {

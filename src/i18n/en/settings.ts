@@ -60,6 +60,8 @@ export const settings = {
     removeDevice: 'Remove {{label}}',
     removeTitle: 'Remove {{label}}?',
     removeMessage: 'It will be signed out, and will need a code to sign in again.',
+    removeCurrentMessage:
+      'You are using this phone. You will be signed out now, and will need a code to sign in again.',
     removed: 'Device removed',
   },
   support: {

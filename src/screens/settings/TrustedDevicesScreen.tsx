@@ -75,7 +75,11 @@ export function TrustedDevicesScreen() {
       <Dialog
         visible={selectedDevice !== null}
         title={t('settings.devices.removeTitle', { label: selectedDevice?.label })}
-        message={t('settings.devices.removeMessage')}
+        message={t(
+          selectedDevice?.current
+            ? 'settings.devices.removeCurrentMessage'
+            : 'settings.devices.removeMessage'
+        )}
         confirm={{ label: t('settings.devices.remove'), onPress: removeSelectedDevice }}
         destructive
         onClose={() => setSelectedDevice(null)}
