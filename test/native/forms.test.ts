@@ -10,7 +10,9 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { findButton, launchApp, pressButton, t } from './support/app';
+import { apiClient } from '@/api/client';
+import { ApiError } from '@/api/errors/ApiError';
+import { fillField, findButton, launchApp, openTab, pressButton, t } from './support/app';
 import { openEntryForm, openRechargeForm } from './support/flows';
 import { hideKeyboard, KEYBOARD_HEIGHT, showKeyboard, WINDOW_HEIGHT } from './support/systemEvents';
 
@@ -50,6 +52,20 @@ describe('the keyboard', () => {
     await showKeyboard();
 
     expect(StyleSheet.flatten(container.props.style).paddingBottom).toBe(KEYBOARD_HEIGHT);
+  });
+
+  it("hides a form's request error, which would cover the fields", async () => {
+    await launchApp();
+    await openTab('Settings');
+    await pressButton(t('settings.profile.title'));
+    await fillField(t('auth.fields.name'), 'Karim');
+    jest.spyOn(apiClient, 'patch').mockRejectedValueOnce(new ApiError('timeout'));
+    await pressButton(t('common.save'));
+    await screen.findByText(t('errors.codes.timeout'));
+
+    await showKeyboard();
+
+    expect(screen.queryByText(t('errors.codes.timeout'))).toBeNull();
   });
 
   it('hides the tab bar while it is open', async () => {

@@ -15,11 +15,12 @@ const LENGTH_LIMITS = { minimum: MIN_PASSWORD_LENGTH, maximum: MAX_PASSWORD_LENG
 
 interface NewPasswordFieldsProps {
   label: string;
+  autoFocus?: boolean;
   onSubmitEditing: () => unknown;
 }
 
 /** A new password, its rules as they are met, and its confirmation. Needs a `FormProvider`. */
-export function NewPasswordFields({ label, onSubmitEditing }: NewPasswordFieldsProps) {
+export function NewPasswordFields({ label, autoFocus, onSubmitEditing }: NewPasswordFieldsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { control, setFocus } = useFormContext<NewPasswordValues>();
@@ -33,6 +34,7 @@ export function NewPasswordFields({ label, onSubmitEditing }: NewPasswordFieldsP
           name="newPassword"
           label={label}
           errorValues={LENGTH_LIMITS}
+          autoFocus={autoFocus}
           autoComplete="new-password"
           returnKeyType="next"
           onSubmitEditing={() => setFocus('confirmation')}

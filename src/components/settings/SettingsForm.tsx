@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
-import { Button, PushedHeader, ScrollScreen } from '@/components/ui';
+import { SubmitFooter } from '@/components/app/SubmitFooter';
+import { PushedHeader, ScrollScreen } from '@/components/ui';
 import type { SettingsFormControls } from '@/hooks/settings/useSettingsForm';
 
 interface SettingsFormProps {
@@ -19,10 +19,12 @@ export function SettingsForm({ title, controls, children }: SettingsFormProps) {
       header={<PushedHeader title={title} />}
       offlineMessage={t('settings.offline')}
       footer={
-        <>
-          <RequestErrorBanner error={requestError} onRetry={submitForm} />
-          <Button label={t('common.save')} busy={isPending} onPress={submitForm} />
-        </>
+        <SubmitFooter
+          label={t('common.save')}
+          busy={isPending}
+          error={requestError}
+          onSubmit={submitForm}
+        />
       }
     >
       {children}

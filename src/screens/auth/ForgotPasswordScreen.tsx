@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
+import { SubmitFooter } from '@/components/app/SubmitFooter';
 import { FactList } from '@/components/settings/FactList';
 import { SupportRows } from '@/components/settings/SupportRows';
-import { Button, Card, PushedHeader, ScrollScreen } from '@/components/ui';
+import { Card, PushedHeader, ScrollScreen } from '@/components/ui';
 import { useSignIn } from '@/hooks/session/useSignIn';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { SignInScreenProps } from '@/navigation/params/signIn';
@@ -30,10 +30,12 @@ export function ForgotPasswordScreen({ navigation, route }: SignInScreenProps<'F
         />
       }
       footer={
-        <>
-          <RequestErrorBanner error={error} onRetry={sendCode} />
-          <Button label={t('auth.sendCode')} busy={isPending} onPress={sendCode} />
-        </>
+        <SubmitFooter
+          label={t('auth.sendCode')}
+          busy={isPending}
+          error={error}
+          onSubmit={sendCode}
+        />
       }
     >
       <Card title={t('auth.reset.factsTitle')}>

@@ -1,12 +1,12 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
+import { SubmitFooter } from '@/components/app/SubmitFooter';
 import { newPasswordFormSchema, pinFieldSchema } from '@/components/auth/formSchemas';
 import { NewPasswordFields } from '@/components/auth/NewPasswordFields';
 import { SupportRows } from '@/components/settings/SupportRows';
 import { getErrorCode } from '@/api/errors/ApiError';
-import { Banner, Button, FormPasswordField, PushedHeader, ScrollScreen } from '@/components/ui';
+import { Banner, FormPasswordField, PushedHeader, ScrollScreen } from '@/components/ui';
 import { useSignIn } from '@/hooks/session/useSignIn';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import type { SignInScreenProps } from '@/navigation/params/signIn';
@@ -41,15 +41,18 @@ export function NewPasswordScreen({ route }: SignInScreenProps<'NewPassword'>) {
       offlineMessage={t('common.offlineSignIn')}
       header={header}
       footer={
-        <>
-          <RequestErrorBanner error={requestError} onRetry={submitForm} />
-          <Button label={t('auth.reset.submit')} busy={isPending} onPress={submitForm} />
-        </>
+        <SubmitFooter
+          label={t('auth.reset.submit')}
+          busy={isPending}
+          error={requestError}
+          onSubmit={submitForm}
+        />
       }
     >
       <FormProvider {...form}>
         <NewPasswordFields
           label={t('auth.fields.newPassword')}
+          autoFocus
           onSubmitEditing={pinRequired ? () => form.setFocus('pin') : submitForm}
         />
       </FormProvider>

@@ -1,9 +1,9 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
+import { SubmitFooter } from '@/components/app/SubmitFooter';
 import { nameFieldSchema, newPasswordFormSchema } from '@/components/auth/formSchemas';
 import { NewPasswordFields } from '@/components/auth/NewPasswordFields';
-import { Button, FormTextField, PushedHeader, ScrollScreen, Text } from '@/components/ui';
+import { FormTextField, PushedHeader, ScrollScreen, Text } from '@/components/ui';
 import { useSignIn } from '@/hooks/session/useSignIn';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -40,10 +40,12 @@ export function RegisterScreen({ navigation, route }: SignInScreenProps<'Registe
         />
       }
       footer={
-        <>
-          <RequestErrorBanner error={requestError} onRetry={submitForm} />
-          <Button label={t('auth.sendCode')} busy={isPending} onPress={submitForm} />
-        </>
+        <SubmitFooter
+          label={t('auth.sendCode')}
+          busy={isPending}
+          error={requestError}
+          onSubmit={submitForm}
+        />
       }
     >
       <Text color="textSecondary">{t('auth.register.introduction')}</Text>
