@@ -73,6 +73,7 @@ const config: ExpoConfig = {
     ],
     '@react-native-vector-icons/ionicons',
     '@sentry/react-native/expo',
+    ['./plugins/withAccentColor', { light: lightColors.accent, dark: darkColors.accent }],
     './plugins/withBackupExclusion',
     './plugins/withCleartextDisabled',
     './plugins/withLocalCodegenPod',

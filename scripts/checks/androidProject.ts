@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
 import { AndroidConfig } from 'expo/config-plugins';
+import { darkColors, lightColors } from '@/theme/colors';
 import { findLinkedPackages } from './autolinking';
 
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
@@ -54,6 +55,14 @@ export async function checkAndroidProject(projectRoot: string): Promise<void> {
   it('has the splash screen', () => {
     assert.match(readResource('values/styles.xml'), /AnimatedIcon">@drawable\/splashscreen_logo/);
     assert.ok(existsSync(resolveResource('drawable-xxxhdpi/splashscreen_logo.png')));
+  });
+
+  it("gives system controls the theme's accent colour", () => {
+    assert.match(readResource('values/styles.xml'), /"colorAccent">@color\/colorAccent/);
+    assert.ok(readResource('values/colors.xml').includes(`"colorAccent">${lightColors.accent}`));
+    assert.ok(
+      readResource('values-night/colors.xml').includes(`"colorAccent">${darkColors.accent}`)
+    );
   });
 
   it('delivers the checkout return link to the running activity', () => {
