@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createContext } from 'react';
 import { configureApiClient } from '@/api/client';
 import { createQueryClient } from '@/api/queryClient';
@@ -22,6 +23,9 @@ import { createSignOutCleanup } from './session/signOutCleanup';
  * once, outside React: Android remounts the root component when it recreates the activity.
  */
 export function createAppRuntime(device: Device, apiUrl: string) {
+  // Must precede the first render. `StartupGate` hides the splash screen.
+  void preventAutoHideAsync();
+
   const persistedStore = createAppStore(AsyncStorage);
   const { store } = persistedStore;
   const queryClient = createQueryClient(device.crashReporter.reportError);

@@ -6,9 +6,7 @@ import { watchConnectivity } from '@/services/connectivity/watchConnectivity';
 import { textFontAssets } from '@/theme/fonts';
 import { RecoveryScreen } from './RecoveryScreen';
 
-void SplashScreen.preventAutoHideAsync();
-
-/** Holds the splash screen until the fonts and the saved state are loaded. */
+/** Hides the splash screen once the fonts and the saved state are loaded. */
 export function StartupGate({ children }: PropsWithChildren) {
   const { storage, savedStateLoaded } = useAppRuntime();
   const [areFontsLoaded, fontError] = useFonts(textFontAssets);
