@@ -40,7 +40,7 @@ export async function payBill(
       target: query.account,
       amount,
       operatorOrBiller: biller.code,
-      billMonth: query.month,
+      billMonth: query.month ?? undefined,
       billNumber: request.billNumber || undefined,
     },
     async resolveTerms(executor) {
@@ -55,6 +55,7 @@ export async function payBill(
         operatorOrBillerName: biller.localizedName,
         billCategory: biller.category,
         billNumber,
+        billMonth: query.month ?? bill?.month ?? null,
         billAccountName: bill?.name || null,
       };
     },

@@ -28,7 +28,7 @@ export interface PaymentContext extends PaymentKey {
 
 /** The fields that the server decides. */
 type PaymentTerms = Pick<TransactionRow, 'fee' | 'operatorOrBillerName'> &
-  Partial<Pick<TransactionRow, 'billCategory' | 'billNumber' | 'billAccountName'>>;
+  Partial<Pick<TransactionRow, 'billCategory' | 'billNumber' | 'billMonth' | 'billAccountName'>>;
 
 /** What differs between a recharge and a bill payment. */
 interface PaymentOrder {

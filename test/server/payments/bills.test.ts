@@ -75,13 +75,14 @@ describe('a fetched bill', () => {
     payment = { ...query, amount: bill.amount, billNumber: bill.number, confirmDuplicate: true };
   });
 
-  test('is paid with its number and name on the transaction', async () => {
+  test('is paid with its number, month and name on the transaction', async () => {
     const { body } = await sendBillPayment(account, payment);
 
     expect(body.walletBalance).toBe(OPENING_BALANCE - bill.amount);
     expect(body.transaction).toMatchObject({
       status: 'success',
       billNumber: bill.number,
+      billMonth: bill.month,
       billAccountName: bill.name,
       billCategory: 'electricity',
     });
