@@ -26,12 +26,14 @@ export function renderNotification(
     case 'paymentSucceeded':
     case 'paymentRefunded':
     case 'paymentFailed':
-    case 'paymentSentToSupport':
-      return catalogue.payment[params.paymentKind][kind]({
+    case 'paymentSentToSupport': {
+      const messageKey = kind === 'paymentRefunded' ? 'paymentFailed' : kind;
+      return catalogue.payment[params.paymentKind][messageKey]({
         amount: formatTaka(params.amount, language),
         total: formatTaka(addPoisha(params.amount, params.fee), language),
         target: formatTarget(params, language),
       });
+    }
     case 'customerDeletedWithBalance':
       return catalogue.customerDeleted[getBalanceStatus(params.balance)](
         params.name,

@@ -45,13 +45,9 @@ export const BANGLA_CATALOGUE: Catalogue = {
         title: 'রিচার্জ সফল',
         body: `${target} নম্বরে ${amount} রিচার্জ হয়েছে।`,
       }),
-      paymentRefunded: ({ total, target }) => ({
+      paymentFailed: ({ total, target }) => ({
         title: 'রিচার্জের টাকা ফেরত হয়েছে',
         body: `${target} নম্বরে রিচার্জ হয়নি। ${total} আপনার ওয়ালেটে ফেরত এসেছে।`,
-      }),
-      paymentFailed: ({ amount, target }) => ({
-        title: 'রিচার্জ ব্যর্থ',
-        body: `${target} নম্বরে ${amount} রিচার্জ হয়নি। কোনো টাকা কাটা হয়নি।`,
       }),
       paymentSentToSupport: ({ amount, target }) => ({
         title: 'রিচার্জ যাচাই চলছে',
@@ -63,13 +59,9 @@ export const BANGLA_CATALOGUE: Catalogue = {
         title: 'বিল পরিশোধ হয়েছে',
         body: `${target}-এর ${amount} বিল পরিশোধ হয়েছে।`,
       }),
-      paymentRefunded: ({ total, target }) => ({
+      paymentFailed: ({ total, target }) => ({
         title: 'বিলের টাকা ফেরত হয়েছে',
         body: `${target}-এর বিল পরিশোধ হয়নি। ${total} আপনার ওয়ালেটে ফেরত এসেছে।`,
-      }),
-      paymentFailed: ({ amount, target }) => ({
-        title: 'বিল পরিশোধ ব্যর্থ',
-        body: `${target}-এর ${amount} বিল পরিশোধ হয়নি। কোনো টাকা কাটা হয়নি।`,
       }),
       paymentSentToSupport: ({ amount, target }) => ({
         title: 'বিল পরিশোধ যাচাই চলছে',
@@ -80,10 +72,6 @@ export const BANGLA_CATALOGUE: Catalogue = {
       paymentSucceeded: ({ amount }) => ({
         title: 'টাকা যোগ হয়েছে',
         body: `আপনার ওয়ালেটে ${amount} যোগ হয়েছে।`,
-      }),
-      paymentRefunded: ({ amount }) => ({
-        title: 'টাকা ফেরত হয়েছে',
-        body: `আপনার ${amount} পেমেন্ট ফেরত দেওয়া হয়েছে।`,
       }),
       paymentFailed: ({ amount }) => ({
         title: 'টাকা যোগ হয়নি',

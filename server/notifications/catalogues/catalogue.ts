@@ -19,8 +19,9 @@ interface PaymentValues {
   target: string;
 }
 
+/** A failed recharge or bill is always refunded and a top-up never is, so each has one failure text. */
 type PaymentMessages = Record<
-  PaymentNotificationContent['kind'],
+  Exclude<PaymentNotificationContent['kind'], 'paymentRefunded'>,
   (values: PaymentValues) => NotificationText
 >;
 

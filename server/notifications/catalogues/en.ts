@@ -47,13 +47,9 @@ export const ENGLISH_CATALOGUE: Catalogue = {
         title: 'Recharge successful',
         body: `${amount} was sent to ${target}.`,
       }),
-      paymentRefunded: ({ total, target }) => ({
+      paymentFailed: ({ total, target }) => ({
         title: 'Recharge refunded',
         body: `The recharge to ${target} failed. ${total} is back in your wallet.`,
-      }),
-      paymentFailed: ({ amount, target }) => ({
-        title: 'Recharge failed',
-        body: `The ${amount} recharge to ${target} failed. You were not charged.`,
       }),
       paymentSentToSupport: ({ amount, target }) => ({
         title: 'Recharge under review',
@@ -65,13 +61,9 @@ export const ENGLISH_CATALOGUE: Catalogue = {
         title: 'Bill paid',
         body: `${amount} was paid to ${target}.`,
       }),
-      paymentRefunded: ({ total, target }) => ({
+      paymentFailed: ({ total, target }) => ({
         title: 'Bill payment refunded',
         body: `The payment to ${target} failed. ${total} is back in your wallet.`,
-      }),
-      paymentFailed: ({ amount, target }) => ({
-        title: 'Bill payment failed',
-        body: `The ${amount} payment to ${target} failed. You were not charged.`,
       }),
       paymentSentToSupport: ({ amount, target }) => ({
         title: 'Bill payment under review',
@@ -82,10 +74,6 @@ export const ENGLISH_CATALOGUE: Catalogue = {
       paymentSucceeded: ({ amount }) => ({
         title: 'Money added',
         body: `${amount} was added to your wallet.`,
-      }),
-      paymentRefunded: ({ amount }) => ({
-        title: 'Add Money refunded',
-        body: `Your ${amount} payment was refunded.`,
       }),
       paymentFailed: ({ amount }) => ({
         title: 'Money not added',
