@@ -7,7 +7,11 @@ import ipaddr from 'ipaddr.js';
 /** One IPv6 subscriber controls an entire /64, which is four 16-bit groups. */
 const IPV6_SUBSCRIBER_GROUP_COUNT = 4;
 
-function toSubscriberAddress(address: string): string {
+/** Some proxies append the client's port, which differs for every connection. */
+const ADDRESS_WITH_PORT = /^(?:\[(.+)\]|([\d.]+)):\d+$/;
+
+function toSubscriberAddress(hop: string): string {
+  const address = hop.replace(ADDRESS_WITH_PORT, '$1$2');
   if (!ipaddr.isValid(address)) return address;
   const parsedAddress = ipaddr.process(address);
   return 'parts' in parsedAddress

@@ -56,6 +56,14 @@ test('an IPv6 /64 counts as one address', async () => {
   expect(countOutcomes(responses)).toEqual({ ok: 3, rate_limited: 2 });
 });
 
+test.each(['192.0.2.1', '[2001:db8::1]'])(
+  'every port of %s counts as one address',
+  async (host) => {
+    const responses = await sendInSequence(5, (index) => checkPhone(`${host}:5000${index}`));
+    expect(countOutcomes(responses)).toEqual({ ok: 3, rate_limited: 2 });
+  }
+);
+
 test('codes are limited per address across numbers', async () => {
   const fields = { name: 'Rahim', password: TEST_PASSWORD, device: generateDevice() };
   const responses = await sendInSequence(3, () =>
