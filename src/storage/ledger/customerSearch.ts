@@ -10,7 +10,10 @@ const MAX_SEARCH_LENGTH = 120;
 const MIN_LOOSE_PREFIX_LENGTH = 4;
 const PARTIAL_PHONE_NUMBER = /^[+(]*\d[\d\s().\-\u2010-\u2015]*$/;
 
-/** The values of a customer's search columns. Spaces surround each sound key. */
+/** Spaces surround each key. */
+const formatKeys = (wordKeys: string[][]) =>
+  ` ${wordKeys.map((keys) => keys.join(' ')).join(' ')} `;
+
 export function createSearchColumns({
   name,
   phone,
@@ -20,8 +23,8 @@ export function createSearchColumns({
   return {
     nameKey,
     searchKey: `${nameKey} ${phone ?? ''} ${note ? toSearchKey(note) : ''}`,
-    soundKeys: ` ${getSoundKeys(nameKey).flat().join(' ')} `,
-    looseSoundKeys: ` ${getLooseSoundKeys(nameKey).flat().join(' ')} `,
+    soundKeys: formatKeys(getSoundKeys(nameKey)),
+    looseSoundKeys: formatKeys(getLooseSoundKeys(nameKey)),
   };
 }
 
