@@ -1,3 +1,4 @@
+import type { CreditSale } from '@/services/payments/paymentOrder';
 import type { Payee } from '@domain/contracts/payees';
 import type { Transaction } from '@domain/contracts/transactions';
 import type { PaymentsStackParams } from './params/payments';
@@ -16,7 +17,7 @@ export function isPaymentFormRoute({ name }: { name: string }): boolean {
   return ['Recharge', 'BillPay', 'BillForm'].includes(name);
 }
 
-export function getRepeatRoute(payment: RepeatedPayment): PaymentRoute {
+export function getRepeatRoute(payment: RepeatedPayment, creditSale?: CreditSale): PaymentRoute {
   const { kind, target, operatorOrBiller, amount, status, customerId, billMonth } = payment;
   if (kind === 'topup' || operatorOrBiller === null)
     return { name: 'AddMoney', params: { amount } };
@@ -25,7 +26,8 @@ export function getRepeatRoute(payment: RepeatedPayment): PaymentRoute {
   const prefill = {
     amount,
     customerId: customerId ?? undefined,
-    // A failed payment may need correcting, and a sale on credit must be chosen again.
+    creditSale,
+    // A failed payment may need correcting, and a new sale on credit must be chosen.
     openConfirm: hasSucceeded && customerId === null,
   };
   if (kind === 'bill') {

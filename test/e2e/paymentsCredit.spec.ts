@@ -1,6 +1,6 @@
 import { buildCustomer, pullLedger, pushChanges } from '@test/support/ledger/plainClient';
 import { CustomerFormPage } from './pages/CustomerFormPage';
-import { expect, listTransactions, test } from './support/paymentFixtures';
+import { expect, listTransactions, setProviderOutcome, test } from './support/paymentFixtures';
 
 test('a customer added on the spot is synced before the credit sale', async ({
   account,
@@ -63,5 +63,28 @@ test.describe('to a customer’s number', () => {
       { amount: 50_00, customerId: null },
       { amount: 100_00, customerId: expect.any(String) },
     ]);
+  });
+
+  test('Try again after a failed sale on credit still books it', async ({
+    account,
+    phone,
+    target,
+    filledRecharge: recharge,
+    confirm,
+    result,
+  }) => {
+    await setProviderOutcome(account, target, 'failed');
+    await phone.getText('Put it on the khata of Rahim?').click();
+    await recharge.serviceChargeField.fill('5');
+    await recharge.continueButton.click();
+    await confirm.enterPin(account.pin);
+    await expect(phone.getText('Taken off their khata')).toBeVisible();
+
+    await setProviderOutcome(account, target, 'success');
+    await phone.getButton('Try again').click();
+    await recharge.continueButton.click();
+    await confirm.enterPin(account.pin);
+    await expect(result.getTitle('Recharge successful')).toBeVisible();
+    expect((await pullLedger(account.api)).customers).toMatchObject([{ balance: 105_00 }]);
   });
 });

@@ -20,7 +20,7 @@ test('acceptance 4: an insufficient balance blocks Confirm until the shortfall i
   await phone.getButton('Add ৳50').click();
   await addMoney.checkoutButton.click();
   await addMoney.payAtCheckout();
-  await phone.getButton('Back to your recharge or bill').click();
+  await phone.getButton('Back to your recharge').click();
 
   await expect(confirm.getRow('Mobile number')).toContainText('01712-345678');
   await confirm.enterPin(account.pin);

@@ -161,7 +161,8 @@ export const payments: typeof english = {
     newRecharge: 'নতুন রিচার্জ',
     tryAgain: 'আবার চেষ্টা',
     reopenCheckout: 'পেমেন্টের পাতা আবার খুলুন',
-    resumePayment: 'রিচার্জ বা বিলে ফিরে যান',
+    resumeRecharge: 'রিচার্জে ফিরে যান',
+    resumeBill: 'বিলে ফিরে যান',
   },
   tokens: {
     title_one: 'মিটারের টোকেন',

@@ -166,7 +166,8 @@ export const payments = {
     newRecharge: 'New recharge',
     tryAgain: 'Try again',
     reopenCheckout: 'Reopen checkout',
-    resumePayment: 'Back to your recharge or bill',
+    resumeRecharge: 'Back to your recharge',
+    resumeBill: 'Back to your bill',
   },
   tokens: {
     title_one: 'Meter token',

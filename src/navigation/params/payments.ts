@@ -1,9 +1,12 @@
+import type { CreditSale } from '@/services/payments/paymentOrder';
 import type { Poisha } from '@domain/money';
 
 interface PaymentPrefill {
   amount?: Poisha;
   /** Suggested for a sale on credit, which stays off until the user turns it on. */
   customerId?: string;
+  /** Turned on from the start. Only for the retry of a failed sale on credit. */
+  creditSale?: CreditSale;
   /** Opens the confirm sheet at once if the form is complete. */
   openConfirm?: boolean;
 }

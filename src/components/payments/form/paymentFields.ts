@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createFieldSchema } from '@/components/auth/formSchemas';
 import type { CreditSale } from '@/services/payments/paymentOrder';
 import { createAmountFieldSchema } from '@/utils/amountFieldSchema';
+import { toAmountFieldText } from '@/utils/amountFieldText';
 import { parseAmount } from '@domain/amountInput';
 import { mobileNumberSchema } from '@domain/contracts/common';
 import type { Biller } from '@domain/contracts/paymentCatalog';
@@ -45,7 +46,15 @@ export function createRechargeSchema(range: AmountRange) {
 
 export type CreditSaleInput = z.input<typeof creditSaleFieldsSchema>;
 
-export const NO_CREDIT_SALE: CreditSaleInput = { customer: null, serviceCharge: '' };
+export function toCreditSaleInput(
+  sale: CreditSale | undefined,
+  language: Language
+): CreditSaleInput {
+  return {
+    customer: sale ? { id: sale.customerId, name: sale.customerName } : null,
+    serviceCharge: sale?.serviceCharge ? toAmountFieldText(sale.serviceCharge, language) : '',
+  };
+}
 
 export function toCreditSale({
   customer,

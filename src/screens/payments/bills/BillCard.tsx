@@ -34,17 +34,7 @@ export function BillCard({ bill, account, accountLabel, today }: BillCardProps) 
         />
       }
     >
-      {name ? <DetailRow label={t('payments.bill.name')} value={name} /> : null}
-      {numberRow.value ? <DetailRow label={numberRow.label} value={numberRow.value} /> : null}
-      {month ? <DetailRow label={t('payments.bill.month')} value={formatMonth(month)} /> : null}
-      {dueDate ? (
-        <DetailRow
-          label={t('payments.bill.dueDate')}
-          value={formatDate(dueDate)}
-          valueColor={isOverdue ? 'red' : 'text'}
-        />
-      ) : null}
-      <Divider />
+      {/* First, so that a small screen shows how the button's amount adds up. */}
       {lateCharge > 0 && (
         <>
           <DetailRow
@@ -64,6 +54,17 @@ export function BillCard({ bill, account, accountLabel, today }: BillCardProps) 
         value={formatTaka(amount)}
         valueColor="accent"
       />
+      <Divider />
+      {name ? <DetailRow label={t('payments.bill.name')} value={name} /> : null}
+      {numberRow.value ? <DetailRow label={numberRow.label} value={numberRow.value} /> : null}
+      {month ? <DetailRow label={t('payments.bill.month')} value={formatMonth(month)} /> : null}
+      {dueDate ? (
+        <DetailRow
+          label={t('payments.bill.dueDate')}
+          value={formatDate(dueDate)}
+          valueColor={isOverdue ? 'red' : 'text'}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { NO_CREDIT_SALE } from '@/components/payments/form/paymentFields';
 import { buildBiller, buildPayee, LAST_PAYMENT } from '@test/support/paymentBuilders';
 import {
   canSkipForm,
@@ -83,7 +82,8 @@ describe('canSkipForm', () => {
 describe('createBillSchema', () => {
   const parseForm = (fields: object) =>
     createBillSchema(buildBiller()).safeParse({
-      ...NO_CREDIT_SALE,
+      customer: null,
+      serviceCharge: '',
       account: '012345',
       month: '',
       amount: '500',

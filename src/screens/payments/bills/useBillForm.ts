@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { NO_CREDIT_SALE, toCreditSale } from '@/components/payments/form/paymentFields';
+import { toCreditSale, toCreditSaleInput } from '@/components/payments/form/paymentFields';
 import { useConfirmSheet } from '@/components/payments/form/useConfirmSheet';
 import { useLedger } from '@/hooks/ledger/useLedger';
 import { useBillLookup } from '@/hooks/payments/useBillLookup';
@@ -23,7 +23,7 @@ export function useBillForm(biller: Biller, prefill: BillPrefill) {
   const form = useForm({
     resolver: zodResolver(createBillSchema(biller)),
     defaultValues: {
-      ...NO_CREDIT_SALE,
+      ...toCreditSaleInput(prefill.creditSale, language),
       account: prefill.account ?? '',
       month: prefill.month ?? getDefaultBillMonth(biller, today),
       amount: toAmountFieldText(prefill.amount, language),
@@ -31,12 +31,12 @@ export function useBillForm(biller: Biller, prefill: BillPrefill) {
   });
   const [accountInput, month] = useWatch({ control: form.control, name: ['account', 'month'] });
   const account = parseBillAccount(accountInput, biller);
-  const billMonth = month || undefined;
+  const selectedMonth = biller.monthRequired ? month : undefined;
   const payee = account
     ? findByTarget(payees, { kind: 'bill', target: account, operatorOrBiller: biller.code })
     : undefined;
   const lookup = useBillLookup(
-    biller.fetchSupported && account ? { biller: biller.code, account, month: billMonth } : null
+    biller.fetchSupported && account ? { biller: biller.code, account, month: selectedMonth } : null
   );
   const { bill } = lookup;
   // Leaving after looking a bill up is a normal end to this screen.
@@ -59,7 +59,7 @@ export function useBillForm(biller: Biller, prefill: BillPrefill) {
       amount,
       fee: biller.fee,
       billAccountLabel: biller.accountLabel,
-      billMonth,
+      billMonth: selectedMonth ?? bill?.month,
       billNumber: bill?.number,
       creditSale: toCreditSale(values),
     });

@@ -8,8 +8,8 @@ import { CreditSaleCard } from '@/components/payments/form/CreditSaleCard';
 import { OperatorField } from '@/components/payments/form/OperatorField';
 import {
   createRechargeSchema,
-  NO_CREDIT_SALE,
   toCreditSale,
+  toCreditSaleInput,
   toPhoneFieldText,
 } from '@/components/payments/form/paymentFields';
 import { PaymentScreen } from '@/components/payments/form/PaymentScreen';
@@ -38,7 +38,7 @@ export function RechargeForm({ operators, prefill }: RechargeFormProps) {
     // Lazy, because the range depends on the operator, which depends on this form's number.
     resolver: zodResolver(z.lazy(() => createRechargeSchema(range))),
     defaultValues: {
-      ...NO_CREDIT_SALE,
+      ...toCreditSaleInput(prefill.creditSale, language),
       phone: toPhoneFieldText(prefill.phone ?? '', language),
       amount: toAmountFieldText(prefill.amount, language),
     },

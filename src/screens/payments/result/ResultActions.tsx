@@ -5,16 +5,15 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PaymentBlockBanner } from '@/components/payments/PaymentBlockBanner';
-import { Button, useToast } from '@/components/ui';
+import { Button, ButtonRow, useToast } from '@/components/ui';
 import { useShareReceipt } from '@/hooks/documents/useShareReceipt';
+import { useCustomer } from '@/hooks/ledger/useCustomerQueries';
 import { useOpenCheckout } from '@/hooks/payments/useOpenCheckout';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePaymentBlock } from '@/hooks/usePaymentBlock';
-import { getRepeatRoute, isPaymentFormRoute } from '@/navigation/paymentRoutes';
+import { getRepeatRoute } from '@/navigation/paymentRoutes';
 import type { RootNavigation } from '@/navigation/types';
-import { createStyles } from '@/theme/createStyles';
 import type { Transaction } from '@domain/contracts/transactions';
 import { listResultActions, type ResultAction } from './resultViewModel';
 
@@ -24,23 +23,25 @@ interface ResultActionsProps {
   checkoutUrl: string | undefined;
 }
 
-function useIsAbovePaymentForm(): boolean {
+/** A top-up of a shortfall returns to the form that needed it. */
+function useCloseLabelKey() {
   const routeKey = useRoute().key;
-  return useNavigationState(({ routes }) => {
-    const previousRoute = routes[routes.findIndex(({ key }) => key === routeKey) - 1];
-    return previousRoute !== undefined && isPaymentFormRoute(previousRoute);
-  });
+  const previousRouteName = useNavigationState(
+    ({ routes }) => routes[routes.findIndex(({ key }) => key === routeKey) - 1]?.name
+  );
+  if (previousRouteName === 'Recharge') return 'payments.result.resumeRecharge';
+  return previousRouteName === 'BillForm' ? 'payments.result.resumeBill' : 'common.done';
 }
 
 export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: ResultActionsProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const shareReceipt = useShareReceipt(transaction);
   const openCheckout = useOpenCheckout();
-  const isAbovePaymentForm = useIsAbovePaymentForm();
+  const closeLabelKey = useCloseLabelKey();
+  const { data: customer } = useCustomer(transaction.customerId);
   const paymentBlock = usePaymentBlock();
   const actions = listResultActions(
     { ...transaction, isStatusVerified },
@@ -50,7 +51,15 @@ export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: Re
   const checkoutBlock = actions.includes('reopenCheckout') ? paymentBlock : null;
 
   function reopenForm() {
-    const { name, params } = getRepeatRoute(transaction);
+    // The user chose credit for this very sale, and would not notice that a retry had lost it.
+    const creditSale = customer
+      ? {
+          customerId: customer.id,
+          customerName: customer.name,
+          serviceCharge: transaction.serviceCharge,
+        }
+      : undefined;
+    const { name, params } = getRepeatRoute(transaction, creditSale);
     navigation.dispatch(StackActions.replace(name, params));
   }
 
@@ -73,7 +82,7 @@ export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: Re
   return (
     <>
       {checkoutBlock && <PaymentBlockBanner block={checkoutBlock} />}
-      <View style={styles.row}>
+      <ButtonRow>
         {actions.map((name) => (
           <Button
             key={name}
@@ -81,20 +90,10 @@ export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: Re
             label={t(`payments.result.${name}`)}
             disabled={checkoutBlock !== null}
             onPress={pressHandlers[name]}
-            style={styles.action}
           />
         ))}
-      </View>
-      <Button
-        label={t(isAbovePaymentForm ? 'payments.result.resumePayment' : 'common.done')}
-        onPress={navigation.goBack}
-      />
+      </ButtonRow>
+      <Button label={t(closeLabelKey)} onPress={navigation.goBack} />
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  // Buttons with long labels or large text stack.
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-}));
