@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useChangePolling } from '@/hooks/changes/useChangePolling';
-import { useReadQueueSender } from '@/hooks/notifications/useMarkRead';
 import { usePushChannel } from '@/hooks/notifications/usePushChannel';
+import { useReadQueueSender } from '@/hooks/notifications/useReadQueueSender';
 import { useHistoryPrefetch } from '@/hooks/transactions/useHistory';
 
 /** Keeps the signed-in account's server data current, whichever screen is open. */

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, ChipGroup, DateRangeFields } from '@/components/ui';
-import { createStyles } from '@/theme/createStyles';
+import { Button, ButtonRow, ChipGroup, DateRangeFields } from '@/components/ui';
 import type { CalendarDate } from '@domain/dates';
 import {
   DEFAULT_SELECTION,
@@ -21,7 +19,6 @@ interface FilterFormProps {
 
 export function FilterForm({ initialSelection, today, onApply }: FilterFormProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [draft, setDraft] = useState(initialSelection);
   const range = getSelectedRange(draft, today);
 
@@ -53,20 +50,14 @@ export function FilterForm({ initialSelection, today, onApply }: FilterFormProps
           onChange={(status) => setDraft({ ...draft, status })}
         />
       )}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           variant="neutral"
           label={t('history.filters.clear')}
           onPress={() => onApply(DEFAULT_SELECTION)}
-          style={styles.action}
         />
-        <Button label={t('common.apply')} onPress={() => onApply(draft)} style={styles.action} />
-      </View>
+        <Button label={t('common.apply')} onPress={() => onApply(draft)} />
+      </ButtonRow>
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', gap: spacing.md },
-  action: { flex: 1 },
-}));

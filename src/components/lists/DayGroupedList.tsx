@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RequestErrorBanner } from '@/components/app/RequestErrorBanner';
 import {
   Button,
@@ -18,7 +19,6 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createStyles } from '@/theme/createStyles';
-import { View } from 'react-native';
 import { type DatedItem, groupByDay } from './groupByDay';
 
 /** New items arrive at the top, where FlashList's default would leave them out of view. */

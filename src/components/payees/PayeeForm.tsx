@@ -102,6 +102,7 @@ export function PayeeForm({ draft, onDone }: PayeeFormProps) {
             name="target"
             label={t('payments.recharge.number')}
             returnKeyType="done"
+            onSubmitEditing={requestSubmit}
           />
           <OperatorField
             operators={operators}
@@ -112,7 +113,13 @@ export function PayeeForm({ draft, onDone }: PayeeFormProps) {
         </>
       )}
       {isTargetEditable && biller && (
-        <BillAccountField control={control} name="target" biller={biller} returnKeyType="done" />
+        <BillAccountField
+          control={control}
+          name="target"
+          biller={biller}
+          returnKeyType="done"
+          onSubmitEditing={requestSubmit}
+        />
       )}
       <RequestErrorBanner error={requestError} />
       <Button label={t('common.save')} busy={isPending || isDeferred} onPress={requestSubmit} />

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { useShareReceipt } from '@/hooks/documents/useShareReceipt';
 import { useRepeatPayment } from '@/hooks/payments/useRepeatPayment';
-import { createStyles } from '@/theme/createStyles';
 import type { Transaction } from '@domain/contracts/transactions';
 import { isUnsettled } from '@domain/payments/transactionRules';
 
@@ -14,7 +12,6 @@ interface TransactionActionsProps {
 
 export function TransactionActions({ transaction }: TransactionActionsProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const shareReceipt = useShareReceipt(transaction);
   const repeatPayment = useRepeatPayment();
@@ -31,14 +28,9 @@ export function TransactionActions({ transaction }: TransactionActionsProps) {
       };
 
   return (
-    <View style={styles.row}>
-      <Button {...secondaryAction} variant="outline" style={styles.button} />
-      <Button label={t('receipts.share')} onPress={shareReceipt} style={styles.button} />
-    </View>
+    <ButtonRow>
+      <Button {...secondaryAction} variant="outline" />
+      <Button label={t('receipts.share')} onPress={shareReceipt} />
+    </ButtonRow>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
-}));

@@ -28,11 +28,11 @@ test('a successful recharge has its number as the title and no badge', () => {
   });
 });
 
-test('a status badge moves the time into the subtitle', () => {
+test('a status badge moves the time, unbroken, into the subtitle', () => {
   expect(
     buildTransactionRow(buildTransaction({ status: 'pending' }), '9:05 am', 'en')
   ).toMatchObject({
-    subtitle: 'Grameenphone · 9:05 am',
+    subtitle: 'Grameenphone · 9:05\u00a0am',
     valueCaption: undefined,
     badge: { label: 'Pending', tone: 'amber' },
   });

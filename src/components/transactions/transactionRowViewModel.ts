@@ -3,11 +3,12 @@ import { createFormatters } from '@/i18n/formatters';
 import { getTranslator } from '@/i18n/i18n';
 import { STATUS_TONES } from '@/services/transactions/receipt';
 import { createTransactionPresenter } from '@/services/transactions/transactionPresenter';
+import { getWalletChange } from '@/services/transactions/walletChange';
 import type { ForegroundColor } from '@/theme/foregroundColor';
 import type { Transaction } from '@domain/contracts/transactions';
 import type { Language } from '@domain/language';
-import { type Poisha, toPoisha, ZERO_POISHA } from '@domain/money';
-import { CHARGED_STATUSES, getTotalCharge } from '@domain/payments/transactionRules';
+import type { Poisha } from '@domain/money';
+import { getTotalCharge } from '@domain/payments/transactionRules';
 
 interface TransactionRowModel {
   title: string;
@@ -16,12 +17,6 @@ interface TransactionRowModel {
   valueColor: ForegroundColor;
   valueCaption: string | undefined;
   badge: BadgeProps | undefined;
-}
-
-function getWalletChange(transaction: Transaction): Poisha {
-  const { kind, status, amount } = transaction;
-  if (kind === 'topup') return status === 'success' ? amount : ZERO_POISHA;
-  return CHARGED_STATUSES.includes(status) ? toPoisha(-getTotalCharge(transaction)) : ZERO_POISHA;
 }
 
 function getValueColor(walletChange: Poisha): ForegroundColor {
@@ -48,7 +43,8 @@ export function buildTransactionRow(
   const subtitleParts = [
     isRecharge ? presenter.getProviderName(transaction) : target,
     customerId && t('history.onCredit'),
-    hasBadge && timeLabel,
+    // No-break spaces keep the time whole where the line wraps.
+    hasBadge && timeLabel.replace(/ /g, '\u00a0'),
   ];
 
   return {

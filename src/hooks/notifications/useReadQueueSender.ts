@@ -2,12 +2,11 @@ import {
   type InfiniteData,
   type QueryClient,
   skipToken,
-  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { getErrorCode } from '@/api/errors/ApiError';
-import { markAllNotificationsRead, markNotificationRead } from '@/api/notifications';
+import { markNotificationRead } from '@/api/notifications';
 import {
   NOTIFICATION_LIST_QUERY_KEY,
   NOTIFICATIONS_QUERY_KEY,
@@ -61,12 +60,4 @@ export function useReadQueueSender(): void {
     refetchInterval: SEND_RETRY_INTERVAL_MS,
     notifyOnChangeProps: [],
   });
-}
-
-export function useMarkAllRead() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: markAllNotificationsRead,
-    onSuccess: () => refreshQueries(queryClient, NOTIFICATIONS_QUERY_KEY),
-  }).mutateAsync;
 }

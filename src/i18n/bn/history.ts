@@ -48,6 +48,7 @@ export const history: typeof english = {
     status: 'অবস্থা',
     period: 'সময়কাল',
     clear: 'ফিল্টার মুছুন',
+    offline: 'ইন্টারনেট নেই। ফিল্টার করতে বা খুঁজতে সংযোগ লাগবে।',
     remove: 'ফিল্টার সরান: {{label}}',
     types: { all: 'সব', recharge: 'রিচার্জ', bill: 'বিল', topup: 'টাকা যোগ', event: 'অ্যাকাউন্ট' },
     periods: {

@@ -46,6 +46,7 @@ export const history = {
     status: 'Status',
     period: 'Period',
     clear: 'Clear filters',
+    offline: 'You are offline. Filters and search need a connection.',
     remove: 'Remove filter: {{label}}',
     types: { all: 'All', recharge: 'Recharges', bill: 'Bills', topup: 'Added', event: 'Account' },
     periods: {

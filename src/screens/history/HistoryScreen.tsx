@@ -44,6 +44,8 @@ export function HistoryScreen() {
   const totals = selection.type === 'event' ? undefined : history.totals;
   const isSearchOpen = searchText !== null;
   const hasSheetFilter = selection.period !== 'all' || selection.status !== 'all';
+  const isFilterUnloaded = Object.keys(filter).length > 0 && !history.feed.data;
+  const offlineMessage = t(isFilterUnloaded ? 'history.filters.offline' : 'history.offline');
   const subtitleParts = [
     t(`history.filters.periods.${selection.period}`),
     totals && t('history.transactionCount', { count: totals.transactionCount }),
@@ -94,7 +96,7 @@ export function HistoryScreen() {
   );
 
   return (
-    <Screen header={header} offlineMessage={t('history.offline')}>
+    <Screen header={header} offlineMessage={offlineMessage}>
       <View style={styles.controls}>
         {isSearchOpen && (
           <SearchField

@@ -3,7 +3,7 @@ import { DayGroupedList } from '@/components/lists/DayGroupedList';
 import { formatUnreadCount } from '@/components/notifications/formatUnreadCount';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { Button, EmptyState, PushedHeader, Screen, useToast } from '@/components/ui';
-import { useMarkAllRead } from '@/hooks/notifications/useMarkRead';
+import { useMarkAllRead } from '@/hooks/notifications/useMarkAllRead';
 import { useNotificationList } from '@/hooks/notifications/useNotifications';
 import { useReadQueue } from '@/hooks/notifications/useReadQueue';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
