@@ -30,7 +30,13 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
           </Text>
         ) : null}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
+      {/* The native switch ignores `aria-label`. */}
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+      />
     </View>
   );
 }

@@ -7,7 +7,9 @@ export function Spinner() {
   const { colors, spacing } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      // The native indicator ignores `aria-label`.
+      accessibilityLabel={t('common.loading')}
       color={colors.accent}
       style={{ padding: spacing.lg }}
     />
