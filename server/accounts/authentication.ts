@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
-import { devices, sessions, users } from './tables';
+import { devices, revokedSessions, sessions, users } from './tables';
 
 const LAST_SEEN_RESOLUTION_MS = 5 * MINUTE_MS;
 
@@ -26,11 +26,17 @@ const getSessionQuery = definePreparedQuery((executor) =>
     .prepare('get_session')
 );
 
-/** Returns the session even if it has expired. Throws `unauthorized` if it was revoked. */
+/** Returns the session even if it has expired. Throws `unauthorized` if there is none. */
 export async function getSession(executor: QueryExecutor, tokenHash: string) {
   const [session] = await getSessionQuery(executor).execute({ tokenHash });
-  if (!session) throw new RequestError('unauthorized', 'The token is unknown or revoked');
-  return session;
+  if (session) return session;
+
+  const revocationCount = await executor.$count(
+    revokedSessions,
+    eq(revokedSessions.tokenHash, tokenHash)
+  );
+  const reason = revocationCount > 0 ? 'revoked' : 'unknown';
+  throw new RequestError('unauthorized', `The token is ${reason}`, { reason });
 }
 
 export type Session = Awaited<ReturnType<typeof getSession>>;

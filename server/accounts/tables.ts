@@ -101,6 +101,9 @@ export const sessions = pgTable(
   (table) => [index('sessions_device_index').on(table.deviceId)]
 );
 
+/** A trigger adds every deleted session. A token in neither table was lost in a database restore. */
+export const revokedSessions = pgTable('revoked_sessions', { tokenHash: text().primaryKey() });
+
 /** Consecutive attempts since the last correct secret, per account and scope. */
 export const credentialAttempts = pgTable(
   'credential_attempts',

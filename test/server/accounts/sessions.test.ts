@@ -84,3 +84,14 @@ test('signing out leaves other devices signed in', async () => {
   await server.api.post('/auth/logout', { token: account.token });
   expect((await second.api.get('/account')).status).toBe(200);
 });
+
+test("a removed device's token is reported as revoked", async () => {
+  const [device] = (await account.api.get('/devices')).body.items;
+  await account.api.delete(`/devices/${device.id}`);
+  expect((await account.api.get('/account')).body.error.details).toEqual({ reason: 'revoked' });
+});
+
+test('a token that the database has never held is reported as unknown', async () => {
+  const { body } = await server.api.get('/account', { Authorization: 'Bearer lost-in-a-restore' });
+  expect(body.error).toMatchObject({ code: 'unauthorized', details: { reason: 'unknown' } });
+});
