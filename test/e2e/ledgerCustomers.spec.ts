@@ -142,13 +142,18 @@ test.describe('the list', () => {
     await expectRowsToContain(ledgerPage.customerRows, ['রহিম']);
   });
 
-  test('a search with no match offers to add that name', async ({ phone, account }) => {
+  test('a search with no match moves to the form for a new customer', async ({
+    phone,
+    account,
+  }) => {
     const ledgerPage = await openSyncedLedger(phone, account);
 
     await ledgerPage.searchField.fill('Jamal');
     await phone.getButton('Add “Jamal”').click();
 
     await expect(new CustomerFormPage(phone).nameField).toHaveValue('Jamal');
+    await phone.goBack();
+    await expect(ledgerPage.searchField).toHaveValue('');
   });
 
   test('the sort is remembered after a restart', async ({ phone, account }) => {
