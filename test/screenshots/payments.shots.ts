@@ -158,7 +158,7 @@ test('prepaid meter', async ({
   await phone.systemSheet.waitFor({ state: 'hidden' });
   await result.getTitle(phone.t('payments.result.titles.topup.success')).waitFor();
   await captureScreen('result-money-added');
-  await phone.getButton(phone.t('payments.result.resumeRecharge')).click();
+  await phone.getButton(phone.t('payments.result.resumeBill')).click();
   await confirm.enterPin(account.pin);
   await result.doneButton.waitFor();
   await captureScreen('result-tokens');
