@@ -77,6 +77,7 @@ export function ConfirmStep({ order, step, confirmation }: ConfirmStepProps) {
         <Button
           variant="amber"
           label={t('payments.confirm.duplicateConfirm')}
+          lockedOnMount
           busy={isSending}
           onPress={() => submitPayment({ ...order, confirmDuplicate: true }, step.credential)}
         />

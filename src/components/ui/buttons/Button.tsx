@@ -30,6 +30,8 @@ interface ButtonProps extends Action {
   variant?: keyof typeof LABEL_COLORS;
   size?: 'regular' | 'small';
   busy?: boolean;
+  /** Ignores the second tap of a double tap on whatever this button replaces. */
+  lockedOnMount?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,13 +42,14 @@ export function Button({
   variant = 'main',
   size = 'regular',
   busy = false,
+  lockedOnMount,
   disabled = false,
   'aria-label': accessibleName = label,
   style,
 }: ButtonProps) {
   const theme = useTheme();
   const styles = useStyles();
-  const { handlePress, isLocked, isPending } = useGuardedPress(onPress);
+  const { handlePress, isLocked, isPending } = useGuardedPress(onPress, lockedOnMount);
   const isBusy = busy || isPending;
   const isSmall = size === 'small';
   const color = LABEL_COLORS[variant];
