@@ -31,7 +31,14 @@ export async function expectConvergence(api: ApiClient, phones: SimulatedPhone[]
   for (const { ledger } of phones) {
     const { items } = await ledger.listCustomers({ limit: server.customers.length + 1 });
     const phoneCustomers = items.map(
-      ({ entryCount, lastPaymentDate, oldestUnpaidDate, isUnsynced, ...fields }) => ({
+      ({
+        entryCount,
+        lastPaymentDate,
+        oldestUnpaidDate,
+        openPromiseDate,
+        isUnsynced,
+        ...fields
+      }) => ({
         ...fields,
         deleted: false,
       })
