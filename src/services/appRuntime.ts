@@ -11,7 +11,7 @@ import { readClocks } from '@/security/lockTimeout';
 import { createOfflineCredentials } from '@/security/offlineCredentials';
 import { expoSqliteDriver } from '@/storage/ledger/expoSqliteDriver';
 import { createReplicaFiles } from '@/storage/ledger/replicaFiles';
-import { activityRecorded, sessionExpired } from '@/store/sessionSlice';
+import { activityRecorded } from '@/store/sessionSlice';
 import { createAppStore, waitForRehydration } from '@/store/store';
 import { reachabilityMonitor } from './connectivity/watchConnectivity';
 import type { Device } from './device/types';
@@ -49,10 +49,7 @@ export function createAppRuntime(device: Device, apiUrl: string) {
     getLanguage: () => resolveLanguage(i18n.language),
     onServerReached: reachabilityMonitor.reportServerReached,
     onTransientError: reachabilityMonitor.reportRequestFailure,
-    onUnauthorized({ code }) {
-      if (code === 'session_expired') store.dispatch(sessionExpired());
-      if (code === 'unauthorized') void sessionManager.clearSession({ wasRevoked: true });
-    },
+    onUnauthorized: (error) => void sessionManager.handleUnauthorized(error),
   });
 
   async function loadSavedState(): Promise<void> {

@@ -28,6 +28,12 @@ const initialState: SessionState = {
   retainedReplicaIds: [],
 };
 
+export interface SignOutOptions {
+  wasRevoked: boolean;
+  /** Keeps the ledger replica on the phone for the account's next sign-in. */
+  retainsReplica?: boolean;
+}
+
 /** Support has deleted the account with this id. Every slice must drop its data. */
 export const accountDeleted = createAction<string>('session/accountDeleted');
 
@@ -43,15 +49,14 @@ export const sessionSlice = createSlice({
       orphanedReplicaIds: omitId(state.orphanedReplicaIds, account.id),
       retainedReplicaIds: omitId(state.retainedReplicaIds, account.id),
     }),
-    signedOut: (
-      { account, orphanedReplicaIds, retainedReplicaIds },
-      action: PayloadAction<{ wasRevoked: boolean }>
-    ) => ({
-      ...initialState,
-      ...action.payload,
-      orphanedReplicaIds: account ? [...orphanedReplicaIds, account.id] : orphanedReplicaIds,
-      retainedReplicaIds,
-    }),
+    signedOut(state, { payload: { wasRevoked, retainsReplica } }: PayloadAction<SignOutOptions>) {
+      const replicaIds = retainsReplica ? state.retainedReplicaIds : state.orphanedReplicaIds;
+      if (state.account) replicaIds.push(state.account.id);
+      state.account = null;
+      state.lockReason = null;
+      state.lastActive = null;
+      state.wasRevoked = wasRevoked;
+    },
     replicaDeleted(state, { payload: accountId }: PayloadAction<string>) {
       state.orphanedReplicaIds = omitId(state.orphanedReplicaIds, accountId);
     },

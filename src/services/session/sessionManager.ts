@@ -1,9 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { ApiError } from '@/api/errors/ApiError';
 import { readClocks } from '@/security/lockTimeout';
 import type { OfflineCredentials } from '@/security/offlineCredentials';
 import type { Device } from '@/services/device/types';
 import { createSecureValue } from '@/storage/secureValue';
-import { activityRecorded, signedIn, signedOut } from '@/store/sessionSlice';
+import {
+  activityRecorded,
+  sessionExpired,
+  signedIn,
+  signedOut,
+  type SignOutOptions,
+} from '@/store/sessionSlice';
 import type { AppStore } from '@/store/store';
 import type { User } from '@domain/contracts/accounts';
 import type { SessionResponse } from '@domain/contracts/auth';
@@ -56,9 +63,9 @@ export function createSessionManager({
   }
 
   /** Removes the session from this phone. The device key and the ledger queue are kept. */
-  async function clearSession({ wasRevoked }: { wasRevoked: boolean }) {
+  async function clearSession(options: SignOutOptions) {
     setCurrentSession(null);
-    store.dispatch(signedOut({ wasRevoked }));
+    store.dispatch(signedOut(options));
     queryClient.clear();
     void signOutCleanup.runPendingTasks();
     try {
@@ -80,6 +87,14 @@ export function createSessionManager({
     void signOutCleanup.runPendingTasks();
   }
 
+  /** Call with the server's 401 for the current token. */
+  async function handleUnauthorized({ code, details }: ApiError) {
+    if (code === 'session_expired') store.dispatch(sessionExpired());
+    if (code !== 'unauthorized') return;
+    // A database restore that lost the session may also have lost records that the replica holds.
+    await clearSession({ wasRevoked: true, retainsReplica: details.reason === 'unknown' });
+  }
+
   async function signOut() {
     if (currentSession) {
       await signOutCleanup.queueRevocation(currentSession).catch(crashReporter.reportError);
@@ -93,6 +108,7 @@ export function createSessionManager({
     startSession,
     clearSession,
     restoreSession,
+    handleUnauthorized,
     signOut,
   };
 }

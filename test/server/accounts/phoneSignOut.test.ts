@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { QueryClient } from '@tanstack/react-query';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { fetchDevices } from '@/api/account';
 import { configureApiClient } from '@/api/client';
 import { createOfflineCredentials } from '@/security/offlineCredentials';
 import { createSessionManager } from '@/services/session/sessionManager';
@@ -82,6 +83,14 @@ async function signInAndOut(launchOptions?) {
   const app = await launchApp(launchOptions);
   await app.signIn();
   await app.signOut();
+  return app;
+}
+
+/** Lets the app handle the 401 of a request sent with `token`. */
+async function sendRejectedToken(token) {
+  const app = await launchApp();
+  await app.signIn({ ...account, token });
+  await fetchDevices().catch(app.sessionManager.handleUnauthorized);
   return app;
 }
 
@@ -177,6 +186,22 @@ test('a replica that a restored server needs is kept while the account exists', 
   await signInAndOut();
   await launchApp();
   expect(getFileNames()).toContain(account.userId);
+});
+
+test('a revoked session deletes the replica', async () => {
+  const { token } = await server.addDevice(account);
+  await server.api.post('/auth/logout', { token });
+  await sendRejectedToken(token);
+  expect(replicaFiles.deleteSyncedReplica).toHaveBeenCalledWith(account.userId);
+});
+
+test('a session lost in a database restore signs out and retains the replica', async () => {
+  const { store } = await sendRejectedToken('lost-in-a-restore');
+  expect(store.getState().session).toMatchObject({
+    account: null,
+    orphanedReplicaIds: [],
+    retainedReplicaIds: [account.userId],
+  });
 });
 
 test('a retained replica is erased when the deletion ends the session', async () => {
