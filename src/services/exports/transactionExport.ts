@@ -3,11 +3,10 @@ import type { TransactionPage } from '@domain/contracts/history';
 import type { Transaction } from '@domain/contracts/transactions';
 import { DHAKA_UTC_OFFSET_MINUTES, toDhakaDate } from '@domain/dates';
 import type { Language } from '@domain/language';
-import { type Poisha, subtractPoisha, ZERO_POISHA } from '@domain/money';
 import { formatMeterTokenRows } from '@domain/payments/meterTokens';
-import { CHARGED_STATUSES, getTotalCharge } from '@domain/payments/transactionRules';
 import { formatPhone } from '@domain/phone';
 import { createTransactionPresenter } from '../transactions/transactionPresenter';
+import { getWalletChange } from '../transactions/walletChange';
 import { type CsvChunk, formatCsvHeader, formatCsvRows } from './csv';
 
 const COLUMNS = [
@@ -28,15 +27,6 @@ const COLUMNS = [
 ] as const;
 
 type FetchPage = (cursor: string | null) => Promise<TransactionPage>;
-
-/** Net of any refund, so that the column sums to the wallet balance. */
-function getWalletChange(transaction: Transaction): Poisha {
-  const { kind, status, amount } = transaction;
-  if (kind === 'topup') return status === 'success' ? amount : ZERO_POISHA;
-  return CHARGED_STATUSES.includes(status)
-    ? subtractPoisha(ZERO_POISHA, getTotalCharge(transaction))
-    : ZERO_POISHA;
-}
 
 /** Newest first, one chunk per page. */
 export async function* exportTransactions(
