@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 
-// A different id lets the development build sit beside the release on one phone.
+// A different id lets the development and release builds be installed on one phone.
 const APP_ID = 'app.doelkhata.dev';
 
 const config: ExpoConfig = {

@@ -4,7 +4,7 @@ const DISABLE_SOURCE = `    if (android.os.Build.VERSION.SDK_INT >= android.os.B
       setRecentsScreenshotEnabled(false)
     }`;
 
-/** Blanks the app's picture in the app switcher. `FLAG_SECURE` would also block screenshots. */
+/** Blanks the app's snapshot in the app switcher. `FLAG_SECURE` would also block screenshots. */
 module.exports = (config) =>
   withMainActivity(config, (modConfig) => {
     modConfig.modResults.contents = CodeGenerator.mergeContents({

@@ -34,7 +34,7 @@ async function refreshSmsInbox(): Promise<void> {
 }
 
 async function pollSmsInbox(): Promise<void> {
-  // The dev server may be restarting; the next poll catches up.
+  // The dev server may be restarting; the next poll returns the same messages.
   await refreshSmsInbox().catch(() => undefined);
   setTimeout(pollSmsInbox, POLL_INTERVAL_MS);
 }

@@ -24,7 +24,7 @@ const monthSchema = z
   .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
 
 const paymentRequestSchema = credentialSchema.safeExtend({
-  /** The fee that the user confirmed. If the server's differs, the reply is `fee_changed`. */
+  /** The fee that the user confirmed. If the server's differs, the error is `fee_changed`. */
   expectedFee: poishaSchema.nonnegative().optional(),
   confirmDuplicate: z.boolean().optional(),
   /** Sells on credit to this ledger customer. */

@@ -11,8 +11,8 @@ import { pepperFingerprint } from './tables';
 export async function assertPepperMatches(executor: QueryExecutor, secretHasher: SecretHasher) {
   const fingerprint = secretHasher.computeKeyedHash('fingerprint');
   await executor.insert(pepperFingerprint).values({ fingerprint }).onConflictDoNothing();
-  const stored = getFirstRow(await executor.select().from(pepperFingerprint));
-  if (stored.fingerprint !== fingerprint) {
+  const storedRow = getFirstRow(await executor.select().from(pepperFingerprint));
+  if (storedRow.fingerprint !== fingerprint) {
     throw new ConfigError('The database at DATABASE_URL was set up with another SECRET_PEPPER.');
   }
 }

@@ -104,25 +104,25 @@ function replaceCode(dependencies: ServerDependencies, challengeId: string, orig
   const { database, clock, secretHasher } = dependencies;
   return database.runTransaction(async (executor) => {
     const now = clock.now();
-    const previous = await lockOpenChallenge(executor, challengeId, now);
-    if (!previous || previous.resendCount >= MAX_RESEND_COUNT) {
+    const previousChallenge = await lockOpenChallenge(executor, challengeId, now);
+    if (!previousChallenge || previousChallenge.resendCount >= MAX_RESEND_COUNT) {
       throw new RequestError('resend_limit', 'The challenge has ended or has no resend left');
     }
-    const resendAt = addMilliseconds(previous.codeSentAt, RESEND_INTERVAL_MS);
+    const resendAt = addMilliseconds(previousChallenge.codeSentAt, RESEND_INTERVAL_MS);
     if (resendAt > now) {
       throw new RequestError('resend_too_soon', 'The resend interval has not elapsed', {
         retryAfterSeconds: countSecondsUntil(resendAt, now),
       });
     }
-    await consumeCodeLimits(dependencies, executor, previous.phone, origin);
+    await consumeCodeLimits(dependencies, executor, previousChallenge.phone, origin);
 
     const code = generateCode();
     const challenge = await updateChallenge(executor, challengeId, {
       codeHash: hashCode(secretHasher, challengeId, code),
       codeSentAt: now,
-      resendCount: previous.resendCount + 1,
+      resendCount: previousChallenge.resendCount + 1,
     });
-    return { previous, challenge, code };
+    return { previousChallenge, challenge, code };
   });
 }
 
@@ -131,12 +131,16 @@ export async function resendCode(
   challengeId: string,
   origin: RequestOrigin
 ): Promise<ChallengeResponse> {
-  const { previous, challenge, code } = await replaceCode(dependencies, challengeId, origin);
+  const { previousChallenge, challenge, code } = await replaceCode(
+    dependencies,
+    challengeId,
+    origin
+  );
   try {
     return await deliverCode(dependencies, { challenge, code });
   } catch (error) {
     // A failed send must neither use up a resend nor invalidate the code that the user may have.
-    const { codeHash, codeSentAt, resendCount } = previous;
+    const { codeHash, codeSentAt, resendCount } = previousChallenge;
     await dependencies.database.executor
       .update(challenges)
       .set({ codeHash, codeSentAt, resendCount })

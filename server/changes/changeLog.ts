@@ -36,9 +36,9 @@ function getNextXid({ snapshot }: ChangeCursor): number {
 }
 
 /** A cursor from before a database restore is ahead of the database and would hide new events. */
-function isCursorUsable(previous: ChangeCursor, current: ChangeCursor): boolean {
-  const ageMs = current.databaseTimeMs - previous.databaseTimeMs;
-  return ageMs < CURSOR_LIFETIME_MS && getNextXid(previous) <= getNextXid(current);
+function isCursorUsable(previousCursor: ChangeCursor, currentState: ChangeCursor): boolean {
+  const ageMs = currentState.databaseTimeMs - previousCursor.databaseTimeMs;
+  return ageMs < CURSOR_LIFETIME_MS && getNextXid(previousCursor) <= getNextXid(currentState);
 }
 
 /** The topics changed since `cursorText`, or all of them if it is missing, invalid or expired. */
@@ -47,8 +47,8 @@ export async function readChanges(
   { userId, deviceId }: Session,
   cursorText: string | undefined
 ): Promise<ChangesResponse> {
-  const previous = decodeCursor(secretHasher, cursorText);
-  const previousSnapshot = sql`${previous?.snapshot ?? null}::pg_snapshot`;
+  const previousCursor = decodeCursor(secretHasher, cursorText);
+  const previousSnapshot = sql`${previousCursor?.snapshot ?? null}::pg_snapshot`;
   const { rows } = await database.executor.execute<ChangeCursor & { topics: ChangeTopic[] }>(sql`
     select pg_current_snapshot()::text as "snapshot",
       round(extract(epoch from now()) * 1000)::float8 as "databaseTimeMs",
@@ -59,12 +59,14 @@ export async function readChanges(
           and ${changeEvents.xid} >= pg_snapshot_xmin(${previousSnapshot})
           and not pg_visible_in_snapshot(${changeEvents.xid}, ${previousSnapshot})
       ) as "topics"`);
-  const current = getFirstRow(rows);
-  const hasUsableCursor = previous !== null && isCursorUsable(previous, current);
+  const currentState = getFirstRow(rows);
+  const hasUsableCursor = previousCursor !== null && isCursorUsable(previousCursor, currentState);
 
   return {
-    cursor: encodeCursor(secretHasher, current),
-    topics: CHANGE_TOPICS.filter((topic) => !hasUsableCursor || current.topics.includes(topic)),
+    cursor: encodeCursor(secretHasher, currentState),
+    topics: CHANGE_TOPICS.filter(
+      (topic) => !hasUsableCursor || currentState.topics.includes(topic)
+    ),
   };
 }
 

@@ -49,15 +49,15 @@ async function readTransactions(
   userId: string,
   query: PageQuery
 ): Promise<TransactionItem[]> {
-  const [first, second, ...others] = splitByIndexedValue(query).map((singleValueQuery) =>
-    selectTransactions(executor, userId, singleValueQuery)
+  const [firstQuery, secondQuery, ...otherQueries] = splitByIndexedValue(query).map(
+    (singleValueQuery) => selectTransactions(executor, userId, singleValueQuery)
   );
-  if (!first) return [];
-  const rows = await (second
-    ? unionAll(first, second, ...others)
+  if (!firstQuery) return [];
+  const rows = await (secondQuery
+    ? unionAll(firstQuery, secondQuery, ...otherQueries)
         .orderBy(NEWEST_FIRST)
         .limit(query.limit + 1)
-    : first);
+    : firstQuery);
   return rows.map((row) => {
     const transaction = serializeTransaction(row);
     return { itemType: 'transaction', id: row.id, at: transaction.createdAt, transaction };

@@ -14,7 +14,7 @@ const SUBSCRIBER_DIGIT_COUNT = 10;
 const TRIGRAM_LENGTH = 3;
 
 /** Folds `search` as the `search_text` column is folded. Null if no transaction can match it. */
-function toSearchKey(search: string): string | null {
+function toTransactionSearchKey(search: string): string | null {
   const searchKey =
     parseMobileNumber(search)?.slice(-SUBSCRIBER_DIGIT_COUNT) ??
     toLatinDigits(search.normalize('NFKC')).replace(PUNCTUATION_OR_SPACE, '').toUpperCase();
@@ -23,7 +23,7 @@ function toSearchKey(search: string): string | null {
 
 export function matchSearch(column: Column, search: string | undefined): SQL | undefined {
   if (!search) return undefined;
-  const searchKey = toSearchKey(search);
+  const searchKey = toTransactionSearchKey(search);
   if (searchKey === null) return sql`false`;
   // A trigram index finds a shorter key only at the start of a word. One or two digits need no
   // index, because they occur in so many rows that a scan in time order soon fills a page.

@@ -59,7 +59,7 @@ export async function payBill(
         billAccountName: bill?.name || null,
       };
     },
-    sendToProvider: ({ reference, billNumber }, signal) =>
+    sendProviderOrder: ({ reference, billNumber }, signal) =>
       dependencies.providers.bills.sendPayment({ ...query, reference, billNumber, amount }, signal),
   });
 }

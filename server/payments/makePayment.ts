@@ -36,7 +36,7 @@ interface PaymentOrder {
   identity: PaymentIdentity;
   /** Runs under the wallet's lock and never for a replay. Throws to reject the payment. */
   resolveTerms(executor: QueryExecutor): PaymentTerms | Promise<PaymentTerms>;
-  sendToProvider(transaction: TransactionRow, signal: AbortSignal): Promise<DeliveryResult>;
+  sendProviderOrder(transaction: TransactionRow, signal: AbortSignal): Promise<DeliveryResult>;
 }
 
 function getCreditSaleFields({ customerId, serviceCharge = ZERO_POISHA }: PaymentRequest) {
@@ -102,7 +102,7 @@ export async function makePayment(
     logger,
     `send ${transaction.reference}`,
     deliveryResultSchema,
-    (signal) => order.sendToProvider(transaction, signal)
+    (signal) => order.sendProviderOrder(transaction, signal)
   );
   const outcome = toDeliveryOutcome(result);
   if (outcome !== null) return settlePayment(dependencies, transaction, outcome);

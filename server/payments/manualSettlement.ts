@@ -1,7 +1,7 @@
 import { publishChange } from '../changes/publishChange';
 import type { QueryExecutor } from '../db/database';
 import { RequestError } from '../http/errors';
-import { settleInTransaction } from './settle';
+import { applySettlement } from './settle';
 import { lockTransaction, saveSettlement } from './settlementStore';
 import type { TransactionRow } from './tables';
 import { findTransactionByReference } from './transactionStore';
@@ -14,7 +14,7 @@ export interface ManualSettlement {
   meterTokens?: string[];
 }
 
-/** Unlike a provider's answer, support's values replace stored ones, which may be mistyped. */
+/** Unlike a provider's response, support's values replace stored ones, which may be mistyped. */
 function correctReceipt(row: TransactionRow, settlement: ManualSettlement): TransactionRow {
   const { providerRef = row.providerRef, meterTokens = row.meterTokens } = settlement;
   return row.status === 'success' ? { ...row, providerRef, meterTokens } : row;
@@ -38,7 +38,7 @@ export async function settlePaymentManually(
       ? { status: 'success' }
       : { status: 'failed', reason: 'failed_by_support' };
   const { wallet } = await lockTransaction(executor, payment.id);
-  const { transaction } = await settleInTransaction(executor, payment.id, paymentOutcome, now);
+  const { transaction } = await applySettlement(executor, payment.id, paymentOutcome, now);
   const closedCase = { ...transaction, sentToSupportAt: null };
   const isAccountDeleted = wallet.closedAt !== null;
   await saveSettlement(

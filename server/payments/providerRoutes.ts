@@ -27,19 +27,19 @@ export const providerRoutes = createRouter().openapi(callbackRoute, async (conte
     query: new URL(context.req.url).searchParams,
     rawBody: Buffer.from(await context.req.arrayBuffer()),
   };
-  const verified = await callProvider(
+  const verifiedCallback = await callProvider(
     dependencies.logger,
     `verify ${provider} callback`,
     verifiedCallbackSchema,
     () => dependencies.providers[provider].verifyCallback(callback)
   );
-  if (verified === null) {
+  if (verifiedCallback === null) {
     throw new RequestError('invalid_signature', 'The callback is not verified');
   }
 
   const transaction = await findTransactionByReference(
     dependencies.database.executor,
-    verified.reference
+    verifiedCallback.reference
   );
   if (transaction?.kind !== TRANSACTION_KIND_BY_PROVIDER[provider]) {
     throw new RequestError('not_found', `No ${provider} payment has this reference`);

@@ -24,7 +24,7 @@ export async function payRecharge(
       assertAmountInRange(amount, getRechargeRange(operator));
       return { fee: operator.fee, operatorOrBillerName: operator.localizedName };
     },
-    sendToProvider: ({ reference }, signal) =>
+    sendProviderOrder: ({ reference }, signal) =>
       dependencies.providers.airtime.sendPayment(
         { reference, phone, operator: operator.code, amount },
         signal

@@ -11,7 +11,7 @@ import type { LoggedPayment } from './paymentLog';
 import { TOPUP_TARGET } from './topups';
 
 /**
- * Stores a payment that a database restore lost, as it was before its provider answered. It is
+ * Stores a payment that a database restore lost, as it was before its provider responded. It is
  * never sent again: the sweep's query or support settles it.
  */
 export async function restorePayment(

@@ -10,7 +10,7 @@ export function getCheckDeadline({ createdAt }: Pick<TransactionRow, 'createdAt'
   return addMilliseconds(createdAt, DAY_MS);
 }
 
-/** When the sweep stops repeating an unanswered query about a settled payment. */
+/** When the sweep stops repeating a failed query about a settled payment. */
 export function getRecheckDeadline({ createdAt }: Pick<TransactionRow, 'createdAt'>): Date {
   return addMilliseconds(createdAt, RECHECK_WINDOW_MS);
 }

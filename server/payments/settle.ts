@@ -19,7 +19,7 @@ import {
  * Applies `outcome` together with its journal entry, ledger change and notification. The wallet and
  * the payment are locked first, so an outcome takes effect once however many callers report it.
  */
-export async function settleInTransaction(
+export async function applySettlement(
   executor: QueryExecutor,
   transactionId: string,
   outcome: PaymentOutcome,
@@ -77,6 +77,6 @@ export async function settlePayment(
     if (state !== null) return state;
   }
   return database.runTransaction((executor) =>
-    settleInTransaction(executor, transaction.id, outcome, clock.now())
+    applySettlement(executor, transaction.id, outcome, clock.now())
   );
 }

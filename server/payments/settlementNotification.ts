@@ -2,9 +2,9 @@ import type { PaymentNotificationContent } from '@domain/contracts/notifications
 import type { TransactionStatus } from '@domain/contracts/transactions';
 import type { TransactionRow } from './tables';
 
-type NotificationKind = PaymentNotificationContent['kind'];
+type PaymentNotificationKind = PaymentNotificationContent['kind'];
 
-const NOTIFICATION_KIND_BY_STATUS: Partial<Record<TransactionStatus, NotificationKind>> = {
+const NOTIFICATION_KIND_BY_STATUS: Partial<Record<TransactionStatus, PaymentNotificationKind>> = {
   success: 'paymentSucceeded',
   refunded: 'paymentRefunded',
   failed: 'paymentFailed',
@@ -13,7 +13,7 @@ const NOTIFICATION_KIND_BY_STATUS: Partial<Record<TransactionStatus, Notificatio
 export function getNotificationKind(
   before: TransactionRow,
   after: TransactionRow
-): NotificationKind | undefined {
+): PaymentNotificationKind | undefined {
   if (after.status === 'pending' && after.supportReason !== before.supportReason) {
     return 'paymentSentToSupport';
   }
@@ -21,7 +21,7 @@ export function getNotificationKind(
 }
 
 export function createNotificationContent(
-  kind: NotificationKind,
+  kind: PaymentNotificationKind,
   { kind: paymentKind, amount, fee, target, operatorOrBillerName }: TransactionRow
 ): PaymentNotificationContent {
   const billerName = paymentKind === 'bill' ? (operatorOrBillerName ?? undefined) : undefined;

@@ -28,12 +28,12 @@ function changeStatus(row: TransactionRow, status: TransactionStatus, now: Date)
 }
 
 /** Opens one case per reason, so that a repeated callback does not reopen a closed case. */
-function sendToSupport(row: TransactionRow, reason: SupportReason, now: Date): TransactionRow {
+function openSupportCase(row: TransactionRow, reason: SupportReason, now: Date): TransactionRow {
   if (row.supportReason === reason) return row;
   return { ...row, supportReason: reason, sentToSupportAt: now, nextCheckAt: null, updatedAt: now };
 }
 
-/** Fills in what is missing. A later answer never replaces a stored reference or token. */
+/** Sets `providerRef` and `meterTokens` if missing. A later response never replaces them. */
 function addReceiptDetails(row: TransactionRow, outcome: SuccessOutcome, now: Date) {
   const providerRef = row.providerRef ?? outcome.providerRef ?? null;
   const meterTokens = row.meterTokens.length > 0 ? row.meterTokens : (outcome.meterTokens ?? []);
@@ -43,13 +43,13 @@ function addReceiptDetails(row: TransactionRow, outcome: SuccessOutcome, now: Da
 }
 
 function applySuccess(row: TransactionRow, outcome: SuccessOutcome, now: Date): TransactionRow {
-  if (row.status === 'refunded') return sendToSupport(row, 'success_after_refund', now);
+  if (row.status === 'refunded') return openSupportCase(row, 'success_after_refund', now);
   return addReceiptDetails(changeStatus(row, 'success', now), outcome, now);
 }
 
 function applyFailure(row: TransactionRow, reason: FailureReason, now: Date): TransactionRow {
   if (row.status === 'success' && !INFERRED_FAILURE_REASONS.includes(reason)) {
-    if (row.kind === 'topup') return sendToSupport(row, 'topup_reversed', now);
+    if (row.kind === 'topup') return openSupportCase(row, 'topup_reversed', now);
     return { ...changeStatus(row, 'refunded', now), failureReason: 'reversed' };
   }
   if (!isUnsettled(row.status)) return row;
@@ -63,13 +63,13 @@ function applyFailure(row: TransactionRow, reason: FailureReason, now: Date): Tr
 
 function applyMismatch(row: TransactionRow, now: Date): TransactionRow {
   if (row.status === 'success' || row.supportReason === 'topup_mismatch') return row;
-  return sendToSupport(changeStatus(row, 'pending', now), 'topup_mismatch', now);
+  return openSupportCase(changeStatus(row, 'pending', now), 'topup_mismatch', now);
 }
 
 function endChecks(row: TransactionRow, now: Date): TransactionRow {
   if (row.nextCheckAt === null) return row;
   if (!isUnsettled(row.status)) return { ...row, nextCheckAt: null };
-  return sendToSupport(changeStatus(row, 'pending', now), 'pending_too_long', now);
+  return openSupportCase(changeStatus(row, 'pending', now), 'pending_too_long', now);
 }
 
 /** The payment state machine. Returns `row` itself if `outcome` changes nothing. */
@@ -105,6 +105,6 @@ export function restrictToClosedWallet(
   after: TransactionRow,
   now: Date
 ): TransactionRow {
-  if (getCreditType(before, after) !== null) return sendToSupport(before, 'wallet_closed', now);
+  if (getCreditType(before, after) !== null) return openSupportCase(before, 'wallet_closed', now);
   return { ...after, providerRef: null, meterTokens: [] };
 }

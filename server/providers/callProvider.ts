@@ -2,7 +2,7 @@ import { SECOND_MS } from '@domain/duration';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
-/** A bill payment makes two calls in sequence, and the app waits 15 s for the reply. */
+/** A bill payment makes two calls in sequence, and the app waits 15 s for the response. */
 const PROVIDER_TIMEOUT_MS = 5 * SECOND_MS;
 
 /**
@@ -19,7 +19,7 @@ export async function callProvider<Result>(
   const timer = setTimeout(() => controller.abort(), PROVIDER_TIMEOUT_MS);
   const timeout = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener('abort', () => {
-      reject(new Error(`No answer within ${PROVIDER_TIMEOUT_MS} ms`));
+      reject(new Error(`No response within ${PROVIDER_TIMEOUT_MS} ms`));
     });
   });
   try {

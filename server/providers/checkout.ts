@@ -30,7 +30,7 @@ interface CheckoutQuery {
   sessionId: string;
 }
 
-/** In `paid`, copy the three checked fields from the gateway's answer, never from the query. */
+/** In `paid`, copy the three checked fields from the gateway's response, never from the query. */
 export const checkoutResultSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('paid'),

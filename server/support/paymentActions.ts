@@ -58,7 +58,7 @@ export async function restoreLostPayment(
     return { ...audit, message: `${reference} is already stored.` };
   }
   await restorePayment(executor, payment, target);
-  return { ...audit, message: `${reference} is restored. The provider's answer will settle it.` };
+  return { ...audit, message: `${reference} is restored. A provider query will settle it.` };
 }
 
 export async function checkWallets({ executor }: ActionContext): Promise<ActionResult> {

@@ -21,7 +21,7 @@ export function createPagedQueryOptions<Page extends { nextCursor: PageCursor }>
   });
 }
 
-export function takeFirstPages<Page, PageParam>(
+export function truncatePages<Page, PageParam>(
   { pages, pageParams }: InfiniteData<Page, PageParam>,
   pageCount: number
 ): InfiniteData<Page, PageParam> {
@@ -32,6 +32,6 @@ export function takeFirstPages<Page, PageParam>(
 export function createSavedPagesSchema(pageSchema: ZodType) {
   return z
     .object({ pages: z.array(z.unknown()), pageParams: z.array(z.string().nullable()) })
-    .overwrite((data) => takeFirstPages(data, MAX_SAVED_PAGE_COUNT))
+    .overwrite((data) => truncatePages(data, MAX_SAVED_PAGE_COUNT))
     .refine(({ pages }) => pages.every((page) => pageSchema.safeParse(page).success));
 }

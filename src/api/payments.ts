@@ -12,7 +12,7 @@ import {
 } from '@domain/contracts/payments';
 import { getJson, postJson } from './client';
 
-function postWithKey<Body>(path: string, request: unknown, idempotencyKey: string) {
+function postIdempotentRequest<Body>(path: string, request: unknown, idempotencyKey: string) {
   return postJson<Body>(path, request, { headers: { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey } });
 }
 
@@ -24,13 +24,13 @@ export const fetchBill = async (request: BillFetchRequest) =>
   (await postJson<BillFetchResponse>('/bills/fetch', request)).bill;
 
 export const sendRecharge = (request: RechargeRequest, idempotencyKey: string) =>
-  postWithKey<PaymentResponse>('/recharges', request, idempotencyKey);
+  postIdempotentRequest<PaymentResponse>('/recharges', request, idempotencyKey);
 
 export const sendBillPayment = (request: BillPaymentRequest, idempotencyKey: string) =>
-  postWithKey<PaymentResponse>('/bills', request, idempotencyKey);
+  postIdempotentRequest<PaymentResponse>('/bills', request, idempotencyKey);
 
 export const startTopup = (request: TopupRequest, idempotencyKey: string) =>
-  postWithKey<TopupResponse>('/wallet/topups', request, idempotencyKey);
+  postIdempotentRequest<TopupResponse>('/wallet/topups', request, idempotencyKey);
 
 export const resolvePaymentKey = (idempotencyKey: string) =>
   postJson<ResolveKeyResponse>('/payments/resolve', { idempotencyKey });

@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { SECOND_MS } from '@domain/duration';
-import { takeFirstPages } from './pagedQuery';
+import { truncatePages } from './pagedQuery';
 
 const FALLBACK_REFRESH_DELAY_MS = SECOND_MS;
 
@@ -11,7 +11,7 @@ export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKe
   // A refetch requests every loaded page in turn, so a list that is not on screen keeps only one.
   queryClient.setQueriesData<InfiniteData<unknown>>(
     { queryKey, type: 'inactive', predicate: (query) => query.queryType === 'infinite' },
-    (data) => data && takeFirstPages(data, 1)
+    (data) => data && truncatePages(data, 1)
   );
   await queryClient.invalidateQueries({ queryKey });
 }

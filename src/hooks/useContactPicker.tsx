@@ -12,7 +12,7 @@ export interface PickedContact {
 
 /**
  * Render `contactPickerOverlays` in the screen. Nothing waits for the system picker, because on
- * some phones it never answers.
+ * some phones it never resolves.
  */
 export function useContactPicker(
   onPick: (contact: PickedContact) => void,

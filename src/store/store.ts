@@ -47,12 +47,12 @@ export type RootState = ReturnType<AppStore['getState']>;
 /** Resolves once every persisted slice is loaded. Stays pending while a read awaits its retry. */
 export function waitForRehydration({ persistor }: PersistedStore): Promise<void> {
   return new Promise((resolve) => {
-    const unsubscribe = persistor.subscribe(resolveIfLoaded);
-    function resolveIfLoaded() {
+    const unsubscribe = persistor.subscribe(checkRehydration);
+    function checkRehydration() {
       if (!persistor.getState().bootstrapped) return;
       unsubscribe();
       resolve();
     }
-    resolveIfLoaded();
+    checkRehydration();
   });
 }

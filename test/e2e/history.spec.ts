@@ -49,16 +49,16 @@ test('search finds a number in Bangla digits and a reference in lower case', asy
   phone,
   account,
 }) => {
-  const first = await createRecharge(account, 'success', { amount: 20_00 });
-  const second = await createRecharge(account, 'success', { amount: 30_00 });
+  const firstRecharge = await createRecharge(account, 'success', { amount: 20_00 });
+  const secondRecharge = await createRecharge(account, 'success', { amount: 30_00 });
   const history = new HistoryPage(phone);
   await phone.openApp(account);
   await phone.openTab('History');
   await history.openSearch();
 
-  await history.searchFor(localizeDigits(formatPhone(first.target), 'bn'));
+  await history.searchHistory(localizeDigits(formatPhone(firstRecharge.target), 'bn'));
   await expect(history.transactionRows).toHaveText([/−৳20/]);
-  await history.searchFor(second.reference.toLowerCase());
+  await history.searchHistory(secondRecharge.reference.toLowerCase());
   await expect(history.transactionRows).toHaveText([/−৳30/]);
 });
 

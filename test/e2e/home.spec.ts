@@ -45,7 +45,7 @@ test('Home lists the last five transactions', async ({ phone, account }) => {
   ]);
 });
 
-test('the pending card goes when the payment settles in the background', async ({
+test('the pending card is removed when the payment settles in the background', async ({
   phone,
   account,
 }) => {

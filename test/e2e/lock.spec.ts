@@ -8,10 +8,10 @@ test('locks after 15 minutes in the background, and not after 14', async ({ acco
   const unlock = new UnlockPage(phone);
   await phone.openApp(account);
 
-  await unlock.spendMinutesInBackground(14);
+  await unlock.simulateBackgroundMinutes(14);
   await phone.openTab('Settings');
 
-  await unlock.spendMinutesInBackground(15);
+  await unlock.simulateBackgroundMinutes(15);
   await expect(unlock.pinHeading).toBeVisible();
 });
 
@@ -27,7 +27,7 @@ test('hides a half-filled form and its dialog, and restores both', async ({
   await phone.goBack();
   await expect(phone.getText('Discard changes?')).toBeVisible();
 
-  await unlock.spendMinutesInBackground(15);
+  await unlock.simulateBackgroundMinutes(15);
   await expect(unlock.pinHeading).toBeVisible();
   await expect(page.locator('input:visible, [role=dialog]:visible')).toHaveCount(0);
 
@@ -60,7 +60,7 @@ test('the sign-in password opens the lock after a cold start offline', async ({
   await phone.waitForSavedText('dev.secureStore.offlineCredentials', 'digest');
 
   await phone.setSwitches({ isOffline: true });
-  await unlock.spendMinutesInBackground(15);
+  await unlock.simulateBackgroundMinutes(15);
   await phone.restartApp();
 
   await phone.enterPin(account.pin);
@@ -74,7 +74,7 @@ test('the sign-in password opens the lock after a cold start offline', async ({
 test('five wrong PINs leave only the password', async ({ account, phone }) => {
   const unlock = new UnlockPage(phone);
   await phone.openApp(account);
-  await unlock.spendMinutesInBackground(15);
+  await unlock.simulateBackgroundMinutes(15);
 
   for (let attempt = 1; attempt <= 5; attempt++) await phone.enterPin('0000');
 
@@ -102,7 +102,7 @@ test.describe('after 30 days', () => {
 test('a forgotten password leads from the lock to sign-in', async ({ account, phone }) => {
   const unlock = new UnlockPage(phone);
   await phone.openApp(account);
-  await unlock.spendMinutesInBackground(15);
+  await unlock.simulateBackgroundMinutes(15);
   await unlock.usePasswordButton.click();
 
   await phone.getButton('Forgot password?').click();

@@ -4,7 +4,7 @@ import {
   getTimeMinutesAgo,
   pushChanges,
 } from '@test/support/ledger/plainClient';
-import { sendInParallel } from '@test/support/responses';
+import { sendParallelRequests } from '@test/support/responses';
 import { createRecharge, fundWallet } from '@test/support/testPayments';
 import { HomePage } from './pages/HomePage';
 import { NotificationsPage } from './pages/NotificationsPage';
@@ -88,7 +88,7 @@ test('Mark all read clears the list and the bell', async ({ phone, account }) =>
 
 test('scrolling loads the next page', async ({ phone, account }) => {
   await fundWallet(account, 777_00);
-  await sendInParallel(35, () => fundWallet(account, 10_00));
+  await sendParallelRequests(35, () => fundWallet(account, 10_00));
   const oldestRow = new NotificationsPage(phone).getRow('৳777 was added');
   await phone.openApp(account);
   await new HomePage(phone).bell.click();

@@ -22,7 +22,7 @@ test('acceptance 11: a deletion request changes the status and disables Recharge
   await expect(new HomePage(phone).getTile('recharge')).toBeDisabled();
 });
 
-test('R3: a wrong offline report on resume shows no banner while the server answers', async ({
+test('R3: a wrong offline report on resume shows no banner while the server responds', async ({
   account,
   phone,
   page,
@@ -42,7 +42,7 @@ test('R3: a wrong offline report on resume shows no banner while the server answ
   await expect(phone.getText('You are offline')).toHaveCount(0);
 });
 
-test('an unreachable server shows the banner until it answers again', async ({
+test('an unreachable server shows the banner until it responds again', async ({
   server,
   account,
   phone,

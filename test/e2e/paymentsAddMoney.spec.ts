@@ -1,7 +1,7 @@
 import type { TestAccount } from '@test/support/testAccounts';
 import { expect, listTransactions, test } from './support/paymentFixtures';
 
-async function payWithoutRedirect(account: TestAccount) {
+async function completeCheckoutWithoutRedirect(account: TestAccount) {
   const [{ reference }] = await listTransactions(account, 'topup');
   await account.api.post(`/dev/checkout/${reference}`, { outcome: 'success' });
 }
@@ -16,7 +16,7 @@ test('P3: a dismissed checkout that the server reports as paid is a success', as
   phone,
   result,
 }) => {
-  await payWithoutRedirect(account);
+  await completeCheckoutWithoutRedirect(account);
   await phone.closeSystemSheet();
 
   await expect(result.getTitle('Money added')).toBeVisible();
@@ -32,7 +32,7 @@ test('a checkout closed without paying can be reopened and paid', async ({
   await expect(result.getTitle('Checkout not finished')).toBeVisible();
 
   await phone.getButton('Reopen checkout').click();
-  await addMoney.payAtCheckout();
+  await addMoney.completeCheckout();
   await expect(result.getTitle('Money added')).toBeVisible();
 });
 
@@ -54,7 +54,7 @@ test('a checkout paid just before going offline is not reported as unpaid', asyn
   result,
 }) => {
   await phone.setSwitches({ isOffline: true });
-  await payWithoutRedirect(account);
+  await completeCheckoutWithoutRedirect(account);
   await phone.closeSystemSheet();
   await expect(result.getTitle('Checking your payment')).toBeVisible();
 
@@ -68,7 +68,7 @@ test('a restart during the checkout reports its result', async ({
   page,
   result,
 }) => {
-  await payWithoutRedirect(account);
+  await completeCheckoutWithoutRedirect(account);
   await phone.restartApp();
   await expect(page.getByRole('dialog', { name: 'You were adding money' })).toContainText('৳500');
 

@@ -1,7 +1,7 @@
 import { fetchWalletBalance, fundWallet } from '@test/support/testPayments';
 import { expect, listTransactions, setProviderOutcome, test } from './support/paymentFixtures';
 
-const NUMBER = '01712345678';
+const PHONE_NUMBER = '01712345678';
 
 test('acceptance 4: an insufficient balance blocks Confirm until the shortfall is added', async ({
   account,
@@ -13,13 +13,13 @@ test('acceptance 4: an insufficient balance blocks Confirm until the shortfall i
 }) => {
   await fundWallet(account, 50_00);
   await phone.openApp(account);
-  await recharge.startRecharge(NUMBER, '100');
+  await recharge.startRecharge(PHONE_NUMBER, '100');
   await expect(confirm.alert).toContainText('Insufficient balance');
   await expect(confirm.pinPrompt).toBeHidden();
 
   await phone.getButton('Add ৳50').click();
   await addMoney.checkoutButton.click();
-  await addMoney.payAtCheckout();
+  await addMoney.completeCheckout();
   await phone.getButton('Back to your recharge').click();
 
   await expect(confirm.getRow('Mobile number')).toContainText('01712-345678');
@@ -92,7 +92,7 @@ test('acceptance 10: denied contacts are explained, and typing still works', asy
   );
 
   await phone.getButton('Type it').click();
-  await recharge.numberField.fill(NUMBER);
+  await recharge.numberField.fill(PHONE_NUMBER);
   await recharge.continueButton.click();
   await expect(confirm.getRow('Mobile number')).toContainText('01712-345678');
 });
@@ -108,7 +108,7 @@ test('P4: the keypad works while the contact picker never resolves', async ({
   await recharge.contactsButton.click();
   await expect(phone.systemSheet).toBeAttached();
 
-  await recharge.numberField.fill(NUMBER);
+  await recharge.numberField.fill(PHONE_NUMBER);
   await recharge.continueButton.click();
   await expect(confirm.getRow('Mobile number')).toContainText('01712-345678');
 });

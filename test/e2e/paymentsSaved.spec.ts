@@ -4,7 +4,7 @@ import { createRecharge, fundWallet, generateBillAccount } from '@test/support/t
 import { HomePage } from './pages/HomePage';
 import { expect, test } from './support/paymentFixtures';
 
-const AMMA = {
+const SAVED_PAYEE = {
   kind: 'recharge',
   nickname: 'Amma',
   target: '+8801711223344',
@@ -25,7 +25,7 @@ test('an individual’s month: save a number, repeat it, and pay a saved bill', 
   await phone.openApp(account);
 
   await test.step('save a number from Result', async () => {
-    await recharge.startRecharge(AMMA.target, '200');
+    await recharge.startRecharge(SAVED_PAYEE.target, '200');
     await confirm.enterPin(account.pin);
     await result.savePayee('recharge', 'Amma');
     await result.doneButton.click();
@@ -66,7 +66,7 @@ test('an earlier recharge opens Confirm in one tap, from Home and from its detai
 }) => {
   await fundWallet(account, 500_00);
   await createRecharge(account, 'success', {
-    phone: AMMA.target,
+    phone: SAVED_PAYEE.target,
     operator: 'skitto',
     amount: 79_00,
   });
@@ -94,7 +94,7 @@ test('Undo restores a removed number as it was last edited', async ({
   recharge,
 }) => {
   const savedNumber = phone.getButton(/^আম্মা/);
-  await getSuccessBody(account.api.post('/payees', AMMA));
+  await getSuccessBody(account.api.post('/payees', SAVED_PAYEE));
   await phone.openApp(account);
   await phone.getButton('See all: Pay again').click();
 

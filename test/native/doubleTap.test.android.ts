@@ -6,7 +6,7 @@ beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
 
 describe('a button that is locked on mount', () => {
-  async function countPressesAfter(delayMs: number) {
+  async function countPressesAfterDelay(delayMs: number) {
     const onPress = jest.fn();
     const { result } = renderHook(() => useGuardedPress(onPress, true));
     await act(() => jest.advanceTimersByTimeAsync(delayMs));
@@ -15,10 +15,10 @@ describe('a button that is locked on mount', () => {
   }
 
   it('ignores the second tap of a double tap', async () => {
-    expect(await countPressesAfter(200)).toBe(0);
+    expect(await countPressesAfterDelay(200)).toBe(0);
   });
 
   it('accepts a later tap', async () => {
-    expect(await countPressesAfter(400)).toBe(1);
+    expect(await countPressesAfterDelay(400)).toBe(1);
   });
 });

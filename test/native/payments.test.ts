@@ -34,7 +34,7 @@ describe('the return from checkout', () => {
     };
   }
 
-  async function payAtCheckout() {
+  async function completeCheckout() {
     const browser = Platform.OS === 'ios' ? mockIosBrowser() : mockAndroidBrowser();
     const { api } = await launchApp();
     await pressButton(t('home.addMoney'));
@@ -48,13 +48,13 @@ describe('the return from checkout', () => {
   }
 
   it('shows the result after the redirect', async () => {
-    const browser = await payAtCheckout();
+    const browser = await completeCheckout();
     await browser.redirectToApp();
     expect(await screen.findByText(t('payments.result.titles.topup.success'))).toBeTruthy();
   });
 
   it('P3: shows the result after the user closes the browser', async () => {
-    const browser = await payAtCheckout();
+    const browser = await completeCheckout();
     await browser.closeBrowser();
     expect(await screen.findByText(t('payments.result.titles.topup.success'))).toBeTruthy();
   });

@@ -28,7 +28,7 @@ describe('the production entry', () => {
     expect(renderRoot?.().props.runtime).toEqual({ apiUrl: 'https://api.example' });
   });
 
-  it.each(['http://api.example', ''])('refuses the address "%s"', (apiUrl) => {
+  it.each(['http://api.example', ''])('rejects the address "%s"', (apiUrl) => {
     expect(() => loadEntry(apiUrl)).toThrow('EXPO_PUBLIC_API_URL must be an https URL');
   });
 });

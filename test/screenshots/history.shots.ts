@@ -32,7 +32,7 @@ test('History', async ({ phone, individual, captureScreen }) => {
   await captureScreen('history-filters');
   await history.applyFilters();
   await history.openSearch();
-  await history.searchFor('0199999');
+  await history.searchHistory('0199999');
   await expect(phone.getText(phone.t('history.noMatch.title'))).toBeVisible();
   await captureScreen('history-no-match');
 });

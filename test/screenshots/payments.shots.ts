@@ -12,12 +12,12 @@ import { test as base } from './support/fixtures';
 
 const test = base.extend<PaymentPages>(PAYMENT_PAGE_FIXTURES);
 
-const NUMBER = '1712345678';
+const PHONE_NUMBER = '1712345678';
 
 test.beforeEach(({ account }) => fundWallet(account, 3250_00));
 
 test('recharge', async ({ account, phone, recharge, confirm, result, captureScreen }) => {
-  await createRecharge(account, 'success', { phone: NUMBER, amount: 50_00 });
+  await createRecharge(account, 'success', { phone: PHONE_NUMBER, amount: 50_00 });
   await phone.openApp(account, { switches: { isContactsDenied: true } });
   await recharge.openFromHome();
   await captureScreen('recharge-empty');
@@ -30,7 +30,7 @@ test('recharge', async ({ account, phone, recharge, confirm, result, captureScre
   await recharge.fillForm('1112345678', '100');
   await phone.getText(phone.t('payments.recharge.operatorRequired')).waitFor();
   await captureScreen('recharge-unknown-operator');
-  await recharge.fillForm(NUMBER, '100');
+  await recharge.fillForm(PHONE_NUMBER, '100');
   await captureScreen('recharge-filled');
   await recharge.continueButton.click();
   await captureScreen('confirm-recharge');
@@ -154,7 +154,7 @@ test('prepaid meter', async ({
   await captureScreen('result-checkout-unverified');
   await phone.setSwitches({ isOffline: false });
   await phone.getButton(phone.t('payments.result.reopenCheckout')).click();
-  await addMoney.payAtCheckout();
+  await addMoney.completeCheckout();
   await phone.systemSheet.waitFor({ state: 'hidden' });
   await result.getTitle(phone.t('payments.result.titles.topup.success')).waitFor();
   await captureScreen('result-money-added');
@@ -194,9 +194,9 @@ test.describe('after 24 hours', () => {
     result,
     captureScreen,
   }) => {
-    await setProviderOutcome(account, `+880${NUMBER}`, 'pending');
+    await setProviderOutcome(account, `+880${PHONE_NUMBER}`, 'pending');
     await phone.openApp(account);
-    await recharge.startRecharge(NUMBER, '100');
+    await recharge.startRecharge(PHONE_NUMBER, '100');
     await confirm.enterPin(account.pin);
     await result.doneButton.waitFor();
     await server.advanceClock(DAY_MS);

@@ -64,7 +64,7 @@ test('rooted warning and lock', async ({ account, phone, captureScreen }) => {
   await phone.openApp(account, { switches: { isRooted: true } });
   await captureScreen('rooted-warning');
 
-  await unlock.spendMinutesInBackground(15);
+  await unlock.simulateBackgroundMinutes(15);
   await phone.enterPin('25');
   await captureScreen('unlock-pin');
 

@@ -1,13 +1,13 @@
 import type { ApiResponse } from './apiClient';
 
-export function sendInParallel(
+export function sendParallelRequests(
   requestCount: number,
   sendRequest: (index: number) => Promise<ApiResponse>
 ) {
   return Promise.all(Array.from({ length: requestCount }, (_value, index) => sendRequest(index)));
 }
 
-export async function sendInSequence(
+export async function sendSequentialRequests(
   requestCount: number,
   sendRequest: (index: number) => Promise<ApiResponse>
 ) {

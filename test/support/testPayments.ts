@@ -4,7 +4,7 @@ import { generatePhone, type TestAccount } from './testAccounts';
 
 type RequestFields = Record<string, unknown>;
 
-/** Never ends in four equal digits, which select the bill stand-in's special answers. */
+/** Never ends in four equal digits, which select the bill stand-in's special results. */
 export function generateBillAccount(suffix = '1234'): string {
   return `${randomInt(10_000_000, 100_000_000)}${suffix}`;
 }
@@ -42,7 +42,7 @@ export function sendBillPayment(
   return api.post('/bills', body, { 'Idempotency-Key': key });
 }
 
-/** Makes a recharge that the provider answers with `outcome`, and returns its transaction. */
+/** Makes a recharge for which the provider returns `outcome`, and returns its transaction. */
 export async function createRecharge(
   account: TestAccount,
   outcome: 'success' | 'failed' | 'pending',

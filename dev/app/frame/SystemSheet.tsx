@@ -13,16 +13,20 @@ const activeSheet = createObservable<SheetState | null>(null);
 /** Shows what a phone would show outside the app. Resolves null if the user closes it. */
 export function openSystemSheet<Result>(
   title: string,
-  renderContent: (close: (result: Result | null) => void) => ReactNode
+  renderContent: (closeSheet: (result: Result | null) => void) => ReactNode
 ): Promise<Result | null> {
   activeSheet.getValue()?.dismiss();
 
   return new Promise((resolve) => {
-    function close(result: Result | null) {
+    function closeSheet(result: Result | null) {
       activeSheet.setValue(null);
       resolve(result);
     }
-    activeSheet.setValue({ title, content: renderContent(close), dismiss: () => close(null) });
+    activeSheet.setValue({
+      title,
+      content: renderContent(closeSheet),
+      dismiss: () => closeSheet(null),
+    });
   });
 }
 

@@ -9,7 +9,7 @@ export function ProviderOutcome() {
   const [selectedOutcome, setSelectedOutcome] = useState(() => sessionStorage.getItem(STORAGE_KEY));
   const [hasFailed, setHasFailed] = useState(false);
 
-  // Also runs after a reload, because the server forgets the outcome when it restarts.
+  // Also runs after a reload, because the server resets the outcome when it restarts.
   useEffect(() => {
     if (selectedOutcome === null) return;
     sessionStorage.setItem(STORAGE_KEY, selectedOutcome);
@@ -35,7 +35,7 @@ export function ProviderOutcome() {
           </label>
         ))}
       </div>
-      {hasFailed && <small role="alert">Not applied: the dev server did not answer.</small>}
+      {hasFailed && <small role="alert">Not applied: the dev server did not respond.</small>}
     </section>
   );
 }

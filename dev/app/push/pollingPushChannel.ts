@@ -14,7 +14,7 @@ export interface NotificationDisplay extends Pick<PushChannel, 'onOpen'> {
 
 async function fetchLatestMessages(signal: AbortSignal) {
   if (!focusManager.isFocused() || !onlineManager.isOnline()) return null;
-  // The next poll makes up for a failed one.
+  // The next poll returns the same notifications.
   const page = await fetchNotificationPage(null, signal).catch(() => null);
   return page?.items ?? null;
 }

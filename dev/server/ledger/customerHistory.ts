@@ -44,14 +44,14 @@ export interface HistoryPlan {
 }
 
 /** A time within shop hours, `ageDays` ago, and never later than `now`. */
-function pickTimeMs(random: SeededRandom, ageDays: number, now: Date): number {
+function generateEntryTimeMs(random: SeededRandom, ageDays: number, now: Date): number {
   const dayStartMs = getDhakaDayStart(toDhakaDate(now)).getTime() - ageDays * DAY_MS;
   const timeMs = dayStartMs + random.generateInteger(OPENING_TIME_MS, CLOSING_TIME_MS);
   return timeMs <= now.getTime() ? timeMs : random.generateInteger(dayStartMs, now.getTime());
 }
 
 /** Returns 0 for a purchase. The last entry leads to `finalStatus`. */
-function pickPaymentTaka(random: SeededRandom, dueTaka: number, finalStatus?: BalanceStatus) {
+function generatePaymentTaka(random: SeededRandom, dueTaka: number, finalStatus?: BalanceStatus) {
   const banknoteCount = Math.floor(dueTaka / BANKNOTE_TAKA);
   if (finalStatus === 'settled') return dueTaka;
   if (finalStatus === 'advance')
@@ -60,17 +60,17 @@ function pickPaymentTaka(random: SeededRandom, dueTaka: number, finalStatus?: Ba
   return random.generateInteger(Math.ceil(banknoteCount / 3), banknoteCount) * BANKNOTE_TAKA;
 }
 
-/** Purchases on credit, with a part payment now and then. */
+/** Purchases on credit, with occasional partial payments. */
 export function generateHistory(random: SeededRandom, plan: HistoryPlan, now: Date): EntryRecord[] {
   const timesMs = Array.from({ length: plan.entryCount }, (_, index) => {
     const maxAgeDays = index === 0 ? plan.minAgeDays : plan.maxAgeDays;
-    return pickTimeMs(random, random.generateInteger(plan.minAgeDays, maxAgeDays), now);
+    return generateEntryTimeMs(random, random.generateInteger(plan.minAgeDays, maxAgeDays), now);
   }).sort((left, right) => left - right);
 
   let dueTaka = 0;
   return timesMs.map((timeMs, index) => {
     const isLast = index === timesMs.length - 1;
-    const paymentTaka = pickPaymentTaka(random, dueTaka, isLast ? plan.finalStatus : undefined);
+    const paymentTaka = generatePaymentTaka(random, dueTaka, isLast ? plan.finalStatus : undefined);
     const isPayment = paymentTaka > 0;
     const purchase = random.pickItem(PURCHASES);
     const hasNote = random.nextBoolean(NOTE_PROBABILITY);

@@ -24,10 +24,12 @@ const FINAL_STATUSES: BalanceStatus[] = ['due', 'due', 'due', 'due', 'settled', 
 /** Combines the first word of one sample name with the last word of another in the same script. */
 function generateName(random: SeededRandom): string {
   const { name } = random.pickItem(GROCER_CUSTOMERS);
-  const other = random.pickItem(
-    GROCER_CUSTOMERS.filter((other) => detectNameLanguage(other.name) === detectNameLanguage(name))
+  const otherProfile = random.pickItem(
+    GROCER_CUSTOMERS.filter(
+      (profile) => detectNameLanguage(profile.name) === detectNameLanguage(name)
+    )
   );
-  return `${name.split(' ').at(0)} ${other.name.split(' ').at(-1)}`;
+  return `${name.split(' ').at(0)} ${otherProfile.name.split(' ').at(-1)}`;
 }
 
 function getEntryCount({ customerCount, entryCount }: LedgerSize, customerIndex: number): number {

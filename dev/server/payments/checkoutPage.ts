@@ -4,7 +4,7 @@ import type { CheckoutOrder } from '@server/providers/checkout';
 import { html, raw } from 'hono/html';
 import { CHECKOUT_STYLES } from './checkoutStyles';
 
-const TEXT = {
+const TEXT_BY_LANGUAGE = {
   en: {
     title: 'Test checkout',
     subtitle: 'No real money moves',
@@ -44,7 +44,7 @@ const TEXT = {
 };
 
 function renderLayout(language: Language, content: ReturnType<typeof html>) {
-  const text = TEXT[language];
+  const text = TEXT_BY_LANGUAGE[language];
   return html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -73,7 +73,7 @@ function renderLayout(language: Language, content: ReturnType<typeof html>) {
 }
 
 export function renderCheckoutPage({ reference, amount, language }: CheckoutOrder) {
-  const text = TEXT[language];
+  const text = TEXT_BY_LANGUAGE[language];
   const methodOptions = text.methods.map(
     (method, index) =>
       html`<label
@@ -114,8 +114,8 @@ export function renderCheckoutPage({ reference, amount, language }: CheckoutOrde
 export function renderReturnPage(language: Language, returnPath: string) {
   return renderLayout(
     language,
-    html`<section><p class="caption">${TEXT[language].finished}</p></section>
-      <a class="primary" href="${returnPath}">${TEXT[language].returnToApp}</a>
+    html`<section><p class="caption">${TEXT_BY_LANGUAGE[language].finished}</p></section>
+      <a class="primary" href="${returnPath}">${TEXT_BY_LANGUAGE[language].returnToApp}</a>
       <script>
         if (window.parent === window) location.replace(document.querySelector('a').href);
         else window.parent.postMessage('checkout-finished', '*');
@@ -127,8 +127,8 @@ export function renderExpiredPage() {
   return renderLayout(
     'en',
     html`<section>
-      <p class="caption">${TEXT.en.expired}</p>
-      <p class="caption" lang="bn">${TEXT.bn.expired}</p>
+      <p class="caption">${TEXT_BY_LANGUAGE.en.expired}</p>
+      <p class="caption" lang="bn">${TEXT_BY_LANGUAGE.bn.expired}</p>
     </section>`
   );
 }

@@ -44,7 +44,7 @@ export function createDeliveryStandIn<Order extends { reference: string }>({
         throw new Error(`Reference ${order.reference} already used`);
       const record: DeliveryRecord<Order> = { order, result: { status: 'pending' } };
       records.set(order.reference, record);
-      // Only the send really waits. Queries fail at once, so that moving the clock stays quick.
+      // Only the send waits for its timeout. Queries fail at once, so advancing the clock is fast.
       if (outcomeSettings.getOutcome(getTarget(order)) === 'timeout') await once(signal, 'abort');
       return resolveRecord(record);
     },

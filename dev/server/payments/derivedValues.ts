@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-/** Digits that look random but are always the same for one `seed`. */
+/** Pseudorandom digits, determined by `seed`. */
 export function deriveDigits(seed: string, digitCount: number): string {
   const hash = createHash('sha256').update(seed).digest('hex');
   return BigInt(`0x${hash}`).toString().slice(-digitCount);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getSetupSteps, getTimeOfDay } from './homeViewModel';
 
-const MONTH_LATER = '2026-04-01';
+const DATE_AFTER_ONBOARDING = '2026-04-01';
 
 function getSteps({ pinSet = true, walletBalance = 0, ...usage }) {
   return getSetupSteps({
@@ -23,15 +23,15 @@ test.each([
     { recentTransactions: [{ status: 'failed' }] },
     ['wallet', 'ledger'],
   ],
-  ['an old unused account', { today: MONTH_LATER }, ['wallet', 'ledger']],
+  ['an old unused account', { today: DATE_AFTER_ONBOARDING }, ['wallet', 'ledger']],
   [
     'an established individual',
-    { today: MONTH_LATER, recentTransactions: [{ status: 'success' }] },
+    { today: DATE_AFTER_ONBOARDING, recentTransactions: [{ status: 'success' }] },
     [],
   ],
   [
     'an established shop with no PIN',
-    { today: MONTH_LATER, customerCount: 9, pinSet: false },
+    { today: DATE_AFTER_ONBOARDING, customerCount: 9, pinSet: false },
     ['pin'],
   ],
   ['a blocked account', { arePaymentsBlocked: true, pinSet: false }, ['ledger']],

@@ -3,8 +3,8 @@ import { buildTransaction } from '@test/support/buildTransaction';
 import { buildPayee } from '@test/support/paymentBuilders';
 import { getSavedBillStatus, groupPayees, listRepeatablePayments } from './payeeViewModel';
 
-const NUMBER = buildPayee();
-const BILL = buildPayee({ kind: 'bill', target: '123456', operatorOrBiller: 'link3' });
+const SAVED_NUMBER = buildPayee();
+const SAVED_BILL = buildPayee({ kind: 'bill', target: '123456', operatorOrBiller: 'link3' });
 
 it.each([
   ['unpaid', {}, false],
@@ -12,24 +12,26 @@ it.each([
   ['pending', { hasPendingPayment: true }, true],
   [null, {}, true],
 ])('reports the status %s for %o with isPrepaid %s', (expectedStatus, fields, isPrepaid) => {
-  expect(getSavedBillStatus({ ...BILL, ...fields }, isPrepaid)).toBe(expectedStatus);
+  expect(getSavedBillStatus({ ...SAVED_BILL, ...fields }, isPrepaid)).toBe(expectedStatus);
 });
 
 it('lists unpaid bills before paid ones', () => {
-  const paidBill = { ...BILL, paidThisMonth: true };
-  expect(groupPayees([paidBill, NUMBER, BILL])).toEqual({
-    numbers: [NUMBER],
-    bills: [BILL, paidBill],
+  const paidBill = { ...SAVED_BILL, paidThisMonth: true };
+  expect(groupPayees([paidBill, SAVED_NUMBER, SAVED_BILL])).toEqual({
+    numbers: [SAVED_NUMBER],
+    bills: [SAVED_BILL, paidBill],
   });
 });
 
 it('offers to repeat only the latest recharge of a number', () => {
-  const latest = buildTransaction();
-  expect(listRepeatablePayments([latest, buildTransaction()], [])).toEqual([latest]);
+  const latestRecharge = buildTransaction();
+  expect(listRepeatablePayments([latestRecharge, buildTransaction()], [])).toEqual([
+    latestRecharge,
+  ]);
 });
 
 it.each([
-  ['a saved number', {}, [NUMBER]],
+  ['a saved number', {}, [SAVED_NUMBER]],
   ['a pending recharge', { status: 'pending' }, []],
   ['a credit sale', { customerId: crypto.randomUUID() }, []],
   ['a postpaid bill', { kind: 'bill' }, []],

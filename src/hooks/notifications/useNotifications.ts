@@ -11,7 +11,7 @@ import { useReadQueue } from './useReadQueue';
 const savedPagesSchema = createSavedPagesSchema(notificationPageSchema);
 
 export function useNotificationList() {
-  // The server words each notification in the request's language.
+  // The server renders each notification in the request's language.
   const queryKey = [...NOTIFICATION_LIST_QUERY_KEY, useLanguage()];
   const persister = useOfflinePersister(savedPagesSchema);
   const { queuedIds } = useReadQueue();

@@ -22,7 +22,7 @@ export function useUnlock() {
   const { setAccount } = useAccountCache();
   const isOnline = useIsOnline();
 
-  async function verifyOnServer(credential: Credential) {
+  async function verifyCredentialOnServer(credential: Credential) {
     try {
       const account = await verifyCredential(credential, UNLOCK_TIMEOUT_MS);
       setAccount(account);
@@ -44,7 +44,7 @@ export function useUnlock() {
   async function checkCredential(credential: Credential) {
     if (!isOnline) return offlineCredentials.checkCredential(credential, savedAccount);
     try {
-      await verifyOnServer(credential);
+      await verifyCredentialOnServer(credential);
     } catch (error) {
       if (isTransientError(error)) {
         return offlineCredentials.checkCredential(credential, savedAccount);

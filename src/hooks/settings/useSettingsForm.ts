@@ -12,10 +12,10 @@ export function useSettingsForm<Input extends FieldValues, Output extends FieldV
 }: RequestFormOptions<Input, Output> & { savedMessage: string }) {
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { form, ...submission } = useRequestForm({ ...options, sendRequest: saveAndClose });
+  const { form, ...submission } = useRequestForm({ ...options, sendRequest: saveAndCloseForm });
   const { discardDialog, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  async function saveAndClose(values: Output): Promise<void> {
+  async function saveAndCloseForm(values: Output): Promise<void> {
     await sendRequest(values);
     showToast({ message: savedMessage });
     allowLeaving();

@@ -21,11 +21,12 @@ export function useStorePayment() {
   return useCallback(
     ({ transaction, walletBalance }: PaymentUpdate) => {
       const queryKey = getTransactionQueryKey(transaction.id);
-      const previous = queryClient.getQueryData<Transaction>(queryKey);
+      const cachedTransaction = queryClient.getQueryData<Transaction>(queryKey);
       // A slow response can arrive after the long poll has delivered a later status.
-      if (previous && previous.timeline.length > transaction.timeline.length) return;
+      if (cachedTransaction && cachedTransaction.timeline.length > transaction.timeline.length)
+        return;
 
-      if (previous?.status !== transaction.status) {
+      if (cachedTransaction?.status !== transaction.status) {
         scheduleFallbackRefresh(queryClient, WALLET_QUERY_KEY);
         scheduleFallbackRefresh(queryClient, NOTIFICATIONS_QUERY_KEY);
       }

@@ -50,7 +50,7 @@ export function UnlockScreen() {
     );
   }
 
-  function toggleMethod() {
+  function toggleUnlockMethod() {
     reset();
     setMethod(method === 'pin' ? 'password' : 'pin');
   }
@@ -97,7 +97,7 @@ export function UnlockScreen() {
         <Button
           variant="text"
           label={t(method === 'pin' ? 'auth.unlock.usePassword' : 'auth.unlock.usePin')}
-          onPress={toggleMethod}
+          onPress={toggleUnlockMethod}
         />
       )}
       {method === 'password' && (

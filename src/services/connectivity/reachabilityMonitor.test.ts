@@ -10,7 +10,7 @@ function createMonitor({ isServerUp }) {
   return { monitor: createReachabilityMonitor({ probeServer, onChange }), probeServer, onChange };
 }
 
-test('one failed request does not mean offline while the server answers', async () => {
+test('one failed request does not mean offline while the server responds', async () => {
   const { monitor, onChange } = createMonitor({ isServerUp: true });
   monitor.reportRequestFailure();
   await vi.advanceTimersByTimeAsync(0);
@@ -24,7 +24,7 @@ test('a failed probe means offline', async () => {
   expect(onChange.mock.calls).toEqual([[false]]);
 });
 
-test('notices within 10 s that the server is back after a long outage', async () => {
+test('detects within 10 s that the server is reachable after a long outage', async () => {
   const { monitor, probeServer, onChange } = createMonitor({ isServerUp: false });
   monitor.reportNetworkChange();
   await vi.advanceTimersByTimeAsync(600_000);

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { MAX_UNREAD_COUNT } from '@domain/contracts/notifications';
 import { applyReadMarks, loadQueuedReadIds, reduceUnreadCount } from './readMarks';
 
-const LIST = {
+const NOTIFICATION_PAGES = {
   pageParams: [null, 'cursor'],
   pages: [
     {
@@ -17,14 +17,14 @@ const LIST = {
 };
 
 test('a mark on a later page lowers the count on the first', () => {
-  expect(applyReadMarks(LIST, ['c']).pages).toMatchObject([
+  expect(applyReadMarks(NOTIFICATION_PAGES, ['c']).pages).toMatchObject([
     { unreadCount: 1, items: [{ read: true }, { read: false }] },
     { items: [{ read: true }] },
   ]);
 });
 
 test('a mark that the list already has is not counted again', () => {
-  expect(applyReadMarks(LIST, ['a'])).toEqual(LIST);
+  expect(applyReadMarks(NOTIFICATION_PAGES, ['a'])).toEqual(NOTIFICATION_PAGES);
 });
 
 test.each([

@@ -60,7 +60,7 @@ export function createPaymentSender(options: PaymentSenderOptions) {
     const outcome = await postOrder(order, credential, key);
     if (outcome.status !== 'rejected') return outcome;
 
-    // A rejected retry says nothing about the earlier request, which may still be in flight.
+    // A rejected retry does not resolve the earlier request, which may still be in flight.
     try {
       const { transaction, walletBalance } = await options.resolveKey(key);
       return transaction

@@ -7,7 +7,7 @@ import { setUpKeyStorage } from './setUpKeyStorage';
 
 const CREDENTIAL = { password: 'planted-password-1' };
 const RESPONSE = { transaction: { id: 'transaction' }, walletBalance: 400_00 };
-const TIMEOUT = new ApiError('timeout');
+const TIMEOUT_ERROR = new ApiError('timeout');
 const REJECTION = new ApiError('rate_limited', { status: 429 });
 
 async function setUpSender() {
@@ -62,7 +62,7 @@ it('sends nothing for a customer that the server does not have', async () => {
 
 it('stores no credential with an unresolved payment', async () => {
   const { sendOrder, sendPayment, getSentKeys, storedValues } = await setUpSender();
-  sendOrder.mockRejectedValue(TIMEOUT);
+  sendOrder.mockRejectedValue(TIMEOUT_ERROR);
   await sendPayment();
 
   const storedText = [...storedValues.values()].join();
@@ -71,7 +71,7 @@ it('stores no credential with an unresolved payment', async () => {
 });
 
 it.each([
-  TIMEOUT,
+  TIMEOUT_ERROR,
   new ApiError('network_error'),
   new ApiError('service_unavailable', { status: 502 }),
   new ApiError('unknown_error', { status: 408 }),
@@ -99,10 +99,10 @@ it.each([
 it.each([
   ['accepted', 'finds the first request', async () => RESPONSE],
   ['rejected', 'voids it', async () => ({ transaction: null })],
-  ['outcomeUnknown', 'fails', () => Promise.reject(TIMEOUT)],
+  ['outcomeUnknown', 'fails', () => Promise.reject(TIMEOUT_ERROR)],
 ])('reports a rejected retry as %s if resolving the key %s', async (status, _, resolveRequest) => {
   const { sendOrder, resolveKey, sendPayment } = await setUpSender();
-  sendOrder.mockRejectedValueOnce(TIMEOUT).mockRejectedValueOnce(REJECTION);
+  sendOrder.mockRejectedValueOnce(TIMEOUT_ERROR).mockRejectedValueOnce(REJECTION);
   resolveKey.mockImplementation(resolveRequest);
   await sendPayment();
 
@@ -111,7 +111,7 @@ it.each([
 
 it('offers an unresolved payment for resolution only after it is abandoned', async () => {
   const { sendOrder, sendPayment, abandonPayment, findAbandonedPayment } = await setUpSender();
-  sendOrder.mockRejectedValue(TIMEOUT);
+  sendOrder.mockRejectedValue(TIMEOUT_ERROR);
   await sendPayment();
   expect(findAbandonedPayment()).toBeUndefined();
 
@@ -121,7 +121,7 @@ it('offers an unresolved payment for resolution only after it is abandoned', asy
 
 it('never sends an abandoned payment again', async () => {
   const { sendOrder, sendPayment, abandonPayment } = await setUpSender();
-  sendOrder.mockRejectedValue(TIMEOUT);
+  sendOrder.mockRejectedValue(TIMEOUT_ERROR);
   await sendPayment();
   abandonPayment();
 
@@ -131,7 +131,7 @@ it('never sends an abandoned payment again', async () => {
 
 it('hides an unresolved payment from another account', async () => {
   const { sendOrder, sendPayment, findPaymentAfterRestart } = await setUpSender();
-  sendOrder.mockRejectedValue(TIMEOUT);
+  sendOrder.mockRejectedValue(TIMEOUT_ERROR);
   await sendPayment();
 
   expect(await findPaymentAfterRestart()).toBeDefined();

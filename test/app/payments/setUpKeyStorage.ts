@@ -24,9 +24,9 @@ export async function setUpKeyStorage() {
     },
     findAbandonedPayment: () => selectAbandonedPayment(persistence.store.getState(), ACCOUNT_ID),
     async findPaymentAfterRestart(accountId = ACCOUNT_ID) {
-      const restarted = createAppStore(createMemoryStorage(new Map(storedValues)));
-      await waitForRehydration(restarted);
-      return selectAbandonedPayment(restarted.store.getState(), accountId);
+      const restartedStore = createAppStore(createMemoryStorage(new Map(storedValues)));
+      await waitForRehydration(restartedStore);
+      return selectAbandonedPayment(restartedStore.store.getState(), accountId);
     },
   };
 }

@@ -4,7 +4,7 @@ import { createTopupSender } from '@/services/payments/topupSender';
 import { setUpKeyStorage } from './setUpKeyStorage';
 
 const RESPONSE = { transaction: { id: 'transaction' }, checkoutUrl: 'https://checkout.example' };
-const TIMEOUT = new ApiError('timeout');
+const TIMEOUT_ERROR = new ApiError('timeout');
 
 async function setUpSender() {
   const keyStorage = await setUpKeyStorage();
@@ -24,8 +24,8 @@ async function setUpSender() {
 /** A sender whose request for ৳500 has timed out. */
 async function setUpTimedOutSender() {
   const sender = await setUpSender();
-  sender.startTopup.mockRejectedValueOnce(TIMEOUT);
-  await expect(sender.sendTopup(500_00)).rejects.toBe(TIMEOUT);
+  sender.startTopup.mockRejectedValueOnce(TIMEOUT_ERROR);
+  await expect(sender.sendTopup(500_00)).rejects.toBe(TIMEOUT_ERROR);
   return sender;
 }
 

@@ -22,7 +22,7 @@ export class AddMoneyPage {
     await this.phone.checkoutPage.getByRole('button').first().waitFor();
   }
 
-  async payAtCheckout() {
+  async completeCheckout() {
     await this.phone.checkoutPage.getByRole('button', { name: '৳' }).click();
   }
 }

@@ -30,7 +30,7 @@ export class HistoryPage {
     await this.phone.getButton(this.phone.t('history.openSearch')).click();
   }
 
-  async searchFor(text: string) {
+  async searchHistory(text: string) {
     await this.phone.page.getByRole('searchbox').fill(text);
   }
 

@@ -18,7 +18,7 @@ export class UnlockPage {
     await this.phone.page.clock.setSystemTime(nowMs + minuteCount * MINUTE_MS);
   }
 
-  async spendMinutesInBackground(minuteCount: number) {
+  async simulateBackgroundMinutes(minuteCount: number) {
     await this.phone.setAppState('background');
     await this.movePhoneClock(minuteCount);
     await this.phone.setAppState('active');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Messages from Chromium or a library that say nothing about our code. */
+/** Messages from Chromium or a library that the app does not cause. */
 const THIRD_PARTY_MESSAGES = [
   /^Failed to load resource/,
   /`useNativeDriver` is not supported/,

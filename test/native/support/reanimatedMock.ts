@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-const returnTarget = (target: unknown) => target;
+const skipAnimation = (target: unknown) => target;
 
 function createSharedValue(value: unknown) {
   return { get: () => value, set: (nextValue: unknown) => (value = nextValue) };
@@ -10,10 +10,10 @@ function createSharedValue(value: unknown) {
 export const useSharedValue = (value: unknown) => useState(() => createSharedValue(value))[0];
 export const useAnimatedStyle = (getStyle: () => object) => getStyle();
 export const useReducedMotion = () => false;
-export const withRepeat = returnTarget;
-export const withSequence = returnTarget;
-export const withSpring = returnTarget;
-export const withTiming = returnTarget;
+export const withRepeat = skipAnimation;
+export const withSequence = skipAnimation;
+export const withSpring = skipAnimation;
+export const withTiming = skipAnimation;
 export const FadeInDown = { duration: () => undefined };
 
 export default { View };

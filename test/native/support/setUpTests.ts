@@ -7,7 +7,7 @@ import { configure } from '@testing-library/react-native';
 import { removeDatabaseDirectory } from './sqliteMock';
 import { connectSystemEvents } from './systemEvents';
 
-// The app talks to a real server, whose replies arrive outside `act`.
+// The app calls a real server, whose responses arrive outside `act`.
 const ACT_WARNING = /not wrapped in act/;
 
 const consoleMessages: string[] = [];

@@ -1,6 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '@domain/duration';
 import { createLogger } from '@server/http/logger';
-import { countOutcomes, sendInParallel, sendInSequence } from '@test/support/responses';
+import {
+  countOutcomes,
+  sendParallelRequests,
+  sendSequentialRequests,
+} from '@test/support/responses';
 import { setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice, generatePhone, TEST_PASSWORD } from '@test/support/testAccounts';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
@@ -41,7 +45,7 @@ test('a response holds the countdowns and no code', async () => {
 });
 
 test('a code is accepted once, even in parallel', async () => {
-  const responses = await sendInParallel(10, () => verifyCode(getLatestCode()));
+  const responses = await sendParallelRequests(10, () => verifyCode(getLatestCode()));
   expect(countOutcomes(responses)).toEqual({ ok: 1, expired_code: 9 });
 });
 
@@ -82,7 +86,7 @@ test('a resend within 60 seconds is rejected with the time left', async () => {
 
 test('parallel resends send one SMS', async () => {
   server.clock.advance(MINUTE_MS);
-  expect(countOutcomes(await sendInParallel(10, resendCode))).toEqual({
+  expect(countOutcomes(await sendParallelRequests(10, resendCode))).toEqual({
     ok: 1,
     resend_too_soon: 9,
   });
@@ -90,16 +94,16 @@ test('parallel resends send one SMS', async () => {
 });
 
 test('the fourth resend is rejected', async () => {
-  expect(countOutcomes(await sendInSequence(4, resendCodeAfterInterval))).toEqual({
+  expect(countOutcomes(await sendSequentialRequests(4, resendCodeAfterInterval))).toEqual({
     ok: 3,
     resend_limit: 1,
   });
 });
 
 test('five wrong codes end the challenge, counted across resends', async () => {
-  await sendInSequence(3, verifyWrongCode);
+  await sendSequentialRequests(3, verifyWrongCode);
   await resendCodeAfterInterval();
-  await sendInSequence(2, verifyWrongCode);
+  await sendSequentialRequests(2, verifyWrongCode);
 
   const { body } = await verifyCode(getLatestCode());
   expect(body.error).toMatchObject({ code: 'expired_code', details: { resendsLeft: 0 } });
@@ -107,7 +111,7 @@ test('five wrong codes end the challenge, counted across resends', async () => {
 });
 
 test('5 of 50 parallel wrong codes are checked', async () => {
-  expect(countOutcomes(await sendInParallel(50, verifyWrongCode))).toEqual({
+  expect(countOutcomes(await sendParallelRequests(50, verifyWrongCode))).toEqual({
     wrong_code: 5,
     expired_code: 45,
   });
@@ -115,13 +119,13 @@ test('5 of 50 parallel wrong codes are checked', async () => {
 
 test('a number gets at most 10 codes in any hour', async () => {
   server.clock.advance(HOUR_MS / 2);
-  expect(countOutcomes(await sendInParallel(12, sendRegistration))).toEqual({
+  expect(countOutcomes(await sendParallelRequests(12, sendRegistration))).toEqual({
     ok: 9,
     resend_limit: 3,
   });
 
   await server.advanceClock(HOUR_MS / 2);
-  expect(countOutcomes(await sendInSequence(2, sendRegistration))).toEqual({
+  expect(countOutcomes(await sendSequentialRequests(2, sendRegistration))).toEqual({
     ok: 1,
     resend_limit: 1,
   });

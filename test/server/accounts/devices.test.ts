@@ -64,10 +64,10 @@ test('a request updates the last-seen time', async () => {
 });
 
 test('removing a device revokes its session and trust', async () => {
-  const second = await server.addDevice(account);
+  const secondDevice = await server.addDevice(account);
   await account.api.delete(`/devices/${(await listDevices())[1].id}`);
-  expect((await second.api.get('/account')).errorCode).toBe('unauthorized');
-  expect((await sendLogin(server.api, second)).body).toHaveProperty('challengeId');
+  expect((await secondDevice.api.get('/account')).errorCode).toBe('unauthorized');
+  expect((await sendLogin(server.api, secondDevice)).body).toHaveProperty('challengeId');
 });
 
 test('the clean-up job deletes only devices that were never trusted', async () => {

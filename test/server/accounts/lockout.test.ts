@@ -1,6 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@domain/duration';
 import { createApiClient } from '@test/support/apiClient';
-import { countOutcomes, sendInParallel, sendInSequence } from '@test/support/responses';
+import {
+  countOutcomes,
+  sendParallelRequests,
+  sendSequentialRequests,
+} from '@test/support/responses';
 import { setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice, generatePhone } from '@test/support/testAccounts';
 import { afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
@@ -21,7 +25,7 @@ const sendWrongLogin = () =>
 
 describe('sign-in', () => {
   test('the fifth wrong password, from any devices, locks it for 15 minutes', async () => {
-    const responses = await sendInSequence(5, sendWrongLogin);
+    const responses = await sendSequentialRequests(5, sendWrongLogin);
     expect(responses.map(({ body }) => [body.error.code, body.error.details])).toEqual([
       ['wrong_password', { attemptsLeft: 4 }],
       ['wrong_password', { attemptsLeft: 3 }],
@@ -32,7 +36,7 @@ describe('sign-in', () => {
   });
 
   test('the correct password is rejected until the lockout ends', async () => {
-    await sendInSequence(5, sendWrongLogin);
+    await sendSequentialRequests(5, sendWrongLogin);
     server.clock.advance(14 * MINUTE_MS);
     expect((await sendLogin(server.api, account)).errorCode).toBe('locked');
     server.clock.advance(MINUTE_MS);
@@ -40,19 +44,19 @@ describe('sign-in', () => {
   });
 
   test('the count restarts after a lockout', async () => {
-    await sendInSequence(5, sendWrongLogin);
+    await sendSequentialRequests(5, sendWrongLogin);
     server.clock.advance(15 * MINUTE_MS);
     expect((await sendWrongLogin()).body.error.details).toEqual({ attemptsLeft: 4 });
   });
 
   test('the count restarts after the correct password', async () => {
-    await sendInSequence(4, sendWrongLogin);
+    await sendSequentialRequests(4, sendWrongLogin);
     await sendLogin(server.api, account);
     expect((await sendWrongLogin()).body.error.details).toEqual({ attemptsLeft: 4 });
   });
 
   test('a lockout does not affect a signed-in device', async () => {
-    await sendInSequence(5, sendWrongLogin);
+    await sendSequentialRequests(5, sendWrongLogin);
     expect((await sendUnlock({ pin: account.pin })).status).toBe(200);
     expect((await sendUnlock({ password: account.password })).status).toBe(200);
   });
@@ -65,20 +69,20 @@ describe('sign-in', () => {
 
 describe('a signed-in device', () => {
   test('has its own password count', async () => {
-    await sendInSequence(5, () => sendUnlock({ password: WRONG_PASSWORD }));
+    await sendSequentialRequests(5, () => sendUnlock({ password: WRONG_PASSWORD }));
     expect((await sendUnlock({ password: account.password })).errorCode).toBe('locked');
     expect((await sendLogin(server.api, account)).status).toBe(200);
   });
 
   test('five wrong PINs disable the PIN, and time does not enable it', async () => {
-    await sendInSequence(5, sendWrongPin);
+    await sendSequentialRequests(5, sendWrongPin);
     server.clock.advance(DAY_MS);
     expect((await sendUnlock({ pin: account.pin })).errorCode).toBe('pin_disabled');
     expect((await account.api.get('/account')).body.pinDisabled).toBe(true);
   });
 
   test('the password enables a disabled PIN', async () => {
-    await sendInSequence(5, sendWrongPin);
+    await sendSequentialRequests(5, sendWrongPin);
     expect((await sendUnlock({ password: account.password })).body.pinDisabled).toBe(false);
     expect((await sendUnlock({ pin: account.pin })).status).toBe(200);
   });
@@ -90,11 +94,13 @@ describe('a signed-in device', () => {
 
   test('an account without a PIN rejects every PIN', async () => {
     account = await server.createAccount({ pin: null });
-    expect(countOutcomes(await sendInSequence(6, sendWrongPin))).toEqual({ pin_not_set: 6 });
+    expect(countOutcomes(await sendSequentialRequests(6, sendWrongPin))).toEqual({
+      pin_not_set: 6,
+    });
   });
 
   test('an attempt that a crash left unfinished is not counted', async () => {
-    await sendInSequence(4, sendWrongPin);
+    await sendSequentialRequests(4, sendWrongPin);
     await server.queryRows(
       "update credential_attempts set attempt_count = 5 where user_id = $1 and scope = 'pin'",
       [account.userId]
@@ -105,7 +111,7 @@ describe('a signed-in device', () => {
 
   test('a correct PIN that times out during five wrong ones is rejected', async () => {
     vi.spyOn(server.dependencies.secretHasher, 'verifySecret').mockImplementationOnce(async () => {
-      await sendInSequence(5, () => {
+      await sendSequentialRequests(5, () => {
         server.clock.advance(MINUTE_MS);
         return sendWrongPin();
       });
@@ -124,7 +130,7 @@ describe('in parallel on two instances', () => {
 
   test('5 of 50 wrong passwords are checked', async () => {
     const verifySecret = vi.spyOn(server.dependencies.secretHasher, 'verifySecret');
-    const responses = await sendInParallel(50, (index) =>
+    const responses = await sendParallelRequests(50, (index) =>
       sendLogin(getApi(index), account, { password: WRONG_PASSWORD })
     );
     expect(verifySecret).toHaveBeenCalledTimes(5);
@@ -132,10 +138,10 @@ describe('in parallel on two instances', () => {
   });
 
   test('5 of 50 wrong passwords are checked when a lockout has just ended', async () => {
-    await sendInSequence(5, sendWrongLogin);
+    await sendSequentialRequests(5, sendWrongLogin);
     server.clock.advance(15 * MINUTE_MS);
     const verifySecret = vi.spyOn(server.dependencies.secretHasher, 'verifySecret');
-    await sendInParallel(50, (index) =>
+    await sendParallelRequests(50, (index) =>
       sendLogin(getApi(index), account, { password: WRONG_PASSWORD })
     );
     expect(verifySecret).toHaveBeenCalledTimes(5);
@@ -143,7 +149,7 @@ describe('in parallel on two instances', () => {
 
   test('5 of 50 wrong PINs are checked', async () => {
     const verifySecret = vi.spyOn(server.dependencies.secretHasher, 'verifySecret');
-    const responses = await sendInParallel(50, (index) =>
+    const responses = await sendParallelRequests(50, (index) =>
       getApi(index).post('/auth/unlock', { pin: WRONG_PIN })
     );
     expect(verifySecret).toHaveBeenCalledTimes(5);
@@ -151,8 +157,8 @@ describe('in parallel on two instances', () => {
   });
 
   test('30 correct PINs all pass, even with one attempt left', async () => {
-    await sendInSequence(4, sendWrongPin);
-    const responses = await sendInParallel(30, (index) =>
+    await sendSequentialRequests(4, sendWrongPin);
+    const responses = await sendParallelRequests(30, (index) =>
       getApi(index).post('/auth/unlock', { pin: account.pin })
     );
     expect(countOutcomes(responses)).toEqual({ ok: 30 });

@@ -1,6 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@domain/duration';
 import { createApiClient } from '@test/support/apiClient';
-import { countOutcomes, sendInParallel, sendInSequence } from '@test/support/responses';
+import {
+  countOutcomes,
+  sendParallelRequests,
+  sendSequentialRequests,
+} from '@test/support/responses';
 import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice } from '@test/support/testAccounts';
 import { sendTopup } from '@test/support/testPayments';
@@ -76,19 +80,23 @@ describe('with a PIN, after the code', () => {
   });
 
   test('the new password works during what was a lockout', async () => {
-    await sendInSequence(5, () => sendLogin(server.api, account, { password: WRONG_PASSWORD }));
+    await sendSequentialRequests(5, () =>
+      sendLogin(server.api, account, { password: WRONG_PASSWORD })
+    );
     await completeReset(server, reset, account.pin);
     expect((await sendLogin(server.api, account, { password: NEW_PASSWORD })).status).toBe(200);
   });
 
   test('five wrong PINs leave only support', async () => {
-    await sendInSequence(5, () => completeReset(server, reset, WRONG_PIN));
+    await sendSequentialRequests(5, () => completeReset(server, reset, WRONG_PIN));
     expect((await completeReset(server, reset, account.pin)).errorCode).toBe('pin_disabled');
     expect((await startReset(account)).errorCode).toBe('reset_needs_support');
   });
 
   test('the token is accepted once, even in parallel', async () => {
-    const responses = await sendInParallel(4, () => completeReset(server, reset, account.pin));
+    const responses = await sendParallelRequests(4, () =>
+      completeReset(server, reset, account.pin)
+    );
     expect(countOutcomes(responses)).toEqual({ ok: 1, reset_expired: 3 });
   });
 

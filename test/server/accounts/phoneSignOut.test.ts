@@ -79,7 +79,7 @@ async function launchApp({ isOnline = true } = {}) {
   };
 }
 
-async function signInAndOut(launchOptions?) {
+async function launchSignedOutApp(launchOptions?) {
   const app = await launchApp(launchOptions);
   await app.signIn();
   await app.signOut();
@@ -123,14 +123,14 @@ const completeDeletion = () => runSupportCommand(server, 'complete-deletion', ac
 const getStoredText = (values) => [...values.values()].join();
 
 test('an offline sign-out is revoked at the next online launch', async () => {
-  await signInAndOut({ isOnline: false });
+  await launchSignedOutApp({ isOnline: false });
   expect((await account.api.get('/account')).status).toBe(200);
   await launchApp();
   expect((await account.api.get('/account')).status).toBe(401);
 });
 
 test('a pending revocation does not end a later session of the account', async () => {
-  const app = await signInAndOut({ isOnline: false });
+  const app = await launchSignedOutApp({ isOnline: false });
   const laterSession = await server.signIn(account);
   await app.signIn(laterSession);
   await launchApp();
@@ -138,7 +138,7 @@ test('a pending revocation does not end a later session of the account', async (
 });
 
 test('a token that the server has already revoked leaves the secure store', async () => {
-  await signInAndOut({ isOnline: false });
+  await launchSignedOutApp({ isOnline: false });
   await runSupportCommand(server, 'remove-devices', account.phone);
   await launchApp();
   expect(getStoredText(secureStoreValues)).not.toContain(account.token);
@@ -147,14 +147,14 @@ test('a token that the server has already revoked leaves the secure store', asyn
 test('a failed deletion of the replica is retried until it succeeds', async () => {
   const { deleteSyncedReplica } = replicaFiles;
   deleteSyncedReplica.mockRejectedValueOnce(new Error('Disk I/O error'));
-  await signInAndOut();
+  await launchSignedOutApp();
   await launchApp();
   await launchApp();
   expect(deleteSyncedReplica.mock.calls).toEqual([[account.userId], [account.userId]]);
 });
 
 test('a PIN that the server accepts after sign-out is not cached', async () => {
-  const { sessionManager, offlineCredentials } = await signInAndOut();
+  const { sessionManager, offlineCredentials } = await launchSignedOutApp();
   const saveCredential = vi.spyOn(offlineCredentials, 'saveCredential');
   sessionManager.cacheCredential({ pin: account.pin }, { id: account.userId });
   expect(saveCredential).not.toHaveBeenCalled();
@@ -183,7 +183,7 @@ test('a corrupt queue leaves no copy that would outlive its account', async () =
 
 test('a replica that a restored server needs is kept while the account exists', async () => {
   const { getFileNames } = await createReplicaDuringResend();
-  await signInAndOut();
+  await launchSignedOutApp();
   await launchApp();
   expect(getFileNames()).toContain(account.userId);
 });
@@ -217,7 +217,7 @@ test('a retained replica is erased when the deletion ends the session', async ()
 test("a retained replica is erased when the number's new account signs in", async () => {
   const { driver, getFileNames } = await createReplicaDuringResend();
   await requestDeletion();
-  const app = await signInAndOut();
+  const app = await launchSignedOutApp();
   await completeDeletion();
   const newAccount = await server.createAccount({ phone: account.phone });
   const newReplica = new LedgerDatabase(driver, newAccount.userId, async () => undefined);

@@ -80,9 +80,9 @@ test('signing out keeps the device trusted', async () => {
 });
 
 test('signing out leaves other devices signed in', async () => {
-  const second = await server.addDevice(account);
+  const secondDevice = await server.addDevice(account);
   await server.api.post('/auth/logout', { token: account.token });
-  expect((await second.api.get('/account')).status).toBe(200);
+  expect((await secondDevice.api.get('/account')).status).toBe(200);
 });
 
 test("a removed device's token is reported as revoked", async () => {

@@ -24,7 +24,7 @@ function sendOwnerRequest(route, token) {
   return sendRouteRequest(server, route, PRIVATE_REQUESTS[route](owner, server), token);
 }
 
-async function sendAsAnotherAccount(route) {
+async function sendRequestAsOtherAccount(route) {
   const account = await server.createAccount();
   await fundWallet(account, 500_00);
   return sendOwnerRequest(route, account.token);
@@ -45,7 +45,7 @@ describe.each(PRIVATE_ROUTES)('%s', (route) => {
 
   test("neither reveals nor changes another account's data", async () => {
     const rowsBefore = await dumpRows(server, owner.userId);
-    const { text } = await sendAsAnotherAccount(route);
+    const { text } = await sendRequestAsOtherAccount(route);
     expect(findOccurrences(text, [owner.userId, ...owner.personalValues])).toEqual([]);
     expect(await dumpRows(server, owner.userId)).toEqual(rowsBefore);
   });
@@ -54,7 +54,7 @@ describe.each(PRIVATE_ROUTES)('%s', (route) => {
 test.each(PRIVATE_ROUTES.filter((route) => route.includes('{')))(
   "%s treats another account's id as unknown",
   async (route) => {
-    expect(await sendAsAnotherAccount(route)).toMatchObject({
+    expect(await sendRequestAsOtherAccount(route)).toMatchObject({
       status: 404,
       errorCode: 'not_found',
     });
@@ -64,6 +64,6 @@ test.each(PRIVATE_ROUTES.filter((route) => route.includes('{')))(
 test.each(['POST /recharges', 'POST /bills'])(
   "%s rejects another account's customer",
   async (route) => {
-    expect((await sendAsAnotherAccount(route)).errorCode).toBe('unknown_customer');
+    expect((await sendRequestAsOtherAccount(route)).errorCode).toBe('unknown_customer');
   }
 );

@@ -27,7 +27,7 @@ beforeAll(async () => {
   sharedAccount = await createPopulatedAccount(server);
 });
 
-const isHandled = ({ status, errorCode }) =>
+const isSuccessOrCodedRejection = ({ status, errorCode }) =>
   status === 200 || (status < 500 && errorCode !== undefined);
 
 describe.each(Object.keys(ROUTE_REQUESTS))('%s', (route) => {
@@ -59,7 +59,8 @@ describe.each(Object.keys(ROUTE_REQUESTS))('%s', (route) => {
     let request = await buildValidRequest();
     for (const mutation of listMutations(operations[route], request)) {
       const response = await sendRequest(applyMutation(request, mutation));
-      if (!isHandled(response)) unhandledMutations.push({ ...mutation, status: response.status });
+      if (!isSuccessOrCodedRejection(response))
+        unhandledMutations.push({ ...mutation, status: response.status });
       // A request that passed validation may have used up its code, token or idempotency key.
       if (response.errorCode !== 'invalid_request') request = await buildValidRequest();
     }
@@ -75,7 +76,7 @@ describe.each(Object.keys(ROUTE_REQUESTS))('%s', (route) => {
         sendRequest({ ...request, rawBody, headers: { ...request.headers, ...headers } })
       )
     );
-    expect(responses.filter((response) => !isHandled(response))).toEqual([]);
+    expect(responses.filter((response) => !isSuccessOrCodedRejection(response))).toEqual([]);
   });
 
   test('rejects an oversized body', async () => {

@@ -15,7 +15,7 @@ export function startNodeProcess(nodeArguments, environment, cwd?) {
     stream.on('data', (chunk) => (output += chunk));
   const exit = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
 
-  function stop() {
+  function stopProcess() {
     child.kill('SIGTERM');
     return exit;
   }
@@ -28,6 +28,6 @@ export function startNodeProcess(nodeArguments, environment, cwd?) {
     return match[1];
   }
 
-  onTestFinished(stop);
-  return { exit, stop, waitForOutput };
+  onTestFinished(stopProcess);
+  return { exit, stop: stopProcess, waitForOutput };
 }

@@ -71,14 +71,14 @@ test.each(['main', 'support'])('%s.mjs is built from server/ and domain/ alone',
 test('instances that start together on an empty database share one registration', async () => {
   const emptyDatabase = await createTemporaryDatabase();
   onTestFinished(emptyDatabase.drop);
-  const [first, second, third] = await Promise.all(
+  const [firstInstance, secondInstance, thirdInstance] = await Promise.all(
     Array.from({ length: 3 }, () => startServer({ DATABASE_URL: emptyDatabase.url }))
   );
 
-  const { challengeId } = (await sendRegistration(first)).body;
-  const code = await waitForCode(first);
-  const { token } = (await second.api.post('/auth/otp/verify', { challengeId, code })).body;
-  const { body } = await third.api.get('/account', { Authorization: `Bearer ${token}` });
+  const { challengeId } = (await sendRegistration(firstInstance)).body;
+  const code = await waitForCode(firstInstance);
+  const { token } = (await secondInstance.api.post('/auth/otp/verify', { challengeId, code })).body;
+  const { body } = await thirdInstance.api.get('/account', { Authorization: `Bearer ${token}` });
   expect(body).toMatchObject({ name: 'Rahim', walletBalance: 0 });
 });
 

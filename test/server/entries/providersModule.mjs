@@ -8,8 +8,8 @@ async function rejectCall() {
 }
 
 export function createProviders({ logger }) {
-  const shared = { queryPayment: rejectCall, verifyCallback: rejectCall };
-  const delivery = { ...shared, notFoundFinalAfterMs: 60_000, sendPayment: rejectCall };
+  const commonMethods = { queryPayment: rejectCall, verifyCallback: rejectCall };
+  const delivery = { ...commonMethods, notFoundFinalAfterMs: 60_000, sendPayment: rejectCall };
   return {
     sms: {
       async sendCode({ code }) {
@@ -19,6 +19,6 @@ export function createProviders({ logger }) {
     },
     airtime: delivery,
     bills: { ...delivery, fetchBill: rejectCall },
-    checkout: { ...shared, unpaidFinalAfterMs: 60_000, createSession: rejectCall },
+    checkout: { ...commonMethods, unpaidFinalAfterMs: 60_000, createSession: rejectCall },
   };
 }

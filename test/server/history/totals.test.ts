@@ -25,11 +25,13 @@ beforeAll(async () => {
   transactions = await listTransactions();
 });
 
-const anyDate = fc.integer({ min: -200, max: 20 }).map((dayCount) => addDays(TODAY, dayCount));
+const dateArbitrary = fc
+  .integer({ min: -200, max: 20 })
+  .map((dayCount) => addDays(TODAY, dayCount));
 const rangeBoundary = fc.oneof(
-  anyDate,
-  anyDate.map(getMonthStart),
-  anyDate.map((date) => addDays(getMonthStart(date), -1))
+  dateArbitrary,
+  dateArbitrary.map(getMonthStart),
+  dateArbitrary.map((date) => addDays(getMonthStart(date), -1))
 );
 
 const sumCharges = (rows) => rows.reduce((total, { amount, fee }) => total + amount + fee, 0);

@@ -19,14 +19,14 @@ beforeEach(async () => {
   await account.api.put('/account/push-token', { pushToken });
 });
 
-async function notifyAndPush() {
+async function createAndPushNotification() {
   await notifyRecharge(server.dependencies.database.executor, account);
   await sendPushMessages(server.dependencies);
 }
 
 test("a notification is pushed in the account's language", async () => {
   await account.api.patch('/account', { language: 'bn' });
-  await notifyAndPush();
+  await createAndPushNotification();
   expect(sendPush.mock.calls[0][0]).toMatchObject({ pushToken, title: 'রিচার্জ সফল' });
 });
 
@@ -44,26 +44,26 @@ test('concurrent job runs push a notification once', async () => {
 
 test('a signed-out device gets no push', async () => {
   await server.api.post('/auth/logout', { token: account.token });
-  await notifyAndPush();
+  await createAndPushNotification();
   expect(sendPush).not.toHaveBeenCalled();
 });
 
 test("a phone that another account now uses gets none of the previous account's", async () => {
   const nextAccount = await server.createAccount({ pin: null });
   await nextAccount.api.put('/account/push-token', { pushToken });
-  await notifyAndPush();
+  await createAndPushNotification();
   expect(sendPush).not.toHaveBeenCalled();
 });
 
 test('a token that the provider rejects is not used again', async () => {
   sendPush.mockResolvedValue('invalidToken');
-  await notifyAndPush();
-  await notifyAndPush();
+  await createAndPushNotification();
+  await createAndPushNotification();
   expect(sendPush).toHaveBeenCalledOnce();
 });
 
 test('the list still fills when the provider fails', async () => {
   sendPush.mockRejectedValue(new Error('Push service is down'));
-  await notifyAndPush();
+  await createAndPushNotification();
   expect((await account.api.get('/notifications')).body.items).toHaveLength(1);
 });

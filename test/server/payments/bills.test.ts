@@ -166,9 +166,9 @@ describe('a fetched bill', () => {
   });
 
   test('is replayed although it is now paid', async () => {
-    const first = await sendBillPayment(account, payment, 'bill-1');
+    const firstResponse = await sendBillPayment(account, payment, 'bill-1');
 
-    expect((await sendBillPayment(account, payment, 'bill-1')).body).toEqual(first.body);
+    expect((await sendBillPayment(account, payment, 'bill-1')).body).toEqual(firstResponse.body);
   });
 });
 

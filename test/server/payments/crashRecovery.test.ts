@@ -58,7 +58,7 @@ function createCrashingInstance(stepCount) {
 }
 
 /** Crashes `operation` after each of its steps in turn. Only the surviving server's sweep follows. */
-async function crashAfterEveryStep(operation) {
+async function injectCrashAfterEachStep(operation) {
   for (let stepCount = 0; ; stepCount++) {
     const { dependencies, hasCrashed } = createCrashingInstance(stepCount);
     await operation(dependencies).catch((error) => {
@@ -84,7 +84,7 @@ function listFinalStates(kind) {
 
 async function crashCreditSales() {
   const { id: customerId } = await createCustomer(account);
-  await crashAfterEveryStep((dependencies) =>
+  await injectCrashAfterEachStep((dependencies) =>
     payRecharge(dependencies, createContext(), {
       phone: generatePhone(),
       operator: 'robi',
@@ -128,7 +128,7 @@ test('after a crash at any step of a failed sale on credit, nothing is charged',
 test('after a crash at any step of a top-up, exactly what was paid is credited', async () => {
   let paidAmount = 0;
 
-  await crashAfterEveryStep(async (dependencies) => {
+  await injectCrashAfterEachStep(async (dependencies) => {
     const topup = await startTopup(dependencies, createContext(), 100_00);
     server.paymentStandIns.providers.checkout.recordOutcome(topup.reference, 'success');
     paidAmount += topup.amount;
@@ -140,7 +140,7 @@ test('after a crash at any step of a top-up, exactly what was paid is credited',
 });
 
 test('after a crash at any step of the sweep, the next sweep settles the payment', async () => {
-  await crashAfterEveryStep(async (dependencies) => {
+  await injectCrashAfterEachStep(async (dependencies) => {
     const { target } = await createRecharge(account, 'pending');
     server.paymentStandIns.setOutcome('failed', target);
     server.clock.advance(10 * MINUTE_MS);

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@domain/duration';
-import { countOutcomes, sendInParallel } from '@test/support/responses';
+import { countOutcomes, sendParallelRequests } from '@test/support/responses';
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
 import {
   createRecharge,
@@ -23,7 +23,7 @@ const resolveKey = (idempotencyKey = key) =>
   account.api.post('/payments/resolve', { idempotencyKey });
 
 test('of 20 parallel ৳100 recharges on ৳700, 7 pass', async () => {
-  const responses = await sendInParallel(20, () => sendRecharge(account));
+  const responses = await sendParallelRequests(20, () => sendRecharge(account));
 
   expect(countOutcomes(responses)).toEqual({ ok: 7, insufficient_balance: 13 });
   expect(await fetchWalletBalance(account)).toBe(0);
@@ -33,7 +33,7 @@ describe('replay', () => {
   test('20 parallel sends of one key debit and send once', async () => {
     const sendPayment = spyOnProvider('airtime', 'sendPayment');
 
-    const responses = await sendInParallel(20, () => sendRecharge(account, { phone }, key));
+    const responses = await sendParallelRequests(20, () => sendRecharge(account, { phone }, key));
 
     expect(new Set(responses.map(({ body }) => body.transaction.id)).size).toBe(1);
     expect(sendPayment).toHaveBeenCalledOnce();
@@ -42,14 +42,14 @@ describe('replay', () => {
 
   test('P1: a retry after a lost response returns the same response with one provider call', async () => {
     const sendPayment = spyOnProvider('airtime', 'sendPayment');
-    const first = await sendRecharge(account, { phone }, key);
+    const firstResponse = await sendRecharge(account, { phone }, key);
 
-    expect((await sendRecharge(account, { phone }, key)).body).toEqual(first.body);
+    expect((await sendRecharge(account, { phone }, key)).body).toEqual(firstResponse.body);
     expect(sendPayment).toHaveBeenCalledOnce();
   });
 
   test('the credential, confirmDuplicate and the number format are not compared', async () => {
-    const first = await sendRecharge(account, { phone }, key);
+    const firstResponse = await sendRecharge(account, { phone }, key);
     const fields = {
       phone: '01712-345678',
       pin: undefined,
@@ -57,16 +57,16 @@ describe('replay', () => {
       confirmDuplicate: true,
     };
 
-    expect((await sendRecharge(account, fields, key)).body).toEqual(first.body);
+    expect((await sendRecharge(account, fields, key)).body).toEqual(firstResponse.body);
   });
 
   test('it is replayed before the balance, fee, operator and account checks', async () => {
     const fields = { phone, amount: 700_00, expectedFee: 0 };
-    const first = await sendRecharge(account, fields, key);
+    const firstResponse = await sendRecharge(account, fields, key);
     await server.queryRows('update operators set fee = 1, active = false');
     await account.api.post('/account/deletion-request', { pin: account.pin });
 
-    expect((await sendRecharge(account, fields, key)).body).toEqual(first.body);
+    expect((await sendRecharge(account, fields, key)).body).toEqual(firstResponse.body);
   });
 
   test('it returns the transaction as it now stands', async () => {
@@ -145,7 +145,7 @@ describe('resolving a key', () => {
 
 describe('duplicate guard', () => {
   test('of 12 parallel payments to one number, one passes', async () => {
-    const responses = await sendInParallel(12, () => sendRecharge(account, { phone }));
+    const responses = await sendParallelRequests(12, () => sendRecharge(account, { phone }));
 
     expect(countOutcomes(responses)).toEqual({ ok: 1, duplicate_payment: 11 });
   });

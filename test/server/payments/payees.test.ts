@@ -1,6 +1,6 @@
 import { addMonths, getDhakaDayStart, getMonthStart, toDhakaDate } from '@domain/dates';
 import { MAX_SAVED_PAYEE_COUNT } from '@domain/payments/limits';
-import { countOutcomes, sendInParallel } from '@test/support/responses';
+import { countOutcomes, sendParallelRequests } from '@test/support/responses';
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
 import { generatePhone } from '@test/support/testAccounts';
 import { createRecharge, sendBillPayment } from '@test/support/testPayments';
@@ -86,7 +86,7 @@ describe('saved payees', () => {
   });
 
   test('the limit holds under parallel saves', async () => {
-    const responses = await sendInParallel(MAX_SAVED_PAYEE_COUNT + 5, () =>
+    const responses = await sendParallelRequests(MAX_SAVED_PAYEE_COUNT + 5, () =>
       account.api.post('/payees', { ...SAVED_NUMBER, target: generatePhone() })
     );
 

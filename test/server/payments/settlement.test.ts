@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@domain/duration';
 import { REFRESH_THROTTLE_MS } from '@domain/payments/limits';
 import { sweepPayments } from '@server/payments/sweep';
-import { sendInParallel } from '@test/support/responses';
+import { sendParallelRequests } from '@test/support/responses';
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
 import {
   createRecharge,
@@ -142,7 +142,7 @@ describe('sweep', () => {
   });
 
   test('two instances query each of 120 due payments once', async () => {
-    await sendInParallel(120, () => sendTopup(account, 10_00));
+    await sendParallelRequests(120, () => sendTopup(account, 10_00));
     const secondInstance = await server.addInstance();
     const queryPayment = spyOnProvider('checkout', 'queryPayment');
     server.clock.advance(10 * MINUTE_MS);
@@ -204,9 +204,9 @@ describe('refresh', () => {
     const queryPayment = spyOnProvider('airtime', 'queryPayment');
     const setElapsedTime = freezeClock();
 
-    await sendInParallel(5, () => refreshPayment(payment));
+    await sendParallelRequests(5, () => refreshPayment(payment));
     setElapsedTime(REFRESH_THROTTLE_MS);
-    await sendInParallel(5, () => refreshPayment(payment));
+    await sendParallelRequests(5, () => refreshPayment(payment));
 
     expect(queryPayment).toHaveBeenCalledTimes(2);
   });

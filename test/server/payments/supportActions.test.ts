@@ -19,7 +19,7 @@ beforeEach(async () => {
   account = await createFundedAccount(500_00);
 });
 
-const settleManually = (reference, outcome) =>
+const runManualSettlement = (reference, outcome) =>
   server.dependencies.database.runTransaction((executor) =>
     settlePaymentManually(executor, { reference, outcome }, server.clock.now())
   );
@@ -37,8 +37,8 @@ describe('manual settlement', () => {
     const { reference } = await createRecharge(account, 'pending');
     await server.advanceClock(DAY_MS);
 
-    await settleManually(reference, outcome);
-    await settleManually(reference, outcome);
+    await runManualSettlement(reference, outcome);
+    await runManualSettlement(reference, outcome);
 
     expect(await fetchWalletBalance(account)).toBe(expectedBalance);
     expect(await findSupportReason(reference)).toBeUndefined();
@@ -47,14 +47,14 @@ describe('manual settlement', () => {
   test('never debits a refunded payment again', async () => {
     const { reference } = await createRecharge(account, 'failed');
 
-    expect((await settleManually(reference, 'success')).status).toBe('refunded');
+    expect((await runManualSettlement(reference, 'success')).status).toBe('refunded');
   });
 
   test('is not reopened by a repeated callback', async () => {
     const { reference } = await createRecharge(account, 'failed');
     spyOnProvider('airtime', 'queryPayment').mockResolvedValue({ status: 'success' });
     await sendCallback('airtime', reference);
-    await settleManually(reference, 'failed');
+    await runManualSettlement(reference, 'failed');
 
     await sendCallback('airtime', reference);
 

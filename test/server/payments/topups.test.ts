@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@domain/duration';
-import { sendInParallel } from '@test/support/responses';
+import { sendParallelRequests } from '@test/support/responses';
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
 import { fetchTransaction, fetchWalletBalance, sendTopup } from '@test/support/testPayments';
 import { beforeEach, expect, test } from 'vitest';
@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 const completeCheckout = (outcome) =>
   server.api.post(`/dev/checkout/${topup.reference}`, { outcome });
-const payWithoutCallback = () =>
+const completeCheckoutWithoutCallback = () =>
   server.paymentStandIns.providers.checkout.recordOutcome(topup.reference, 'success');
 const returnFromCheckout = (method = 'GET') =>
   fetch(`${server.url}/checkout-return/${topup.reference}?status=success`, {
@@ -25,7 +25,7 @@ const returnFromCheckout = (method = 'GET') =>
   });
 
 test('a paid checkout is credited once, however often the callback repeats', async () => {
-  await sendInParallel(10, () => completeCheckout('success'));
+  await sendParallelRequests(10, () => completeCheckout('success'));
 
   expect(await fetchWalletBalance(account)).toBe(500_00);
   expect(await listNotificationKinds(topup.id)).toEqual(['paymentSucceeded']);
@@ -40,7 +40,7 @@ test('a callback and a redirect credit nothing while the checkout is unpaid', as
 });
 
 test.each(['GET', 'POST'])('a return by %s prompts the query and opens the app', async (method) => {
-  payWithoutCallback();
+  completeCheckoutWithoutCallback();
 
   const response = await returnFromCheckout(method);
 
@@ -49,7 +49,7 @@ test.each(['GET', 'POST'])('a return by %s prompts the query and opens the app',
 });
 
 test('P3: a refresh finds the payment when the browser was dismissed', async () => {
-  payWithoutCallback();
+  completeCheckoutWithoutCallback();
 
   const { body } = await account.api.post(`/transactions/${topup.id}/refresh`);
 
@@ -83,7 +83,7 @@ test.each(['failed', 'cancelled', 'pending'])(
 
 test('a late success whose callback is lost is credited by the last scheduled query', async () => {
   await completeCheckout('cancelled');
-  payWithoutCallback();
+  completeCheckoutWithoutCallback();
 
   await server.advanceClock(DAY_MS);
 
@@ -146,7 +146,7 @@ test('a failure reported after the credit goes to support without a debit', asyn
 });
 
 test('parallel sends of one key return one checkout', async () => {
-  const responses = await sendInParallel(10, () => sendTopup(account, 100_00, 'topup-1'));
+  const responses = await sendParallelRequests(10, () => sendTopup(account, 100_00, 'topup-1'));
 
   expect(responses.map(({ body }) => body)).toEqual(Array(10).fill(responses[0].body));
   expect(responses[0].body.checkoutUrl).toContain(responses[0].body.transaction.reference);

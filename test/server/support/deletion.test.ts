@@ -3,7 +3,7 @@ import { DAY_MS } from '@domain/duration';
 import { savePayee } from '@server/payees/savePayee';
 import { dumpRows } from '@test/support/databaseDump';
 import { createPopulatedAccount, findOccurrences } from '@test/support/populatedAccount';
-import { countOutcomes, sendInParallel } from '@test/support/responses';
+import { countOutcomes, sendParallelRequests } from '@test/support/responses';
 import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
 import { generateDevice } from '@test/support/testAccounts';
 import {
@@ -63,7 +63,9 @@ describe('a deletion request', () => {
   });
 
   test('is recorded once, however often it is sent', async () => {
-    expect(countOutcomes(await sendInParallel(3, () => requestDeletion()))).toEqual({ ok: 3 });
+    expect(countOutcomes(await sendParallelRequests(3, () => requestDeletion()))).toEqual({
+      ok: 3,
+    });
     const eventTypes = await listEventTypes(server, account);
     expect(eventTypes.filter((type) => type === 'deletionRequested')).toHaveLength(1);
   });

@@ -4,7 +4,7 @@ import { use, useCallback, useSyncExternalStore } from 'react';
 /** Like React Navigation's `useIsFocused`, but true outside a navigator, as on the lock screen. */
 export function useIsScreenFocused(): boolean {
   const navigation = use(NavigationContext);
-  const subscribe = useCallback(
+  const subscribeToFocus = useCallback(
     (onChange: () => void) => {
       const removeFocusListener = navigation?.addListener('focus', onChange);
       const removeBlurListener = navigation?.addListener('blur', onChange);
@@ -15,5 +15,5 @@ export function useIsScreenFocused(): boolean {
     },
     [navigation]
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
 }

@@ -51,7 +51,7 @@ function IosDateSheet() {
     pickDate: (options) => new Promise((resolve) => setPendingPick({ ...options, resolve })),
   }));
 
-  function finishPick(date: string | null) {
+  function resolvePendingPick(date: string | null) {
     pendingPick?.resolve(date);
     setPendingPick(null);
   }
@@ -60,7 +60,7 @@ function IosDateSheet() {
     <Sheet
       visible={pendingPick !== null}
       title={t('common.fields.chooseDate')}
-      onClose={() => finishPick(null)}
+      onClose={() => resolvePendingPick(null)}
     >
       {pendingPick && (
         <>
@@ -74,7 +74,7 @@ function IosDateSheet() {
               setPendingPick({ ...pendingPick, value: toCalendarDate(date) })
             }
           />
-          <Button label={t('common.done')} onPress={() => finishPick(pendingPick.value)} />
+          <Button label={t('common.done')} onPress={() => resolvePendingPick(pendingPick.value)} />
         </>
       )}
     </Sheet>
