@@ -99,7 +99,6 @@ export function createFormatters(language: Language) {
     formatDigits: (value: string | number) => localizeDigits(value, language),
     formatPhone: (phone: string) => localizeDigits(formatPhone(phone), language),
     formatDate: (date: CalendarDate) => formatPattern(date, 'D MMMM YYYY'),
-    formatWeekday: (date: CalendarDate) => formatPattern(date, 'ddd'),
     /** `month` is `YYYY-MM`, or any date in that month. */
     formatMonth: (month: string) => formatPattern(month, 'MMMM YYYY'),
     /** Abbreviated in both languages, for a chart axis. */

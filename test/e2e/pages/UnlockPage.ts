@@ -3,13 +3,11 @@ import type { Phone } from '../support/Phone';
 
 export class UnlockPage {
   readonly pinHeading;
-  readonly passwordHeading;
   readonly usePasswordButton;
 
   constructor(private readonly phone: Phone) {
     const { page, t } = phone;
     this.pinHeading = page.getByRole('heading', { name: t('auth.unlock.title.pin') });
-    this.passwordHeading = page.getByRole('heading', { name: t('auth.unlock.title.password') });
     this.usePasswordButton = phone.getButton(t('auth.unlock.usePassword'));
   }
 

@@ -7,15 +7,13 @@ import { Touchable } from '../basics/Touchable';
 
 interface SectionHeadingProps {
   title: string;
-  /** Defaults to "See all". */
-  actionLabel?: string;
   onAction?: () => void;
 }
 
-export function SectionHeading({ title, actionLabel, onAction }: SectionHeadingProps) {
+export function SectionHeading({ title, onAction }: SectionHeadingProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = actionLabel ?? t('common.seeAll');
+  const label = t('common.seeAll');
 
   return (
     <View style={styles.row}>

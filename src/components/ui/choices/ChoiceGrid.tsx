@@ -3,14 +3,10 @@ import { createStyles } from '@/theme/createStyles';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
-import { FieldError } from '../fields/FieldError';
-import { FieldLabel } from '../fields/FieldLabel';
 import type { OptionValue, SingleChoiceProps } from './option';
 
 interface ChoiceGridProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   columnCount?: number;
-  showLabel?: boolean;
-  error?: string;
 }
 
 export function ChoiceGrid<Value extends OptionValue>({
@@ -19,49 +15,42 @@ export function ChoiceGrid<Value extends OptionValue>({
   value,
   onChange,
   columnCount = 2,
-  showLabel,
-  error,
 }: ChoiceGridProps<Value>) {
   const styles = useStyles();
   // Rounded down so that floating-point error cannot wrap the last column.
   const cellWidth = `${Math.floor(10_000 / columnCount) / 100}%` as const;
 
   return (
-    <View style={styles.container}>
-      {showLabel && <FieldLabel label={label} />}
-      <View role="radiogroup" aria-label={label} style={styles.grid}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          const color = isSelected ? 'green' : 'text';
-          return (
-            <View key={option.value} style={[styles.cell, { width: cellWidth }]}>
-              <Touchable
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => onChange(option.value)}
-                style={[styles.choice, isSelected && styles.selectedChoice]}
-              >
-                {option.icon && <Icon name={option.icon} color={color} />}
-                <Text variant="label" color={color} align="center" style={styles.label}>
-                  {option.label}
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'green' : 'text';
+        return (
+          <View key={option.value} style={[styles.cell, { width: cellWidth }]}>
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.choice, isSelected && styles.selectedChoice]}
+            >
+              {option.icon && <Icon name={option.icon} color={color} />}
+              <Text variant="label" color={color} align="center" style={styles.label}>
+                {option.label}
+              </Text>
+              {option.detail ? (
+                <Text variant="caption" color="textSecondary" align="center">
+                  {option.detail}
                 </Text>
-                {option.detail ? (
-                  <Text variant="caption" color="textSecondary" align="center">
-                    {option.detail}
-                  </Text>
-                ) : null}
-              </Touchable>
-            </View>
-          );
-        })}
-      </View>
-      <FieldError message={error} />
+              ) : null}
+            </Touchable>
+          </View>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, tones, spacing, radii, borders, sizes }) => ({
-  container: { gap: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { flexDirection: 'row', padding: spacing.xs },
   choice: {

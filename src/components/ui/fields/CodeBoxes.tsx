@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -17,11 +17,10 @@ interface CodeBoxesProps {
   onChangeText: (code: string) => void;
   onComplete?: (code: string) => unknown;
   error?: string | null;
-  ref?: Ref<TextInput>;
 }
 
 /** One transparent input covers the boxes, so paste and SMS autofill work as in any field. */
-export function CodeBoxes({ label, value, onChangeText, onComplete, error, ref }: CodeBoxesProps) {
+export function CodeBoxes({ label, value, onChangeText, onComplete, error }: CodeBoxesProps) {
   const { formatDigits } = useFormatters();
   const styles = useStyles();
   const isInvalid = Boolean(error);
@@ -56,7 +55,6 @@ export function CodeBoxes({ label, value, onChangeText, onComplete, error, ref }
           ))}
         </View>
         <TextInput
-          ref={ref}
           aria-label={label}
           value={value}
           onChangeText={handleChangeText}

@@ -14,18 +14,11 @@ interface PinPadProps {
   onComplete: (pin: string) => unknown;
   error?: string | null;
   busy?: boolean;
-  disabled?: boolean;
   /** Shorter keys, for a sheet. */
   compact?: boolean;
 }
 
-export function PinPad({
-  onComplete,
-  error,
-  busy = false,
-  disabled = false,
-  compact,
-}: PinPadProps) {
+export function PinPad({ onComplete, error, busy = false, compact }: PinPadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [pin, setPin] = useState('');
@@ -72,7 +65,7 @@ export function PinPad({
       <FieldError message={error} align="center" />
       <Keypad
         compact={compact}
-        disabled={disabled || isBusy}
+        disabled={isBusy}
         onDigit={appendDigit}
         onDelete={() => setPin(pin.slice(0, -1))}
       />

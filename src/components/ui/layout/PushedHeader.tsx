@@ -8,12 +8,10 @@ import { StepBar, type StepBarProps } from './StepBar';
 import { TabHeader, type TabHeaderProps } from './TabHeader';
 
 interface PushedHeaderProps extends Omit<TabHeaderProps, 'leading' | 'overline'> {
-  /** Defaults to the navigator's `goBack`. */
-  onBack?: () => void;
   step?: StepBarProps;
 }
 
-export function PushedHeader({ onBack, step, children, ...props }: PushedHeaderProps) {
+export function PushedHeader({ step, children, ...props }: PushedHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = use(NavigationContext);
@@ -22,7 +20,7 @@ export function PushedHeader({ onBack, step, children, ...props }: PushedHeaderP
       <HeaderButton
         icon="arrow-back"
         label={t('common.back')}
-        onPress={onBack ?? (() => navigation?.goBack())}
+        onPress={() => navigation?.goBack()}
       />
     </View>
   );

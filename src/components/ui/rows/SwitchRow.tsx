@@ -8,10 +8,9 @@ interface SwitchRowProps {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -19,7 +18,6 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
       <Pressable
         accessible={false}
         tabIndex={-1}
-        disabled={disabled}
         onPress={() => onChange(!value)}
         style={styles.description}
       >
@@ -31,12 +29,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
         ) : null}
       </Pressable>
       {/* The native switch ignores `aria-label`. */}
-      <Switch
-        accessibilityLabel={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-      />
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
     </View>
   );
 }

@@ -26,17 +26,11 @@ export function PulsingView({ style, children }: Pick<ViewProps, 'style' | 'chil
 interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
-  radius?: number;
   onHeader?: boolean;
 }
 
-export function Skeleton({
-  width = '100%',
-  height = 12,
-  radius = radii.small,
-  onHeader,
-}: SkeletonProps) {
+export function Skeleton({ width = '100%', height = 12, onHeader }: SkeletonProps) {
   const { colors } = useTheme();
   const backgroundColor = onHeader ? colors.headerButton : colors.border;
-  return <PulsingView style={{ width, height, borderRadius: radius, backgroundColor }} />;
+  return <PulsingView style={{ width, height, borderRadius: radii.small, backgroundColor }} />;
 }
