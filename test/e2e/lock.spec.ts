@@ -1,4 +1,5 @@
 import { DAY_MS } from '@domain/duration';
+import { WRONG_PIN } from '@test/support/testAccounts';
 import { SettingsPage } from './pages/SettingsPage';
 import { SignInPages } from './pages/SignInPages';
 import { UnlockPage } from './pages/UnlockPage';
@@ -76,7 +77,7 @@ test('five wrong PINs leave only the password', async ({ account, phone }) => {
   await phone.openApp(account);
   await unlock.simulateBackgroundMinutes(15);
 
-  for (let attempt = 1; attempt <= 5; attempt++) await phone.enterPin('0000');
+  for (let attempt = 1; attempt <= 5; attempt++) await phone.enterPin(WRONG_PIN);
 
   await expect(phone.getText('Your PIN is off after 5 wrong tries.')).toBeVisible();
   await unlock.submitPassword(account.password);

@@ -1,3 +1,4 @@
+import { fetchUser } from '@test/support/testAccounts';
 import { HomePage } from './pages/HomePage';
 import { SettingsPage } from './pages/SettingsPage';
 import { openLedgerTab } from './pages/LedgerPage';
@@ -14,7 +15,7 @@ test('acceptance 11: a deletion request changes the status and disables Recharge
   await settings.openRow('settings.deletion.title');
   await settings.requestDeletion(account.password);
   await expect(phone.getText('Deletion requested')).toBeVisible();
-  expect((await account.api.get('/account')).body.status).toBe('deletionRequested');
+  expect((await fetchUser(account)).status).toBe('deletionRequested');
 
   await phone.goBack();
   await phone.openTab('Home');

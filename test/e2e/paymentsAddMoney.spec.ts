@@ -1,4 +1,4 @@
-import type { TestAccount } from '@test/support/testAccounts';
+import { requestDeletion, type TestAccount } from '@test/support/testAccounts';
 import { expect, listTransactions, test } from './support/paymentFixtures';
 
 async function completeCheckoutWithoutRedirect(account: TestAccount) {
@@ -78,7 +78,7 @@ test('a restart during the checkout reports its result', async ({
 
 test('a deletion request disables an unpaid checkout', async ({ account, phone }) => {
   await phone.closeSystemSheet();
-  await account.api.post('/account/deletion-request', { pin: account.pin });
+  await requestDeletion(account);
 
   await expect(phone.getButton('Reopen checkout')).toBeDisabled();
   await expect(phone.getText('you asked to delete this account')).toBeVisible();

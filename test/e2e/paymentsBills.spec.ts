@@ -1,6 +1,12 @@
 import { getMonth, toDhakaDate } from '@domain/dates';
 import { formatTaka } from '@domain/money';
-import { fetchWalletBalance, fundWallet, generateBillAccount } from '@test/support/testPayments';
+import { requestDeletion } from '@test/support/testAccounts';
+import {
+  fetchBill,
+  fetchWalletBalance,
+  fundWallet,
+  generateBillAccount,
+} from '@test/support/testPayments';
 import { expect, listTransactions, test } from './support/paymentFixtures';
 
 test.beforeEach(async ({ account, phone }) => {
@@ -10,10 +16,7 @@ test.beforeEach(async ({ account, phone }) => {
 
 test('a fetched bill is paid with its late charge', async ({ account, bill, confirm, result }) => {
   const billAccount = generateBillAccount('3333');
-  const { body } = await account.api.post('/bills/fetch', {
-    biller: 'desco-postpaid',
-    account: billAccount,
-  });
+  const { body } = await fetchBill(account, { account: billAccount });
   await bill.openBiller('DESCO Postpaid');
   await bill.fetchBill(billAccount);
   await expect(bill.getRow('Name')).toContainText(body.bill.name);
@@ -32,12 +35,12 @@ test('a bill that changed after the fetch is shown and confirmed again', async (
   confirm,
   result,
 }) => {
-  const request = { biller: 'desco-postpaid', account: generateBillAccount() };
-  const currentBill = (await account.api.post('/bills/fetch', request)).body.bill;
+  const billAccount = generateBillAccount();
+  const currentBill = (await fetchBill(account, { account: billAccount })).body.bill;
   const json = { bill: { ...currentBill, amount: 100_00 } };
   await page.route('**/bills/fetch', (route) => route.fulfill({ json }), { times: 1 });
   await bill.openBiller('DESCO Postpaid');
-  await bill.fetchBill(request.account);
+  await bill.fetchBill(billAccount);
   await bill.payButton.click();
   await confirm.enterPin(account.pin);
   await expect(confirm.getRow('Amount')).toContainText(formatTaka(currentBill.amount, 'en'));
@@ -121,7 +124,7 @@ test('a deletion request disables an open form and its return key', async ({
   await bill.openBiller('DESCO Prepaid');
   await bill.accountField.fill(generateBillAccount());
   await bill.amountField.fill('500');
-  await account.api.post('/account/deletion-request', { pin: account.pin });
+  await requestDeletion(account);
   await expect(phone.getText('you asked to delete this account')).toBeVisible();
 
   await bill.amountField.press('Enter');

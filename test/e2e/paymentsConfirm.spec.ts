@@ -1,4 +1,5 @@
 import { MAX_FAILED_ATTEMPT_COUNT } from '@domain/credentials';
+import { WRONG_PIN } from '@test/support/testAccounts';
 import {
   createRecharge,
   fetchWalletBalance,
@@ -6,8 +7,6 @@ import {
   sendRecharge,
 } from '@test/support/testPayments';
 import { expect, test } from './support/paymentFixtures';
-
-const WRONG_PIN = '0000';
 
 test.describe('with animations', () => {
   test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'no-preference' }));

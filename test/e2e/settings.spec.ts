@@ -1,8 +1,7 @@
+import { fetchUser } from '@test/support/testAccounts';
 import { SettingsPage } from './pages/SettingsPage';
 import { SignInPages } from './pages/SignInPages';
 import { expect, test } from './support/fixtures';
-
-const getUser = async (account) => (await account.api.get('/account')).body;
 
 test('saves the name', async ({ account, phone }) => {
   const settings = new SettingsPage(phone);
@@ -12,7 +11,7 @@ test('saves the name', async ({ account, phone }) => {
   await settings.saveButton.click();
 
   await expect(phone.page.getByRole('heading', { name: 'সালমা আক্তার' })).toBeVisible();
-  expect((await getUser(account)).name).toBe('সালমা আক্তার');
+  expect((await fetchUser(account)).name).toBe('সালমা আক্তার');
 });
 
 test('keeps shop details that failed to save offline, and saves them on Retry', async ({
@@ -31,7 +30,7 @@ test('keeps shop details that failed to save offline, and saves them on Retry', 
   await phone.getButton('Retry').click();
 
   await expect(settings.getRow('settings.shop.title')).toContainText('Bismillah Store');
-  expect((await getUser(account)).paymentInstructions).toBe('Wallet 01712-345678');
+  expect((await fetchUser(account)).paymentInstructions).toBe('Wallet 01712-345678');
 });
 
 test('a new language applies at once and reaches the server', async ({ account, phone }) => {
@@ -40,7 +39,7 @@ test('a new language applies at once and reaches the server', async ({ account, 
   await phone.page.getByRole('radio', { name: 'বাংলা' }).click();
 
   await expect(phone.page.getByRole('tab', { name: 'সেটিংস' })).toBeVisible();
-  await expect.poll(async () => (await getUser(account)).language).toBe('bn');
+  await expect.poll(async () => (await fetchUser(account)).language).toBe('bn');
 });
 
 test('saves a PIN only once both entries match', async ({ server, phone }) => {

@@ -6,6 +6,7 @@ import {
   getTimeMinutesAgo,
   pushChanges,
 } from '@test/support/ledger/plainClient';
+import { requestDeletion } from '@test/support/testAccounts';
 import { createRecharge, fundWallet } from '@test/support/testPayments';
 import { expect, test } from './support/fixtures';
 
@@ -48,7 +49,7 @@ test('Home with pending payments, a block and the longest values', async ({
   await fundWallet(account, 500_00);
   await createRecharge(account, 'pending');
   await createRecharge(account, 'pending');
-  await account.api.post('/account/deletion-request', { pin: account.pin });
+  await requestDeletion(account);
   await page.route(/\/account$/, async (route) => {
     const response = await route.fetch();
     await route.fulfill({

@@ -6,7 +6,7 @@ import {
   setProviderOutcome,
 } from '@test/e2e/support/paymentFixtures';
 import { buildCustomer, buildEntry, pushChanges } from '@test/support/ledger/plainClient';
-import { generatePhone } from '@test/support/testAccounts';
+import { generatePhone, requestDeletion, WRONG_PIN } from '@test/support/testAccounts';
 import { createRecharge, fundWallet, generateBillAccount } from '@test/support/testPayments';
 import { test as base } from './support/fixtures';
 
@@ -34,7 +34,7 @@ test('recharge', async ({ account, phone, recharge, confirm, result, captureScre
   await captureScreen('recharge-filled');
   await recharge.continueButton.click();
   await captureScreen('confirm-recharge');
-  await confirm.enterPin('0000');
+  await confirm.enterPin(WRONG_PIN);
   await phone.getText(phone.t('errors.codes.wrong_pin')).waitFor();
   await captureScreen('confirm-wrong-pin');
   await phone.getButton(phone.t('payments.confirm.usePassword')).click();
@@ -74,7 +74,7 @@ test('duplicate and unknown outcome', async ({
   await result.newRechargeButton.click();
   await phone.setSwitches({ isOffline: true });
   await captureScreen('recharge-offline');
-  await account.api.post('/account/deletion-request', { pin: account.pin });
+  await requestDeletion(account);
   await phone.setSwitches({ isOffline: false });
   await phone.getText(phone.t('errors.paymentBlock.deletionRequested')).waitFor();
   await captureScreen('recharge-blocked');

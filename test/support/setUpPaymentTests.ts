@@ -1,13 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { installDefaultCatalog } from '@server/catalog/installDefaultCatalog';
 import { afterEach, expect, vi } from 'vitest';
-import { getSuccessBody } from './apiClient';
+import { buildCustomer, pushChanges } from './ledger/plainClient';
 import { findMoneyViolations } from './moneyInvariants';
 import { setUpTestServer } from './setUpTestServer';
 import type { TestAccount } from './testAccounts';
 import { fundWallet } from './testPayments';
 
 type ProviderName = 'airtime' | 'bills' | 'checkout';
+
+export const DECLINED_RESULT = { status: 'failed', reason: 'declined' };
 
 /** A test server that checks, after each test, that every wallet and payment match the journal. */
 export function setUpPaymentTests() {
@@ -59,13 +60,8 @@ export function setUpPaymentTests() {
     },
 
     async createCustomer({ api }: TestAccount) {
-      const customer = {
-        id: randomUUID(),
-        name: 'রহিম',
-        deleted: false,
-        updatedAt: server.clock.now(),
-      };
-      await getSuccessBody(api.post('/sync/ledger', { cursor: null, customers: [customer] }));
+      const customer = buildCustomer({ name: 'রহিম', updatedAt: server.clock.now() });
+      await pushChanges(api, { customers: [customer] });
       return customer;
     },
   };

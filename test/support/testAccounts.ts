@@ -1,8 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { createApiClient, getSuccessBody } from './apiClient';
+import { type ApiClient, createApiClient, getSuccessBody } from './apiClient';
 
 export const TEST_PASSWORD = 'correct horse 7';
 export const TEST_PIN = '4821';
+export const WRONG_PIN = '0000';
 
 let nextSubscriberNumber = randomInt(10_000_000, 90_000_000);
 
@@ -12,6 +13,12 @@ export function generatePhone(): string {
 
 export function generateDevice(label = 'Test phone') {
   return { key: randomUUID(), label };
+}
+
+/** By default, registers a new number on a new device. */
+export function sendRegistration(api: ApiClient, fields: object = {}, headers = {}) {
+  const defaults = { phone: generatePhone(), name: 'Rahim', password: TEST_PASSWORD };
+  return api.post('/auth/register', { ...defaults, device: generateDevice(), ...fields }, headers);
 }
 
 export async function getLatestCode(serverUrl: string, phone: string): Promise<string> {
@@ -39,7 +46,7 @@ export async function createAccount(serverUrl: string, options: AccountOptions =
   const { password = TEST_PASSWORD, pin = TEST_PIN } = options;
   const device = generateDevice();
   const { challengeId } = await getSuccessBody(
-    createApiClient(serverUrl).post('/auth/register', { phone, name, password, device })
+    sendRegistration(createApiClient(serverUrl), { phone, name, password, device })
   );
   const { token, user } = await verifyChallenge(serverUrl, phone, challengeId);
   const api = createApiClient(serverUrl, token);
@@ -63,4 +70,12 @@ export async function signIn(
     ? login
     : await verifyChallenge(serverUrl, phone, login.challengeId);
   return { ...account, device, token, api: createApiClient(serverUrl, token) };
+}
+
+export function fetchUser({ api }: Pick<TestAccount, 'api'>) {
+  return getSuccessBody(api.get('/account'));
+}
+
+export function requestDeletion(account: TestAccount, pin = account.pin) {
+  return account.api.post('/account/deletion-request', { pin });
 }

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { getSuccessBody } from './apiClient';
-import { generatePhone, type TestAccount } from './testAccounts';
+import { fetchUser, generatePhone, type TestAccount } from './testAccounts';
 
 type RequestFields = Record<string, unknown>;
 
@@ -32,6 +32,12 @@ export function sendRecharge(
   return api.post('/recharges', body, { 'Idempotency-Key': key });
 }
 
+/** By default, fetches the bill of a new DESCO account. */
+export function fetchBill({ api }: TestAccount, fields: RequestFields = {}) {
+  const body = { biller: 'desco-postpaid', account: generateBillAccount(), ...fields };
+  return api.post('/bills/fetch', body);
+}
+
 /** By default, ৳100 to a new account of a biller whose amount is typed. */
 export function sendBillPayment(
   { api, pin }: TestAccount,
@@ -53,8 +59,8 @@ export async function createRecharge(
   return (await getSuccessBody(sendRecharge(account, { ...fields, phone }))).transaction;
 }
 
-export async function fetchWalletBalance({ api }: TestAccount): Promise<number> {
-  return (await getSuccessBody(api.get('/account'))).walletBalance;
+export async function fetchWalletBalance(account: TestAccount): Promise<number> {
+  return (await fetchUser(account)).walletBalance;
 }
 
 export async function fetchTransaction({ api }: TestAccount, transactionId: string) {

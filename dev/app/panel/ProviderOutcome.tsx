@@ -1,8 +1,8 @@
 import axios from 'axios';
 import { useEffect, useState } from 'react';
+import { PROVIDER_OUTCOMES } from '../../server/payments/outcomeSettings';
 import { devConfig } from '../config';
 
-const OUTCOMES = ['success', 'failed', 'pending', 'timeout'];
 const STORAGE_KEY = 'dev.providerOutcome';
 
 export function ProviderOutcome() {
@@ -23,7 +23,7 @@ export function ProviderOutcome() {
     <section>
       <h2>Provider outcome</h2>
       <div className="segments" role="radiogroup" aria-label="Provider outcome">
-        {OUTCOMES.map((outcome) => (
+        {PROVIDER_OUTCOMES.map((outcome) => (
           <label key={outcome}>
             <input
               type="radio"

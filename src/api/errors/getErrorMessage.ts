@@ -1,7 +1,6 @@
+import { MINUTE_MS, SECOND_MS } from '@domain/duration';
 import type { TFunction } from 'i18next';
 import { ApiError, getErrorCode } from './ApiError';
-
-const SECONDS_PER_MINUTE = 60;
 
 /** The user's wording for any thrown value, with the attempts or wait that the server reported. */
 export function getErrorMessage(error: unknown, t: TFunction): string {
@@ -12,7 +11,7 @@ export function getErrorMessage(error: unknown, t: TFunction): string {
     sentences.push(t('errors.attemptsLeft', { count: attemptsLeft }));
   }
   if (typeof retryAfterSeconds === 'number') {
-    const minuteCount = Math.max(1, Math.ceil(retryAfterSeconds / SECONDS_PER_MINUTE));
+    const minuteCount = Math.max(1, Math.ceil((retryAfterSeconds * SECOND_MS) / MINUTE_MS));
     sentences.push(t('errors.retryAfterMinutes', { count: minuteCount }));
   }
   return sentences.join(' ');

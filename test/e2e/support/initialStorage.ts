@@ -1,10 +1,9 @@
 import { SECURE_STORE_KEY_PREFIX } from '@dev/app/device/secureStore';
 import { type Switches, SWITCHES_STORAGE_KEY } from '@dev/app/switches';
-import { getSuccessBody } from '@test/support/apiClient';
-import type { TestAccount } from '@test/support/testAccounts';
+import { fetchUser, type TestAccount } from '@test/support/testAccounts';
 
 async function getSessionEntries({ api, token, device }: TestAccount) {
-  const user = await getSuccessBody(api.get('/account'));
+  const user = await fetchUser({ api });
   return {
     [`${SECURE_STORE_KEY_PREFIX}deviceKey`]: device.key,
     [`${SECURE_STORE_KEY_PREFIX}session`]: { accountId: user.id, token },

@@ -7,8 +7,7 @@ import { LOCK_TIMEOUT_MS } from '@/security/lockTimeout';
 import { createAppRuntime } from '@/services/appRuntime';
 import { createNativeDevice } from '@/services/device/native/createNativeDevice';
 import type { Device } from '@/services/device/types';
-import { getSuccessBody } from '@test/support/apiClient';
-import { createAccount, TEST_PIN, type TestAccount } from '@test/support/testAccounts';
+import { createAccount, fetchUser, TEST_PIN, type TestAccount } from '@test/support/testAccounts';
 import { setAppState } from './systemEvents';
 
 const API_URL = String(process.env.TEST_API_URL);
@@ -28,7 +27,7 @@ interface LaunchOptions {
 export async function launchApp({ seedAccount, deviceOverrides, isLocked }: LaunchOptions = {}) {
   const account = await createAccount(API_URL);
   await seedAccount?.(account);
-  const user = await getSuccessBody(account.api.get('/account'));
+  const user = await fetchUser(account);
   const device = { ...createNativeDevice(undefined), ...deviceOverrides };
 
   const session = { accountId: user.id, token: account.token };

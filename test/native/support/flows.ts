@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
+import { buildCustomer, buildEntry, pushChanges } from '@test/support/ledger/plainClient';
 import { screen } from '@testing-library/react-native';
-import { toDhakaDate } from '@domain/dates';
-import { getSuccessBody } from '@test/support/apiClient';
 import type { TestAccount } from '@test/support/testAccounts';
 import { fundWallet } from '@test/support/testPayments';
 import { enterPin, fillField, launchApp, openTab, pressButton, t } from './app';
@@ -10,21 +8,9 @@ export const CUSTOMER = { name: 'রহিম স্টোর', phone: '+8801712
 
 /** Adds `CUSTOMER` with a due of ৳700. */
 export function seedCustomer({ api }: TestAccount) {
-  const now = new Date();
-  const version = { deleted: false, updatedAt: now.toISOString() };
-  const customer = { id: randomUUID(), ...CUSTOMER, ...version };
-  const entry = {
-    id: randomUUID(),
-    customerId: customer.id,
-    type: 'credit',
-    amount: 700_00,
-    date: toDhakaDate(now),
-    createdAt: now.toISOString(),
-    ...version,
-  };
-  return getSuccessBody(
-    api.post('/sync/ledger', { cursor: null, customers: [customer], entries: [entry] })
-  );
+  const customer = buildCustomer(CUSTOMER);
+  const entry = buildEntry(customer, { amount: 700_00 });
+  return pushChanges(api, { customers: [customer], entries: [entry] });
 }
 
 export async function openCustomer() {

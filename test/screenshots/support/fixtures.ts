@@ -1,8 +1,7 @@
 import { type DemoAccount, GROCER_ACCOUNT, INDIVIDUAL_ACCOUNT } from '@dev/demoAccounts';
 import { seedDemoAccount } from '@test/e2e/support/serverModules';
 import { test as base } from '@test/e2e/support/fixtures';
-import { getSuccessBody } from '@test/support/apiClient';
-import type { TestAccount } from '@test/support/testAccounts';
+import { fetchUser, type TestAccount } from '@test/support/testAccounts';
 import type { TestServer } from '@test/support/testServer';
 import { captureVariants } from './captureVariants';
 
@@ -20,7 +19,7 @@ interface WorkerFixtures {
 async function signInToDemoAccount(server: TestServer, demoAccount: DemoAccount) {
   await seedDemoAccount(server.dependencies, demoAccount);
   const account = await server.addDevice(demoAccount, 'Xiaomi Redmi 13C');
-  const { id, phone } = await getSuccessBody(account.api.get('/account'));
+  const { id, phone } = await fetchUser(account);
   return { ...account, userId: id, phone };
 }
 

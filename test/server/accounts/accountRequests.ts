@@ -1,6 +1,5 @@
 export const WRONG_PASSWORD = 'wrong password 1';
 export const NEW_PASSWORD = 'new password 9';
-export const WRONG_PIN = '0000';
 
 export function sendLogin(api, { phone, password, device }, overrides = {}) {
   return api.post('/auth/login', { phone, password, device, ...overrides });

@@ -5,7 +5,7 @@ import {
   sendSequentialRequests,
 } from '@test/support/responses';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { generateDevice, generatePhone, TEST_PASSWORD } from '@test/support/testAccounts';
+import { generatePhone, sendRegistration } from '@test/support/testAccounts';
 import { beforeEach, expect, test } from 'vitest';
 
 const addressLimits = { authRequestsPerMinute: 3, codesPerHour: 2 };
@@ -73,9 +73,6 @@ test.each(['192.0.2.1', '[2001:db8::1]'])(
 );
 
 test('codes are limited per address across numbers', async () => {
-  const fields = { name: 'Rahim', password: TEST_PASSWORD, device: generateDevice() };
-  const responses = await sendSequentialRequests(3, () =>
-    server.api.post('/auth/register', { ...fields, phone: generatePhone() })
-  );
+  const responses = await sendSequentialRequests(3, () => sendRegistration(server.api));
   expect(countOutcomes(responses)).toEqual({ ok: 2, resend_limit: 1 });
 });

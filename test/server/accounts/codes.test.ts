@@ -6,7 +6,7 @@ import {
   sendSequentialRequests,
 } from '@test/support/responses';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { generateDevice, generatePhone, TEST_PASSWORD } from '@test/support/testAccounts';
+import { generatePhone, sendRegistration } from '@test/support/testAccounts';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { getWrongCode } from './accountRequests';
 
@@ -14,15 +14,11 @@ const server = setUpTestServer({ logger: createLogger('silent') });
 let phone;
 let challengeId;
 
+const registerPhone = () => sendRegistration(server.api, { phone });
 const getLatestCode = () => server.sms.getLatestCode(phone);
 const verifyCode = (code) => server.api.post('/auth/otp/verify', { challengeId, code });
 const verifyWrongCode = () => verifyCode(getWrongCode(getLatestCode()));
 const resendCode = () => server.api.post('/auth/otp/send', { challengeId });
-
-function sendRegistration() {
-  const body = { phone, name: 'Rahim', password: TEST_PASSWORD, device: generateDevice() };
-  return server.api.post('/auth/register', body);
-}
 
 function resendCodeAfterInterval() {
   server.clock.advance(MINUTE_MS);
@@ -31,7 +27,7 @@ function resendCodeAfterInterval() {
 
 beforeEach(async () => {
   phone = generatePhone();
-  challengeId = (await sendRegistration()).body.challengeId;
+  challengeId = (await registerPhone()).body.challengeId;
 });
 afterEach(() => vi.restoreAllMocks());
 
@@ -67,7 +63,7 @@ test('an expired code can be resent', async () => {
 });
 
 test("another challenge's code is wrong", async () => {
-  await sendRegistration();
+  await registerPhone();
   expect((await verifyCode(getLatestCode())).errorCode).toBe('wrong_code');
 });
 
@@ -119,13 +115,13 @@ test('5 of 50 parallel wrong codes are checked', async () => {
 
 test('a number gets at most 10 codes in any hour', async () => {
   server.clock.advance(HOUR_MS / 2);
-  expect(countOutcomes(await sendParallelRequests(12, sendRegistration))).toEqual({
+  expect(countOutcomes(await sendParallelRequests(12, registerPhone))).toEqual({
     ok: 9,
     resend_limit: 3,
   });
 
   await server.advanceClock(HOUR_MS / 2);
-  expect(countOutcomes(await sendSequentialRequests(2, sendRegistration))).toEqual({
+  expect(countOutcomes(await sendSequentialRequests(2, registerPhone))).toEqual({
     ok: 1,
     resend_limit: 1,
   });

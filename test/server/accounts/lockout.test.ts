@@ -6,9 +6,9 @@ import {
   sendSequentialRequests,
 } from '@test/support/responses';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { generateDevice, generatePhone } from '@test/support/testAccounts';
+import { fetchUser, generateDevice, generatePhone, WRONG_PIN } from '@test/support/testAccounts';
 import { afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { sendLogin, WRONG_PASSWORD, WRONG_PIN } from './accountRequests';
+import { sendLogin, WRONG_PASSWORD } from './accountRequests';
 
 const server = setUpTestServer();
 let account;
@@ -78,7 +78,7 @@ describe('a signed-in device', () => {
     await sendSequentialRequests(5, sendWrongPin);
     server.clock.advance(DAY_MS);
     expect((await sendUnlock({ pin: account.pin })).errorCode).toBe('pin_disabled');
-    expect((await account.api.get('/account')).body.pinDisabled).toBe(true);
+    expect((await fetchUser(account)).pinDisabled).toBe(true);
   });
 
   test('the password enables a disabled PIN', async () => {

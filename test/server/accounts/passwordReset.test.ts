@@ -6,7 +6,7 @@ import {
   sendSequentialRequests,
 } from '@test/support/responses';
 import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
-import { generateDevice } from '@test/support/testAccounts';
+import { generateDevice, WRONG_PIN } from '@test/support/testAccounts';
 import { sendTopup } from '@test/support/testPayments';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -15,7 +15,6 @@ import {
   sendLogin,
   verifyReset,
   WRONG_PASSWORD,
-  WRONG_PIN,
 } from './accountRequests';
 
 const server = setUpTestServer(FAST_HASHING);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { QueryClient } from '@tanstack/react-query';
+import { requestDeletion } from '@test/support/testAccounts';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { fetchDevices } from '@/api/account';
 import { configureApiClient } from '@/api/client';
@@ -118,7 +119,6 @@ async function createReplicaDuringResend() {
   return { driver, getFileNames: () => readdirSync(phone.directory).join() };
 }
 
-const requestDeletion = () => account.api.post('/account/deletion-request', { pin: account.pin });
 const completeDeletion = () => runSupportCommand(server, 'complete-deletion', account.phone);
 const getStoredText = (values) => [...values.values()].join();
 
@@ -167,7 +167,7 @@ test('unsynced data is kept while the account exists', async () => {
 });
 
 test('unsynced data is erased after support deletes the account', async () => {
-  await requestDeletion();
+  await requestDeletion(account);
   await signOutWithUnsyncedData();
   await completeDeletion();
   await launchApp();
@@ -208,7 +208,7 @@ test('a retained replica is erased when the deletion ends the session', async ()
   const { getFileNames } = await createReplicaDuringResend();
   const app = await launchApp();
   await app.signIn();
-  await requestDeletion();
+  await requestDeletion(account);
   await completeDeletion();
   await app.signOut();
   expect(getFileNames()).toBe('');
@@ -216,7 +216,7 @@ test('a retained replica is erased when the deletion ends the session', async ()
 
 test("a retained replica is erased when the number's new account signs in", async () => {
   const { driver, getFileNames } = await createReplicaDuringResend();
-  await requestDeletion();
+  await requestDeletion(account);
   const app = await launchSignedOutApp();
   await completeDeletion();
   const newAccount = await server.createAccount({ phone: account.phone });

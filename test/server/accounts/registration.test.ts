@@ -1,21 +1,12 @@
 import { userSchema } from '@domain/contracts/accounts';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { generateDevice, generatePhone, TEST_PASSWORD } from '@test/support/testAccounts';
+import { generatePhone, sendRegistration } from '@test/support/testAccounts';
 import { expect, test } from 'vitest';
 
 const server = setUpTestServer();
 
-function sendRegistration(fields = {}, headers = {}) {
-  const defaults = { phone: generatePhone(), name: 'Rahim', password: TEST_PASSWORD };
-  return server.api.post(
-    '/auth/register',
-    { ...defaults, device: generateDevice(), ...fields },
-    headers
-  );
-}
-
 async function startRegistration(phone, headers = {}) {
-  const { body } = await sendRegistration({ phone }, headers);
+  const { body } = await sendRegistration(server.api, { phone }, headers);
   return { challengeId: body.challengeId, code: server.sms.getLatestCode(phone) };
 }
 
@@ -57,12 +48,12 @@ test.each([
   ['a password without a digit', { password: 'onlyletters' }],
   ['a password without a letter', { password: '1234567890' }],
 ])('rejects %s', async (_description, fields) => {
-  expect((await sendRegistration(fields)).errorCode).toBe('invalid_request');
+  expect((await sendRegistration(server.api, fields)).errorCode).toBe('invalid_request');
 });
 
 test('rejects a registered number without sending an SMS', async () => {
   const { phone } = await server.createAccount();
-  expect((await sendRegistration({ phone })).errorCode).toBe('phone_taken');
+  expect((await sendRegistration(server.api, { phone })).errorCode).toBe('phone_taken');
   expect(server.sms.listMessages(phone)).toHaveLength(1);
 });
 

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@domain/duration';
 import { createApiClient } from '@test/support/apiClient';
 import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
-import { generateDevice } from '@test/support/testAccounts';
+import { generateDevice, WRONG_PIN } from '@test/support/testAccounts';
 import { beforeEach, expect, test } from 'vitest';
-import { sendLogin, WRONG_PIN } from './accountRequests';
+import { sendLogin } from './accountRequests';
 
 const server = setUpTestServer(FAST_HASHING);
 let account;

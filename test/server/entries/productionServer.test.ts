@@ -7,7 +7,7 @@ import { join, relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { createTemporaryDatabase } from '@dev/server/databases';
 import { createApiClient } from '@test/support/apiClient';
-import { generateDevice, generatePhone, TEST_PASSWORD } from '@test/support/testAccounts';
+import { sendRegistration } from '@test/support/testAccounts';
 import { generate as generateCertificate } from 'selfsigned';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startNodeProcess } from './nodeProcess';
@@ -49,15 +49,6 @@ async function startServer(settings = {}) {
   return { ...server, port, api: createApiClient(`http://127.0.0.1:${port}`) };
 }
 
-function sendRegistration({ api }) {
-  return api.post('/auth/register', {
-    phone: generatePhone(),
-    name: 'Rahim',
-    password: TEST_PASSWORD,
-    device: generateDevice(),
-  });
-}
-
 const waitForCode = (server) => server.waitForOutput(/"code":"(\d+)"/);
 
 test.each(['main', 'support'])('%s.mjs is built from server/ and domain/ alone', async (name) => {
@@ -75,7 +66,7 @@ test('instances that start together on an empty database share one registration'
     Array.from({ length: 3 }, () => startServer({ DATABASE_URL: emptyDatabase.url }))
   );
 
-  const { challengeId } = (await sendRegistration(firstInstance)).body;
+  const { challengeId } = (await sendRegistration(firstInstance.api)).body;
   const code = await waitForCode(firstInstance);
   const { token } = (await secondInstance.api.post('/auth/otp/verify', { challengeId, code })).body;
   const { body } = await thirdInstance.api.get('/account', { Authorization: `Bearer ${token}` });
@@ -91,7 +82,7 @@ test('it serves neither the dev controls nor CORS headers', async () => {
 
 test('SIGTERM lets a request finish and exits with status 0', async () => {
   const server = await startServer();
-  const registration = sendRegistration(server);
+  const registration = sendRegistration(server.api);
   await waitForCode(server);
   const exit = server.stop();
   expect((await registration).status).toBe(200);

@@ -1,10 +1,5 @@
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
-import {
-  fetchWalletBalance,
-  generateBillAccount,
-  sendRecharge,
-  sendTopup,
-} from '@test/support/testPayments';
+import { fetchBill, fetchWalletBalance, sendRecharge, sendTopup } from '@test/support/testPayments';
 import { beforeEach, expect, test } from 'vitest';
 
 const { createFundedAccount, spyOnProvider, sendCallback } = setUpPaymentTests();
@@ -14,12 +9,9 @@ beforeEach(async () => {
   account = await createFundedAccount(500_00);
 });
 
-function fetchBill(bill) {
+function fetchAdapterBill(bill) {
   spyOnProvider('bills', 'fetchBill').mockResolvedValue({ status: 'due', bill });
-  return account.api.post('/bills/fetch', {
-    biller: 'desco-postpaid',
-    account: generateBillAccount(),
-  });
+  return fetchBill(account);
 }
 
 test.each([
@@ -54,11 +46,18 @@ test('a checkout session without a URL is checkout_unavailable', async () => {
 });
 
 test('a bill whose amount is not integer poisha is biller_unavailable', async () => {
-  expect((await fetchBill({ number: 'B1', amount: 1250.5 })).errorCode).toBe('biller_unavailable');
+  expect((await fetchAdapterBill({ number: 'B1', amount: 1250.5 })).errorCode).toBe(
+    'biller_unavailable'
+  );
 });
 
 test("a bill's null and empty fields are omitted", async () => {
-  const { body } = await fetchBill({ number: 'B1', amount: 100_00, dueDate: '', name: null });
+  const { body } = await fetchAdapterBill({
+    number: 'B1',
+    amount: 100_00,
+    dueDate: '',
+    name: null,
+  });
   expect(body.bill).toEqual({ number: 'B1', amount: 100_00 });
 });
 

@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@domain/duration';
 import { localizeDigits } from '@domain/text';
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
+import { WRONG_PIN } from '@test/support/testAccounts';
 import {
+  fetchBill,
   fetchTransaction,
   fetchWalletBalance,
   generateBillAccount,
@@ -17,16 +19,9 @@ beforeEach(async () => {
   account = await createFundedAccount(OPENING_BALANCE);
 });
 
-const fetchBill = (fields) =>
-  account.api.post('/bills/fetch', {
-    biller: 'desco-postpaid',
-    account: generateBillAccount(),
-    ...fields,
-  });
-
 describe('fetching', () => {
   test('an overdue bill has a name, a number, a due date and a late charge', async () => {
-    const { bill } = (await fetchBill({ account: '12343333' })).body;
+    const { bill } = (await fetchBill(account, { account: '12343333' })).body;
 
     expect(Object.keys(bill).sort()).toEqual([
       'amount',
@@ -49,13 +44,13 @@ describe('fetching', () => {
     [{ biller: 'dhaka-wasa' }, 'invalid_request'],
     [{ biller: 'link3' }, 'invalid_request'],
   ])('%j returns %s', async (fields, expectedCode) => {
-    expect((await fetchBill(fields)).errorCode).toBe(expectedCode);
+    expect((await fetchBill(account, fields)).errorCode).toBe(expectedCode);
   });
 
   test('the biller receives the normalised account with its leading zeros, and the month', async () => {
     const providerFetch = spyOnProvider('bills', 'fetchBill');
 
-    await fetchBill({ biller: 'dhaka-wasa', account: ' ০০৭২-৮৪৬ ১৯৩ ', month: '2026-11' });
+    await fetchBill(account, { biller: 'dhaka-wasa', account: ' ০০৭২-৮৪৬ ১৯৩ ', month: '2026-11' });
 
     expect(providerFetch.mock.calls[0][0]).toEqual({
       biller: 'dhaka-wasa',
@@ -71,7 +66,7 @@ describe('a fetched bill', () => {
 
   beforeEach(async () => {
     const query = { biller: 'desco-postpaid', account: generateBillAccount() };
-    ({ bill } = (await fetchBill(query)).body);
+    ({ bill } = (await fetchBill(account, query)).body);
     payment = { ...query, amount: bill.amount, billNumber: bill.number, confirmDuplicate: true };
   });
 
@@ -136,7 +131,7 @@ describe('a fetched bill', () => {
     server.paymentStandIns.setOutcome('pending');
     await sendBillPayment(account, payment);
 
-    expect((await fetchBill(payment)).errorCode).toBe('bill_pending');
+    expect((await fetchBill(account, payment)).errorCode).toBe('bill_pending');
     expect((await sendBillPayment(account, payment)).errorCode).toBe('bill_pending');
   });
 
@@ -187,7 +182,7 @@ describe('a typed bill', () => {
   );
 
   test('needs the right PIN', async () => {
-    expect((await sendBillPayment(account, { pin: '0000' })).errorCode).toBe('wrong_pin');
+    expect((await sendBillPayment(account, { pin: WRONG_PIN })).errorCode).toBe('wrong_pin');
   });
 });
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@domain/duration';
 import { CHECK_INTERVAL_MS } from '@server/payments/schedule';
-import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
+import { DECLINED_RESULT, setUpPaymentTests } from '@test/support/setUpPaymentTests';
 import {
   createRecharge,
   fetchTransaction,
@@ -11,7 +11,6 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 const { server, createFundedAccount, spyOnProvider, sendCallback, findSupportReason } =
   setUpPaymentTests();
-const DECLINED = { status: 'failed', reason: 'declined' };
 const NETWORK_ERROR = new Error('ECONNRESET');
 let account;
 
@@ -21,7 +20,7 @@ beforeEach(async () => {
 
 test('a reversal after success refunds once', async () => {
   const { id, reference } = await createRecharge(account, 'success');
-  spyOnProvider('airtime', 'queryPayment').mockResolvedValue(DECLINED);
+  spyOnProvider('airtime', 'queryPayment').mockResolvedValue(DECLINED_RESULT);
 
   await Promise.all([sendCallback('airtime', reference), sendCallback('airtime', reference)]);
 
@@ -86,7 +85,7 @@ describe('a failed query about a settled payment', () => {
   test('is repeated until it finds the reversal', async () => {
     const queryPayment = await sendCallbackDuringOutage();
     await server.advanceClock(2 * DAY_MS);
-    queryPayment.mockResolvedValue(DECLINED);
+    queryPayment.mockResolvedValue(DECLINED_RESULT);
 
     await server.advanceClock(CHECK_INTERVAL_MS);
 

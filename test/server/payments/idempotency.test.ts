@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@domain/duration';
 import { countOutcomes, sendParallelRequests } from '@test/support/responses';
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
+import { requestDeletion } from '@test/support/testAccounts';
 import {
   createRecharge,
   fetchWalletBalance,
@@ -64,7 +65,7 @@ describe('replay', () => {
     const fields = { phone, amount: 700_00, expectedFee: 0 };
     const firstResponse = await sendRecharge(account, fields, key);
     await server.queryRows('update operators set fee = 1, active = false');
-    await account.api.post('/account/deletion-request', { pin: account.pin });
+    await requestDeletion(account);
 
     expect((await sendRecharge(account, fields, key)).body).toEqual(firstResponse.body);
   });

@@ -1,4 +1,5 @@
 import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
+import { requestDeletion, WRONG_PIN } from '@test/support/testAccounts';
 import {
   createRecharge,
   fetchWalletBalance,
@@ -120,7 +121,7 @@ describe('input', () => {
     [{ amount: 501_00 }, 'insufficient_balance'],
     [{ phone: '0171234567' }, 'invalid_request'],
     [{ operator: 'citycell' }, 'unknown_operator'],
-    [{ pin: '0000' }, 'wrong_pin'],
+    [{ pin: WRONG_PIN }, 'wrong_pin'],
     [{ pin: undefined }, 'invalid_request'],
   ])('%j is rejected with %s, with no debit and no send', async (fields, expectedCode) => {
     const sendPayment = spyOnProvider('airtime', 'sendPayment');
@@ -142,7 +143,7 @@ describe('input', () => {
   });
 
   test('a deletion request blocks all three payments', async () => {
-    await account.api.post('/account/deletion-request', { pin: account.pin });
+    await requestDeletion(account);
 
     const responses = [
       await sendRecharge(account),

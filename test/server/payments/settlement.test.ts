@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@domain/duration';
 import { REFRESH_THROTTLE_MS } from '@domain/payments/limits';
 import { sweepPayments } from '@server/payments/sweep';
 import { sendParallelRequests } from '@test/support/responses';
-import { setUpPaymentTests } from '@test/support/setUpPaymentTests';
+import { DECLINED_RESULT, setUpPaymentTests } from '@test/support/setUpPaymentTests';
 import {
   createRecharge,
   fetchTransaction,
@@ -21,7 +21,6 @@ const {
   listNotificationKinds,
   findSupportReason,
 } = setUpPaymentTests();
-const DECLINED = { status: 'failed', reason: 'declined' };
 let account;
 
 beforeEach(async () => {
@@ -39,7 +38,7 @@ function freezeClock() {
 
 test.each([
   [{ status: 'success' }, 400_00, 'paymentSucceeded'],
-  [DECLINED, 500_00, 'paymentRefunded'],
+  [DECLINED_RESULT, 500_00, 'paymentRefunded'],
 ])(
   'response, callback, refresh and sweep racing with %j settle once',
   async (result, expectedBalance, expectedKind) => {
@@ -67,7 +66,7 @@ test.each([
 );
 
 test('a success response that follows a refund goes to support and keeps the refund', async () => {
-  spyOnProvider('airtime', 'queryPayment').mockResolvedValue(DECLINED);
+  spyOnProvider('airtime', 'queryPayment').mockResolvedValue(DECLINED_RESULT);
   spyOnProvider('airtime', 'sendPayment').mockImplementation(async ({ reference }) => {
     await sendCallback('airtime', reference);
     return { status: 'success' };

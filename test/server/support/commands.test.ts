@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@domain/duration';
 import { formatPhone } from '@domain/phone';
 import { localizeDigits } from '@domain/text';
 import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
-import { generateDevice, generatePhone } from '@test/support/testAccounts';
+import { fetchUser, generateDevice, generatePhone } from '@test/support/testAccounts';
 import {
   createRecharge,
   fetchTransaction,
@@ -109,14 +109,14 @@ describe('a freeze', () => {
   });
 
   test('is shown to the user', async () => {
-    expect((await account.api.get('/account')).body.status).toBe('locked');
+    expect((await fetchUser(account)).status).toBe('locked');
     expect(await listNotificationKinds(account)).toContain('accountFrozen');
   });
 
   test('persists after a cancelled deletion request', async () => {
     await account.api.post('/account/deletion-request', { pin: account.pin });
     await runCommand('cancel-deletion', account.phone);
-    expect((await account.api.get('/account')).body.status).toBe('locked');
+    expect((await fetchUser(account)).status).toBe('locked');
   });
 });
 

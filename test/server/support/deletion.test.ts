@@ -5,7 +5,7 @@ import { dumpRows } from '@test/support/databaseDump';
 import { createPopulatedAccount, findOccurrences } from '@test/support/populatedAccount';
 import { countOutcomes, sendParallelRequests } from '@test/support/responses';
 import { FAST_HASHING, setUpTestServer } from '@test/support/setUpTestServer';
-import { generateDevice } from '@test/support/testAccounts';
+import { fetchUser, generateDevice, requestDeletion, WRONG_PIN } from '@test/support/testAccounts';
 import {
   createRecharge,
   fetchWalletBalance,
@@ -14,7 +14,7 @@ import {
   sendTopup,
 } from '@test/support/testPayments';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { listEventTypes, sendLogin, WRONG_PIN } from '../accounts/accountRequests';
+import { listEventTypes, sendLogin } from '../accounts/accountRequests';
 import { runSupportCommand } from './runSupportCommand';
 
 const server = setUpTestServer(FAST_HASHING);
@@ -24,19 +24,17 @@ beforeEach(async () => {
   account = await createPopulatedAccount(server);
 });
 
-const requestDeletion = (pin = account.pin) =>
-  account.api.post('/account/deletion-request', { pin });
 const completeDeletion = (paidOut = '24,000') =>
   runSupportCommand(server, 'complete-deletion', account.phone, '--paid-out', paidOut);
 
 describe('a deletion request', () => {
   test('requires the correct PIN', async () => {
-    expect((await requestDeletion(WRONG_PIN)).errorCode).toBe('wrong_pin');
-    expect((await account.api.get('/account')).body.status).toBe('active');
+    expect((await requestDeletion(account, WRONG_PIN)).errorCode).toBe('wrong_pin');
+    expect((await fetchUser(account)).status).toBe('active');
   });
 
   test('blocks recharges, bills and top-ups', async () => {
-    expect((await requestDeletion()).body).toMatchObject({
+    expect((await requestDeletion(account)).body).toMatchObject({
       status: 'deletionRequested',
       paymentBlock: { reason: 'deletionRequested' },
     });
@@ -49,7 +47,7 @@ describe('a deletion request', () => {
   });
 
   test('leaves sign-in and the ledger working', async () => {
-    await requestDeletion();
+    await requestDeletion(account);
     const { api } = await server.signIn(account);
     const { body } = await api.post('/sync/ledger', { cursor: null });
     expect(body.customers).toMatchObject([{ id: account.customer.id }]);
@@ -57,13 +55,13 @@ describe('a deletion request', () => {
 
   test('leaves refunds working', async () => {
     const { reference } = await createRecharge(account, 'pending');
-    await requestDeletion();
+    await requestDeletion(account);
     await runSupportCommand(server, 'settle', reference, 'failed');
     expect(await fetchWalletBalance(account)).toBe(24_000_00);
   });
 
   test('is recorded once, however often it is sent', async () => {
-    expect(countOutcomes(await sendParallelRequests(3, () => requestDeletion()))).toEqual({
+    expect(countOutcomes(await sendParallelRequests(3, () => requestDeletion(account)))).toEqual({
       ok: 3,
     });
     const eventTypes = await listEventTypes(server, account);
@@ -71,7 +69,7 @@ describe('a deletion request', () => {
   });
 
   test('shows support and the user the same 30-day deadline', async () => {
-    const { deletionDeadline } = (await requestDeletion()).body;
+    const { deletionDeadline } = (await requestDeletion(account)).body;
     const { rows } = await runSupportCommand(server, 'list-deletions');
     expect(rows).toContainEqual({
       phone: account.phone,
@@ -83,7 +81,7 @@ describe('a deletion request', () => {
   });
 
   test('can be cancelled, which allows payments again', async () => {
-    await requestDeletion();
+    await requestDeletion(account);
     await runSupportCommand(server, 'cancel-deletion', account.phone);
     expect((await sendRecharge(account)).status).toBe(200);
   });
@@ -96,12 +94,12 @@ describe('completion is rejected', () => {
 
   test('with a pending payment', async () => {
     const { reference } = await createRecharge(account, 'pending');
-    await requestDeletion();
+    await requestDeletion(account);
     await expect(completeDeletion('23900')).rejects.toThrow(reference);
   });
 
   test('unless the payout equals the balance, and changes nothing', async () => {
-    await requestDeletion();
+    await requestDeletion(account);
     const rowsBefore = await dumpRows(server, account.userId);
     await expect(completeDeletion('0')).rejects.toThrow('The wallet balance is 24000.00');
     expect(await dumpRows(server, account.userId)).toEqual(rowsBefore);
@@ -110,7 +108,7 @@ describe('completion is rejected', () => {
 
 describe('after completion', () => {
   beforeEach(async () => {
-    await requestDeletion();
+    await requestDeletion(account);
     await sendLogin(server.api, account, { device: generateDevice() });
     await runSupportCommand(
       server,
@@ -164,12 +162,12 @@ describe('the deletion check', () => {
     (await server.api.post('/auth/deletion-check', { accountId })).body;
 
   test('is false while the request is open', async () => {
-    await requestDeletion();
+    await requestDeletion(account);
     expect(await checkDeletion(account.userId)).toEqual({ deleted: false });
   });
 
   test('is true after completion', async () => {
-    await requestDeletion();
+    await requestDeletion(account);
     await completeDeletion();
     expect(await checkDeletion(account.userId)).toEqual({ deleted: true });
   });
