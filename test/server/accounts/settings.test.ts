@@ -54,10 +54,18 @@ describe('changing the password', () => {
     expect((await sendLogin(server.api, account)).errorCode).toBe('wrong_password');
   });
 
-  test('is timestamped, logged and notified', async () => {
+  test('records the time of the change', async () => {
     const { body: user } = await changePassword();
     expect(Date.parse(user.passwordChangedAt)).toBeGreaterThan(Date.parse(user.createdAt));
+  });
+
+  test('logs an account event', async () => {
+    await changePassword();
     expect(await listEventTypes(server, account)).toEqual(['signIn', 'passwordChanged']);
+  });
+
+  test('notifies the account', async () => {
+    await changePassword();
     expect(await listNotificationKinds(account)).toEqual(['passwordChanged']);
   });
 });
@@ -81,12 +89,20 @@ describe('setting the PIN', () => {
     expect((await account.api.post('/auth/unlock', { pin: '0246' })).status).toBe(200);
   });
 
-  test('is timestamped, logged and notified', async () => {
+  test('records the time of the change', async () => {
     expect((await setPin('1357')).body).toMatchObject({
       pinSet: true,
       pinChangedAt: expect.any(String),
     });
+  });
+
+  test('logs an account event', async () => {
+    await setPin('1357');
     expect(await listEventTypes(server, account)).toEqual(['signIn', 'pinChanged']);
+  });
+
+  test('notifies the account', async () => {
+    await setPin('1357');
     expect(await listNotificationKinds(account)).toEqual(['pinChanged']);
   });
 });

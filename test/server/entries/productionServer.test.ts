@@ -73,10 +73,14 @@ test('instances that start together on an empty database share one registration'
   expect(body).toMatchObject({ name: 'Rahim', walletBalance: 0 });
 });
 
-test('it serves neither the dev controls nor CORS headers', async () => {
+test('it does not serve the dev controls', async () => {
   const { api } = await startServer();
-  const response = await api.get('/dev/sms', { Origin: 'http://localhost:8081' });
-  expect(response.status).toBe(404);
+  expect((await api.get('/dev/sms')).status).toBe(404);
+});
+
+test('it sends no CORS headers', async () => {
+  const { api } = await startServer();
+  const response = await api.get('/health', { Origin: 'http://localhost:8081' });
   expect(response.headers.has('Access-Control-Allow-Origin')).toBe(false);
 });
 

@@ -24,12 +24,17 @@ describe('outcomes', () => {
       walletBalance: 400_00,
       transaction: { kind: 'recharge', status: 'success', fee: 0 },
     });
+    expect(await listNotificationKinds(body.transaction.id)).toEqual(['paymentSucceeded']);
+  });
+
+  test('a successful recharge has each status in its timeline', async () => {
+    const { body } = await sendRecharge(account);
+
     expect(body.transaction.timeline.map(({ status }) => status)).toEqual([
       'initiated',
       'pending',
       'success',
     ]);
-    expect(await listNotificationKinds(body.transaction.id)).toEqual(['paymentSucceeded']);
   });
 
   test('a failed recharge is refunded and notifies', async () => {
