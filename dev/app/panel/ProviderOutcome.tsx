@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { useEffect, useState } from 'react';
-import { PROVIDER_OUTCOMES } from '../../server/payments/outcomeSettings';
+import { PROVIDER_OUTCOMES } from '../../providerOutcomes';
 import { devConfig } from '../config';
 
 const STORAGE_KEY = 'dev.providerOutcome';

@@ -1,9 +1,6 @@
 import { parseMobileNumber } from '@domain/phone';
 import { toLatinDigits } from '@domain/text';
-
-export const PROVIDER_OUTCOMES = ['success', 'failed', 'pending', 'timeout'] as const;
-
-export type ProviderOutcome = (typeof PROVIDER_OUTCOMES)[number];
+import type { ProviderOutcome } from '../../providerOutcomes';
 
 function toTargetKey(target: string): string {
   return parseMobileNumber(target) ?? toLatinDigits(target).replace(/\W/g, '').toLowerCase();

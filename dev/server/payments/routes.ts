@@ -3,10 +3,11 @@ import { RequestError } from '@server/http/errors';
 import type { CheckoutOrder } from '@server/providers/checkout';
 import { Hono } from 'hono';
 import { z } from 'zod';
+import { PROVIDER_OUTCOMES } from '../../providerOutcomes';
 import { renderCheckoutPage, renderExpiredPage, renderReturnPage } from './checkoutPage';
 import { CHECKOUT_OUTCOMES, type CheckoutStandIn } from './checkoutStandIn';
 import { CHECKOUT_FONT_PATH } from './checkoutStyles';
-import { type OutcomeSettings, PROVIDER_OUTCOMES } from './outcomeSettings';
+import type { OutcomeSettings } from './outcomeSettings';
 
 const FONT_FILE = 'assets/fonts/NotoSansBengali-Medium.ttf';
 

@@ -11,7 +11,7 @@ import { payRecharge } from '@server/payments/recharges';
 import { requeryPayment } from '@server/payments/requery';
 import { startTopup } from '@server/payments/topups';
 import { createMovableClock } from '../movableClock';
-import type { ProviderOutcome } from './outcomeSettings';
+import type { ProviderOutcome } from '../../providerOutcomes';
 import type { PlannedPayment, SeedPlan } from './seedPlans';
 import { createPaymentStandIns } from './standIns';
 

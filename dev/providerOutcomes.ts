@@ -1,0 +1,3 @@
+export const PROVIDER_OUTCOMES = ['success', 'failed', 'pending', 'timeout'] as const;
+
+export type ProviderOutcome = (typeof PROVIDER_OUTCOMES)[number];
