@@ -8,7 +8,7 @@ const ZERO_CODE_POINTS_DESCENDING = [0xff10, 0x09e6, 0x0966, 0x06f0, 0x0660];
 
 /** Soft hyphen, zero-width space, bidirectional controls, word joiner and byte order mark. */
 const FORMAT_MARK = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
-const ZERO_WIDTH_JOINERS = /\u200C|\u200D/g;
+export const ZERO_WIDTH_JOINERS = /\u200C|\u200D/g;
 /** Left behind by an emoji next to a copied number. */
 const VARIATION_SELECTOR = /[\uFE00-\uFE0F]/g;
 const FULLWIDTH_ASCII = /[\uFF01-\uFF5E]/g;

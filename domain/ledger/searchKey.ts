@@ -1,9 +1,8 @@
-import { normalizeLine, toLatinDigits } from '../text';
+import { normalizeLine, toLatinDigits, ZERO_WIDTH_JOINERS } from '../text';
 
 /** Spellings that look the same and that Unicode normalisation leaves distinct. */
 const A_WITH_VOWEL_SIGN_AA = /\u0985\u09BE/g;
 const LEGACY_KHANDA_TA = /\u09A4\u09CD\u200D/g;
-const ZERO_WIDTH_JOINERS = /\u200C|\u200D/g;
 const LATIN_DIACRITIC = /[\u0300-\u036F]/g;
 
 /** Folds letter case, accents, the script of digits and Bangla encoding variants. */

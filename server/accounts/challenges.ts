@@ -1,4 +1,4 @@
-import { MAX_FAILED_ATTEMPT_COUNT } from '@domain/credentials';
+import { MAX_FAILED_ATTEMPT_COUNT, MAX_RESEND_COUNT } from '@domain/credentials';
 import { addMilliseconds, HOUR_MS } from '@domain/duration';
 import { and, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
@@ -11,6 +11,10 @@ const CHALLENGE_LIFETIME_MS = HOUR_MS;
 
 export function matchUnexpiredChallenges(now: Date): SQL {
   return gt(challenges.codeSentAt, addMilliseconds(now, -CHALLENGE_LIFETIME_MS));
+}
+
+export function countResendsLeft({ resendCount }: ChallengeRow): number {
+  return MAX_RESEND_COUNT - resendCount;
 }
 
 export function hashCode(secretHasher: SecretHasher, challengeId: string, code: string): string {

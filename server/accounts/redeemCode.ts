@@ -1,11 +1,11 @@
 import type { VerifyCodeRequest } from '@domain/contracts/auth';
-import { CODE_LIFETIME_MS, MAX_FAILED_ATTEMPT_COUNT, MAX_RESEND_COUNT } from '@domain/credentials';
+import { CODE_LIFETIME_MS, MAX_FAILED_ATTEMPT_COUNT } from '@domain/credentials';
 import { addMilliseconds } from '@domain/duration';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { RequestError } from '../http/errors';
-import { hashCode, lockOpenChallenge, updateChallenge } from './challenges';
+import { countResendsLeft, hashCode, lockOpenChallenge, updateChallenge } from './challenges';
 import { type ChallengeRow, challenges, type UserRow } from './tables';
 import { lockUserByPhone } from './users';
 
@@ -45,7 +45,7 @@ export async function redeemCode<Result>(
     const challenge = await lockOpenChallenge(executor, challengeId, now);
     if (!challenge) throw createExpiredCodeError();
     if (addMilliseconds(challenge.codeSentAt, CODE_LIFETIME_MS) <= now) {
-      throw createExpiredCodeError(MAX_RESEND_COUNT - challenge.resendCount);
+      throw createExpiredCodeError(countResendsLeft(challenge));
     }
     if (hashCode(secretHasher, challengeId, code) === challenge.codeHash) {
       return onRedeemed({ executor, challenge, user, now });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ChallengeResponse, DeviceIdentity } from '@domain/contracts/auth';
-import { CODE_LIFETIME_MS, MAX_RESEND_COUNT, RESEND_INTERVAL_MS } from '@domain/credentials';
+import { CODE_LIFETIME_MS, RESEND_INTERVAL_MS } from '@domain/credentials';
 import { addMilliseconds, countSecondsUntil, HOUR_MS, SECOND_MS } from '@domain/duration';
 import type { Language } from '@domain/language';
 import { and, eq } from 'drizzle-orm';
@@ -12,7 +12,7 @@ import { RequestError } from '../http/errors';
 import { consumeRateLimit } from '../http/rateLimit';
 import { CATALOGUES } from '../notifications/catalogues/catalogue';
 import { callProvider } from '../providers/callProvider';
-import { hashCode, lockOpenChallenge, updateChallenge } from './challenges';
+import { countResendsLeft, hashCode, lockOpenChallenge, updateChallenge } from './challenges';
 import { generateCode, hashToken } from './secrets';
 import { type ChallengeRow, challenges } from './tables';
 
@@ -96,7 +96,7 @@ export async function deliverCode(
     challengeId: challenge.id,
     expiresInSeconds: CODE_LIFETIME_MS / SECOND_MS,
     resendAfterSeconds: RESEND_INTERVAL_MS / SECOND_MS,
-    resendsLeft: MAX_RESEND_COUNT - challenge.resendCount,
+    resendsLeft: countResendsLeft(challenge),
   };
 }
 
@@ -105,7 +105,7 @@ function replaceCode(dependencies: ServerDependencies, challengeId: string, orig
   return database.runTransaction(async (executor) => {
     const now = clock.now();
     const previousChallenge = await lockOpenChallenge(executor, challengeId, now);
-    if (!previousChallenge || previousChallenge.resendCount >= MAX_RESEND_COUNT) {
+    if (!previousChallenge || countResendsLeft(previousChallenge) <= 0) {
       throw new RequestError('resend_limit', 'The challenge has ended or has no resend left');
     }
     const resendAt = addMilliseconds(previousChallenge.codeSentAt, RESEND_INTERVAL_MS);

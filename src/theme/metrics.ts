@@ -31,6 +31,7 @@ export const sizes = {
   chip: 36,
   avatar: 40,
   iconTile: 40,
+  timelineMarker: 28,
   tabBar: 64,
 } as const;
 

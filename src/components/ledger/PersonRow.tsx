@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, ListRow } from '@/components/ui';
@@ -14,18 +13,16 @@ import { UnsyncedBadge } from './UnsyncedBadge';
 interface PersonRowProps {
   customer: Pick<CustomerListItem, 'id' | 'name' | 'balance' | 'lastActivityAt'> &
     Partial<CustomerListItem>;
-  /** Defaults to the last activity, and the note or phone that distinguishes equal names. */
-  subtitle?: string;
-  trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function PersonRow({ customer, subtitle, trailing, onPress }: PersonRowProps) {
+export function PersonRow({ customer, onPress }: PersonRowProps) {
   const { t } = useTranslation();
   const { formatTaka, formatDayHeading, formatPhone } = useFormatters();
   const today = useToday();
   const status = getBalanceStatus(customer.balance);
   const tone = BALANCE_TONES[status];
+  // The note or phone distinguishes customers with the same name.
   const subtitleParts = [
     formatDayHeading(toDhakaDate(customer.lastActivityAt), today),
     customer.note ?? formatPhone(customer.phone ?? ''),
@@ -40,12 +37,11 @@ export function PersonRow({ customer, subtitle, trailing, onPress }: PersonRowPr
         </View>
       }
       title={customer.name}
-      subtitle={subtitle ?? subtitleParts.filter(Boolean).join(' · ')}
-      maxSubtitleLines={subtitle ? undefined : 1}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      maxSubtitleLines={1}
       value={formatTaka(toAbsolutePoisha(customer.balance))}
       valueColor={status === 'settled' ? 'textSecondary' : 'text'}
       badge={{ label: t(`ledger.balanceStatus.${status}`), tone }}
-      trailing={trailing}
       onPress={onPress}
     />
   );

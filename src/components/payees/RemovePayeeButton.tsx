@@ -1,7 +1,7 @@
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useTranslation } from 'react-i18next';
 import { Button, useToast } from '@/components/ui';
 import { usePayeeChanges } from '@/hooks/payments/usePayees';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { PayeeDraft } from './PayeeForm';
 
 interface RemovePayeeButtonProps {
@@ -13,14 +13,12 @@ interface RemovePayeeButtonProps {
 export function RemovePayeeButton({ payeeId, draft, onRemoved }: RemovePayeeButtonProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { savePayee, removePayee } = usePayeeChanges();
   const { kind, target, operatorOrBiller, nickname = '' } = draft;
 
-  const showError = (error: unknown) =>
-    showToast({ message: getErrorMessage(error), isError: true });
   const undoRemoval = () =>
-    savePayee({ kind, target, operatorOrBiller, nickname }).catch(showError);
+    savePayee({ kind, target, operatorOrBiller, nickname }).catch(showErrorToast);
 
   function reportRemoval() {
     onRemoved();
@@ -34,7 +32,7 @@ export function RemovePayeeButton({ payeeId, draft, onRemoved }: RemovePayeeButt
     <Button
       variant="destructive"
       label={t('payees.remove')}
-      onPress={() => removePayee(payeeId).then(reportRemoval, showError)}
+      onPress={() => removePayee(payeeId).then(reportRemoval, showErrorToast)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { sizes } from '@/theme/metrics';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, IconTile, Text } from '@/components/ui';
@@ -5,8 +6,6 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { createStyles } from '@/theme/createStyles';
 import type { Transaction } from '@domain/contracts/transactions';
 import { buildTimelineSteps } from './timelineViewModel';
-
-const MARKER_SIZE = 28;
 
 interface StatusTimelineProps {
   transaction: Transaction;
@@ -26,7 +25,7 @@ export function StatusTimeline({ transaction }: StatusTimelineProps) {
           return (
             <View key={index} accessible role="listitem" style={styles.step}>
               <View style={styles.rail}>
-                <IconTile round icon={icon} tone={tone} size={MARKER_SIZE} />
+                <IconTile round icon={icon} tone={tone} size={sizes.timelineMarker} />
                 {hasNextStep && <View style={styles.connector} />}
               </View>
               <View style={[styles.description, hasNextStep && styles.spaced]}>

@@ -1,19 +1,18 @@
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useTranslation } from 'react-i18next';
 import { DayGroupedList } from '@/components/lists/DayGroupedList';
 import { formatUnreadCount } from '@/components/notifications/formatUnreadCount';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
-import { Button, EmptyState, PushedHeader, Screen, useToast } from '@/components/ui';
+import { Button, EmptyState, PushedHeader, Screen } from '@/components/ui';
 import { useMarkAllRead } from '@/hooks/notifications/useMarkAllRead';
 import { useNotificationList } from '@/hooks/notifications/useNotifications';
 import { useReadQueue } from '@/hooks/notifications/useReadQueue';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { StackScreenProps } from '@/navigation/types';
 import type { AppNotification } from '@domain/contracts/notifications';
 
 export function NotificationsScreen({ navigation }: StackScreenProps<'Notifications'>) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const list = useNotificationList();
   const { enqueueRead } = useReadQueue();
   const markAllRead = useMarkAllRead();
@@ -38,8 +37,7 @@ export function NotificationsScreen({ navigation }: StackScreenProps<'Notificati
     }
   }
 
-  const handleMarkAllRead = () =>
-    markAllRead().catch((error) => showToast({ message: getErrorMessage(error), isError: true }));
+  const handleMarkAllRead = () => markAllRead().catch(showErrorToast);
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-type SqliteValue = string | number | null;
+export type SqliteValue = string | number | null;
 
 export interface SqliteConnection {
   /** Runs one statement and returns its rows as arrays of column values. */

@@ -10,7 +10,6 @@ export class LedgerPage {
   readonly customerRows;
   readonly searchField;
   readonly totalReceivable;
-  readonly totalAdvance;
   readonly syncedStatus;
   readonly needsAttentionLink;
 
@@ -20,7 +19,6 @@ export class LedgerPage {
     this.customerRows = this.list.getByRole('button').filter({ hasText: '৳' });
     this.searchField = page.getByRole('searchbox', { name: t('ledger.list.search') });
     this.totalReceivable = page.getByRole('group', { name: t('ledger.list.totalReceivable') });
-    this.totalAdvance = page.getByRole('group', { name: t('ledger.list.totalAdvance') });
     this.syncedStatus = phone.getText(t('ledger.sync.synced'));
     this.needsAttentionLink = page.getByRole('button', { name: t('ledger.attention.title') });
   }

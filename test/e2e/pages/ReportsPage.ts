@@ -1,3 +1,4 @@
+import type { ExportKind } from '@/hooks/reports/useCsvExport';
 import { expect } from '@playwright/test';
 import type { TranslationKey } from '@/i18n/i18n';
 import type { PresetPeriod } from '@/services/reports/periods';
@@ -64,7 +65,7 @@ export class ReportsPage {
     await this.phone.getButton(this.phone.t('statements.export.title')).click();
   }
 
-  getExportButton(kind: 'entries' | 'balances' | 'transactions') {
+  getExportButton(kind: ExportKind) {
     const { t } = this.phone;
     return this.phone.getButton(
       `${t('statements.export.share')}: ${t(`statements.export.titles.${kind}`)}`

@@ -10,21 +10,15 @@ import {
   syncPhones,
 } from '@test/support/ledger/testPhone';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { createTwoPhoneAccount } from './twoPhoneAccount';
+import { createPartlySyncedAccount } from './twoPhoneAccount';
 
 const PAGE_BYTES = 16_384;
 const USER_VERSION_OFFSET = 63;
 
 const server = setUpTestServer();
 
-/** Phone A has one synced entry of 100 and one queued entry of 20. */
-async function createLedger() {
-  const fixture = await createTwoPhoneAccount(server);
-  await addEntry(fixture.phoneA, fixture.customer, 100);
-  await syncPhones(fixture.phoneA);
-  await addEntry(fixture.phoneA, fixture.customer, 20);
-  return fixture;
-}
+const createLedger = () =>
+  createPartlySyncedAccount(server, { syncedPoisha: 100, queuedPoisha: 20 });
 
 test.each([
   ['a corrupt header', (file: Buffer) => file.fill(0xff, 0, 100)],

@@ -2,18 +2,12 @@ import { expect, test } from 'vitest';
 import type { SimulatedPhone } from '@test/support/ledger/SimulatedPhone';
 import { addCustomer, addEntry, syncPhones } from '@test/support/ledger/testPhone';
 import { setUpTestServer } from '@test/support/setUpTestServer';
-import { createTwoPhoneAccount } from './twoPhoneAccount';
+import { createPartlySyncedAccount } from './twoPhoneAccount';
 
 const server = setUpTestServer();
 
-/** The customer has a synced entry of 700 and a queued one of 20. */
-async function createLedger() {
-  const { customer, phoneA: phone } = await createTwoPhoneAccount(server);
-  await addEntry(phone, customer, 700);
-  await syncPhones(phone);
-  await addEntry(phone, customer, 20);
-  return { customer, phone };
-}
+const createLedger = () =>
+  createPartlySyncedAccount(server, { syncedPoisha: 700, queuedPoisha: 20 });
 
 async function rebuildReplica(phone: SimulatedPhone) {
   await phone.signOut();
@@ -25,7 +19,7 @@ async function listCustomers({ ledger }: SimulatedPhone) {
 }
 
 test('a customer with a queued edit is listed only once its balance is known', async () => {
-  const { customer, phone } = await createLedger();
+  const { customer, phoneA: phone } = await createLedger();
   await phone.ledger.saveCustomer({ ...customer, name: 'Abdur Rahim' });
 
   await rebuildReplica(phone);
@@ -35,7 +29,7 @@ test('a customer with a queued edit is listed only once its balance is known', a
 });
 
 test('a customer that was added and edited offline is listed before the first page', async () => {
-  const { phone } = await createLedger();
+  const { phoneA: phone } = await createLedger();
   const newCustomer = await addCustomer(phone, { name: 'Karim' });
   await addEntry(phone, newCustomer, 50);
   await phone.ledger.saveCustomer({ ...newCustomer, name: 'Karim Mia' });
@@ -46,7 +40,7 @@ test('a customer that was added and edited offline is listed before the first pa
 });
 
 test('a rejected customer cannot be saved again before its balance is known', async () => {
-  const { customer, phone } = await createLedger();
+  const { customer, phoneA: phone } = await createLedger();
   await phone.ledger.saveCustomer({ ...customer, name: 'Abdur Rahim' });
   phone.network = (request, deliverRequest) =>
     deliverRequest({ ...request, customers: [{ id: customer.id }] });

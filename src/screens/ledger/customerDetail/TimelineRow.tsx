@@ -1,3 +1,4 @@
+import { sizes } from '@/theme/metrics';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +14,6 @@ import { createStyles } from '@/theme/createStyles';
 import { arePropsDeeplyEqual } from '@/utils/arePropsDeeplyEqual';
 import { getSignedAmount } from '@domain/ledger/balance';
 import type { MonthBoundaries } from './timelineViewModel';
-
-const MARKER_SIZE = 28;
 
 interface TimelineRowProps extends MonthBoundaries {
   entry: TimelineEntry;
@@ -49,7 +48,7 @@ export const TimelineRow = memo(function TimelineRow({
           <View style={styles.marker}>
             <IconTile
               round
-              size={MARKER_SIZE}
+              size={sizes.timelineMarker}
               tone={tone}
               icon={isCreditSale ? 'receipt-outline' : ENTRY_ICONS[entry.type]}
             />

@@ -1,3 +1,4 @@
+import { useErrorToast } from '@/hooks/useErrorToast';
 import {
   StackActions,
   useNavigation,
@@ -6,11 +7,10 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PaymentBlockBanner } from '@/components/payments/PaymentBlockBanner';
-import { Button, ButtonRow, useToast } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { useShareReceipt } from '@/hooks/documents/useShareReceipt';
 import { useCustomer } from '@/hooks/ledger/useCustomerQueries';
 import { useOpenCheckout } from '@/hooks/payments/useOpenCheckout';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePaymentBlock } from '@/hooks/usePaymentBlock';
 import { getRepeatRoute } from '@/navigation/paymentRoutes';
 import type { RootNavigation } from '@/navigation/types';
@@ -36,8 +36,7 @@ function useCloseLabelKey() {
 export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: ResultActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const shareReceipt = useShareReceipt(transaction);
   const openCheckout = useOpenCheckout();
   const closeLabelKey = useCloseLabelKey();
@@ -68,7 +67,7 @@ export function ResultActions({ transaction, isStatusVerified, checkoutUrl }: Re
     try {
       await openCheckout({ transaction, checkoutUrl });
     } catch (error) {
-      showToast({ message: getErrorMessage(error), isError: true });
+      showErrorToast(error);
     }
   }
 
