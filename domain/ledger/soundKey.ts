@@ -1,5 +1,5 @@
 /**
- * Folds a word of either script to keys over one small alphabet, so that "rohim" and রহিম meet at
+ * Folds a word of either script to keys over one small alphabet, so that "rohim" and রহিম give
  * `rhim`. Sounds that spellings confuse share a letter. The sound "a" is dropped after the first
  * letter, because Bangla does not write it. A letter with several readings gives several keys.
  */

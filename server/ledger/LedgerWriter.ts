@@ -77,25 +77,25 @@ export class LedgerWriter {
   }
 
   putCustomer(record: CustomerRecord): void {
-    const previous = this.customers.get(record.id);
-    if (!previous && !record.deleted) this.counter.customerCount += 1;
-    if (previous && record.deleted) {
+    const previousRow = this.customers.get(record.id);
+    if (!previousRow && !record.deleted) this.counter.customerCount += 1;
+    if (previousRow && record.deleted) {
       this.counter.customerCount -= 1;
-      this.counter.entryCount -= previous.entryCount;
+      this.counter.entryCount -= previousRow.entryCount;
     }
     this.customers.set(record.id, {
       ...record,
       ownerId: this.counter.ownerId,
-      balance: previous?.balance ?? ZERO_POISHA,
-      entryCount: previous?.entryCount ?? 0,
-      lastEntryAt: previous?.lastEntryAt ?? null,
+      balance: previousRow?.balance ?? ZERO_POISHA,
+      entryCount: previousRow?.entryCount ?? 0,
+      lastEntryAt: previousRow?.lastEntryAt ?? null,
       updatedAt: new Date(record.updatedAt),
       version: this.incrementVersion(),
     });
   }
 
   putEntry(record: EntryRecord): void {
-    const previous = this.entries.get(record.id);
+    const previousRow = this.entries.get(record.id);
     const entry: EntryRow = {
       ...record,
       ownerId: this.counter.ownerId,
@@ -105,10 +105,10 @@ export class LedgerWriter {
     };
     this.entries.set(entry.id, entry);
 
-    if (previous) {
-      this.subtractFromCustomer(previous);
-      const isRemovedFromCustomer = entry.deleted || entry.customerId !== previous.customerId;
-      if (isRemovedFromCustomer) this.staleActivityIds.push(previous.customerId);
+    if (previousRow) {
+      this.subtractFromCustomer(previousRow);
+      const isRemovedFromCustomer = entry.deleted || entry.customerId !== previousRow.customerId;
+      if (isRemovedFromCustomer) this.staleActivityIds.push(previousRow.customerId);
     }
     if (!entry.deleted) this.addToCustomer(entry);
   }

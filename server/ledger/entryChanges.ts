@@ -36,7 +36,7 @@ export function applyEntryChange(
   const { writer, corrector, creditSales, now } = context;
   const storedRow = writer.findEntry(change.id);
   const stored = storedRow && toEntryRecord(storedRow);
-  // An unknown sale, such as one lost in a database restore, costs the link and not the entry.
+  // If the sale is unknown, as after a database restore, the entry is stored without its link.
   const sale = change.transactionId ? creditSales.get(change.transactionId) : undefined;
   const incoming: EntryRecord = {
     ...change,

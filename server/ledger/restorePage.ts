@@ -35,7 +35,7 @@ function getTimelineKey({ customerId, date, createdAt, id }: EntryRecord): Timel
   return [customerId, date, createdAt, id];
 }
 
-function describeProgress(
+function buildProgressFields(
   context: RestoreContext,
   restoredCount: number,
   position: SyncCursor['position']
@@ -59,9 +59,9 @@ async function predictNextCursor(
   restoredCount: number,
   after: TimelineKey
 ) {
-  const last = await findLastPageEntry(context.executor, createPageQuery(context, after));
+  const lastEntry = await findLastPageEntry(context.executor, createPageQuery(context, after));
   const nextCount = restoredCount + ENTRIES_PER_PAGE;
-  return last && createCursor(context, ['entries', nextCount, ...getTimelineKey(last)]);
+  return lastEntry && createCursor(context, ['entries', nextCount, ...getTimelineKey(lastEntry)]);
 }
 
 export async function readRestoreEntries(
@@ -76,12 +76,12 @@ export async function readRestoreEntries(
   const restoredCount = previousCount + rowCount;
 
   const lastGroup = rowCount === ENTRIES_PER_PAGE ? groups.at(-1) : undefined;
-  const last = lastGroup && unpackEntryGroup(lastGroup).at(-1);
-  const lastKey = last && getTimelineKey(last);
+  const lastEntry = lastGroup && unpackEntryGroup(lastGroup).at(-1);
+  const lastKey = lastEntry && getTimelineKey(lastEntry);
   const position: SyncCursor['position'] = lastKey ? ['entries', restoredCount, ...lastKey] : [];
 
   const page = {
-    ...describeProgress(context, restoredCount, position),
+    ...buildProgressFields(context, restoredCount, position),
     predictedCursor: lastKey && (await predictNextCursor(context, restoredCount, lastKey)),
     customers: [],
   };
@@ -119,5 +119,5 @@ export async function readRestoreCustomers(
   const position: SyncCursor['position'] = lastId
     ? ['customers', restoredCount, lastId]
     : ['entries', restoredCount];
-  return { ...describeProgress(context, restoredCount, position), customers, entries: [] };
+  return { ...buildProgressFields(context, restoredCount, position), customers, entries: [] };
 }

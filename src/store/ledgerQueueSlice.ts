@@ -40,7 +40,7 @@ export function getRecordIds(changes: readonly LedgerChange[]): string[] {
   return changes.map(({ record }) => record.id);
 }
 
-export function splitByKind(changes: readonly LedgerChange[]) {
+export function splitChangesByKind(changes: readonly LedgerChange[]) {
   return {
     customers: changes.flatMap((change) => (change.kind === 'customer' ? [change.record] : [])),
     entries: changes.flatMap((change) => (change.kind === 'entry' ? [change.record] : [])),

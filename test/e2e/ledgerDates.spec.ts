@@ -17,7 +17,7 @@ test('L8: an entry dated 1 August shows 1 August in Los Angeles', async ({ phone
 });
 
 /** Stays offline, so that the server's clock does not correct the phone's. */
-async function openEntryFormAt(phone: Phone, account: TestAccount, instant: string) {
+async function openEntryFormAtInstant(phone: Phone, account: TestAccount, instant: string) {
   await phone.page.clock.setSystemTime(instant);
   await phone.openApp(account, { switches: { isOffline: true } });
   const ledgerPage = await openLedgerTab(phone);
@@ -31,7 +31,7 @@ test('the default date of a form left open overnight is the new day', async ({
   phone,
   account,
 }) => {
-  const entryForm = await openEntryFormAt(phone, account, '2026-02-28T17:58Z');
+  const entryForm = await openEntryFormAtInstant(phone, account, '2026-02-28T17:58Z');
   await expect(entryForm.dateButton).toContainText('28 Feb 2026');
 
   await phone.setAppState('background');
@@ -45,7 +45,7 @@ test('L9: at 2026-02-28T18:30Z the default and latest date is 1 March', async ({
   phone,
   account,
 }) => {
-  const entryForm = await openEntryFormAt(phone, account, '2026-02-28T18:30Z');
+  const entryForm = await openEntryFormAtInstant(phone, account, '2026-02-28T18:30Z');
 
   await expect(entryForm.dateButton).toContainText('1 Mar 2026');
   await entryForm.dateButton.click();

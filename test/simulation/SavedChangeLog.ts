@@ -56,7 +56,7 @@ export class SavedChangeLog {
     const findRecord = ({ fields }: SavedVersion) =>
       serverRecords.find(({ id, note }) => id === fields.id || note === fields.note);
 
-    const isAccountedFor = (version: SavedVersion): boolean => {
+    const hasValidOutcome = (version: SavedVersion): boolean => {
       const { note } = version.fields;
       if (rejectedNotes.includes(note) || this.resolvedNotes.has(note)) return true;
       const record = findRecord(version);
@@ -65,12 +65,12 @@ export class SavedChangeLog {
         (edit) =>
           edit.replacedNote === note &&
           edit.phoneIndex === version.phoneIndex &&
-          isAccountedFor(edit)
+          hasValidOutcome(edit)
       );
     };
 
     return [
-      ...this.confirmed.filter((version) => !isAccountedFor(version)),
+      ...this.confirmed.filter((version) => !hasValidOutcome(version)),
       ...serverRecords.filter(({ id, deleted }) => this.confirmedDeletionIds.has(id) && !deleted),
     ];
   }

@@ -5,7 +5,7 @@ import { type AccountOptions, generatePhone } from './testAccounts';
 import { fundWallet, sendBillPayment, sendRecharge } from './testPayments';
 import type { TestServer } from './testServer';
 
-/** An account with one record of each kind. `personalValues` lists each name, number and note in it. */
+/** An account with each kind of record. `personalValues` lists its names, numbers and notes. */
 export async function createPopulatedAccount(server: TestServer, options?: AccountOptions) {
   const marker = `private-${randomUUID().slice(0, 8)}`;
   const account = await server.createAccount({ name: `Owner ${marker}`, ...options });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { splitIntoBuckets } from '@/services/reports/periods';
 import { createChartLabels } from './chartLabels';
 
-const AUGUST = { from: '2026-08-01', to: '2026-08-15' };
+const AUGUST_RANGE = { from: '2026-08-01', to: '2026-08-15' };
 
 test.each([
   ['en', 0, '৳0'],
@@ -11,7 +11,7 @@ test.each([
   ['bn', 2_500_00, '৳২,৫০০'],
   ['bn', 2_50_00_000_00, '৳২.৫ কোটি'],
 ] as const)('the %s tick for %i poisha is %s', (language, poisha, expected) => {
-  expect(createChartLabels(language, AUGUST).formatTick(poisha)).toBe(expected);
+  expect(createChartLabels(language, AUGUST_RANGE).formatTick(poisha)).toBe(expected);
 });
 
 test.each([
@@ -21,7 +21,7 @@ test.each([
   ['en', '2026-05-01', ['May', 'Jun', 'Jul', 'Aug']],
   ['bn', '2024-12-01', ['২০২৪', '২০২৫', '২০২৬']],
 ] as const)('the %s bars from %s are labelled %j', (language, from, expected) => {
-  const range = { ...AUGUST, from };
+  const range = { ...AUGUST_RANGE, from };
 
   expect(splitIntoBuckets(range).map(createChartLabels(language, range).formatBucket)).toEqual(
     expected

@@ -1,4 +1,4 @@
-/** Several screens of rows, so that a fling does not outrun the next read. */
+/** Several screens of rows, so that the next read finishes before a fling reaches unloaded rows. */
 const ROWS_PER_PAGE = 40;
 
 export interface RowRange {

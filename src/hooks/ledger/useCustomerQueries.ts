@@ -1,5 +1,5 @@
 import { findDeletedCustomer } from '@/storage/ledger/tombstoneQueries';
-import { splitByKind } from '@/store/ledgerQueueSlice';
+import { splitChangesByKind } from '@/store/ledgerQueueSlice';
 import { useLedgerQuery } from './useLedgerQuery';
 
 export function useLedgerTotals() {
@@ -16,7 +16,7 @@ export function useCustomer(customerId: string | null | undefined) {
 /** Also finds a customer that was deleted, or that the server rejected. */
 export function useLastKnownCustomer(customerId: string) {
   return useLedgerQuery(['lastKnownCustomer', customerId], async (ledger) => {
-    const rejectedCustomers = splitByKind(ledger.getStatus().rejectedChanges).customers;
+    const rejectedCustomers = splitChangesByKind(ledger.getStatus().rejectedChanges).customers;
     return (
       (await ledger.findCustomer(customerId)) ??
       (await ledger.runQuery((executor) => findDeletedCustomer(executor, customerId))) ??

@@ -18,7 +18,7 @@ export function useLedgerConnection() {
   useEffect(() => {
     if (hasFailed) return;
     let isCurrent = true;
-    const opening = openLedger({
+    const ledgerPromise = openLedger({
       accountId,
       persistence: runtime,
       driver: expoSqliteDriver,
@@ -30,7 +30,7 @@ export function useLedgerConnection() {
       return null;
     });
 
-    void opening.then((openedLedger) => {
+    void ledgerPromise.then((openedLedger) => {
       if (!isCurrent) return;
       setLedger(openedLedger);
       setHasFailed(openedLedger === null);
@@ -39,7 +39,7 @@ export function useLedgerConnection() {
     return () => {
       isCurrent = false;
       setLedger(null);
-      opening.then((openedLedger) => openedLedger?.close()).catch(reportError);
+      ledgerPromise.then((openedLedger) => openedLedger?.close()).catch(reportError);
     };
   }, [accountId, hasFailed, reportError, runtime]);
 

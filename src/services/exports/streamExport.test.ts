@@ -1,24 +1,24 @@
 import { expect, test } from 'vitest';
 import { streamExport } from './streamExport';
 
-const ROW = `${'x'.repeat(3999)}\n`;
+const ROW_TEXT = `${'x'.repeat(3999)}\n`;
 
 async function* generateChunks(rowCount: number) {
-  for (let index = 0; index < rowCount; index++) yield { text: ROW, recordCount: 1 };
+  for (let index = 0; index < rowCount; index++) yield { text: ROW_TEXT, recordCount: 1 };
 }
 
-test('writes every row in bounded pieces, and reports the count with each', async () => {
-  const counts: number[] = [];
+test('writes every row in bounded chunks, and reports the count with each', async () => {
+  const progressCounts: number[] = [];
   const options = {
     signal: new AbortController().signal,
-    onProgress: (count: number) => counts.push(count),
+    onProgress: (count: number) => progressCounts.push(count),
   };
 
-  const pieces = [];
-  for await (const piece of streamExport(generateChunks(100), options)) pieces.push(piece);
+  const chunks = [];
+  for await (const chunk of streamExport(generateChunks(100), options)) chunks.push(chunk);
 
-  expect(pieces.join('')).toBe(ROW.repeat(100));
-  expect(counts).toEqual([33, 66, 99, 100]);
+  expect(chunks.join('')).toBe(ROW_TEXT.repeat(100));
+  expect(progressCounts).toEqual([33, 66, 99, 100]);
 });
 
 test('throws after an abort, instead of ending the file early', async () => {

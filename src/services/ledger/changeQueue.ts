@@ -38,7 +38,7 @@ export function createChangeQueue(
   const getState = (): AccountQueue =>
     store.getState().ledgerQueue.accounts[accountId] ?? EMPTY_QUEUE;
 
-  async function rollBack(queue: AccountQueue): Promise<void> {
+  async function rollBackQueue(queue: AccountQueue): Promise<void> {
     store.dispatch(queueRolledBack({ accountId, queue }));
     await persistor.flush();
   }
@@ -50,7 +50,7 @@ export function createChangeQueue(
       await persistor.flush();
       await storage.confirmWrite(ledgerQueueSlice.name);
     } catch (error) {
-      await rollBack(previousQueue);
+      await rollBackQueue(previousQueue);
       // Never `storage_corrupt`, which would discard the replica for a fault of AsyncStorage's file.
       const isFull = toLedgerError(error).code === 'storage_full';
       throw new LedgerError(isFull ? 'storage_full' : 'storage_failed', error);
@@ -67,7 +67,7 @@ export function createChangeQueue(
 
   return {
     getState,
-    rollBack,
+    rollBack: rollBackQueue,
 
     async appendChanges(changes: LedgerChange[], resolvedIds: string[]): Promise<void> {
       const action = changesQueued({ accountId, changes, resolvedIds });

@@ -6,7 +6,7 @@ import { findCustomer, getTotals } from '@/storage/ledger/customerQueries';
 import type { LedgerExecutor } from '@/storage/ledger/executor';
 import { LedgerError } from '@/storage/ledger/LedgerError';
 import { isRecordDeleted } from '@/storage/ledger/recordWrites';
-import { getRecordIds, splitByKind } from '@/store/ledgerQueueSlice';
+import { getRecordIds, splitChangesByKind } from '@/store/ledgerQueueSlice';
 import {
   buildCustomerChange,
   buildEntryChange,
@@ -27,10 +27,10 @@ export function createCustomerCommands(local: LocalLedger, createId: () => strin
   /** The opening balance, and the entries that were rejected only because the customer was. */
   function buildInitialEntries(customerId: string, openingBalance?: OpeningBalance | null) {
     const nowMs = local.getServerTime();
-    const orphans = local.queue
+    const orphanedEntries = local.queue
       .getState()
       .rejected.filter(({ code }) => code === 'unknown_customer');
-    const inputs: EntryInput[] = splitByKind(orphans).entries.filter(
+    const inputs: EntryInput[] = splitChangesByKind(orphanedEntries).entries.filter(
       (entry) => entry.customerId === customerId
     );
     if (openingBalance) {

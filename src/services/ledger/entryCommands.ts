@@ -7,7 +7,7 @@ import { findEntry, type StoredEntry } from '@/storage/ledger/entryQueries';
 import type { LedgerExecutor } from '@/storage/ledger/executor';
 import { LedgerError } from '@/storage/ledger/LedgerError';
 import { isRecordDeleted } from '@/storage/ledger/recordWrites';
-import { splitByKind } from '@/store/ledgerQueueSlice';
+import { splitChangesByKind } from '@/store/ledgerQueueSlice';
 import { buildEntryChange, type EntryInput } from './changeBuilders';
 import type { LocalLedger } from './LocalLedger';
 import { deriveReplacementId } from './replacementId';
@@ -85,7 +85,7 @@ export function createEntryCommands(local: LocalLedger, createId: () => string) 
     /** Saves a rejected entry again with `corrections`. A new `customerId` moves it. */
     resubmitRejectedEntry: (id: string, corrections: Partial<Omit<EntryInput, 'id'>>) =>
       local.database.runTask(async (executor) => {
-        const rejectedEntries = splitByKind(local.queue.getState().rejected).entries;
+        const rejectedEntries = splitChangesByKind(local.queue.getState().rejected).entries;
         const rejected = rejectedEntries.find((entry) => entry.id === id);
         if (!rejected) return;
         // A rejected edit of an entry that has not been downloaded yet would become a second entry.

@@ -18,7 +18,7 @@ import {
 } from '@/storage/ledger/entryQueries';
 import type { DatabaseTask } from '@/storage/ledger/LedgerDatabase';
 import type { Page } from '@/storage/ledger/page';
-import { getRecordIds, splitByKind } from '@/store/ledgerQueueSlice';
+import { getRecordIds, splitChangesByKind } from '@/store/ledgerQueueSlice';
 import type { LocalLedger } from './LocalLedger';
 
 export interface CustomerListItem extends StoredCustomer {
@@ -37,7 +37,7 @@ export function createLedgerReads(local: LocalLedger) {
 
   function getUnsyncedIds(): Set<string> {
     const { pending } = local.queue.getState();
-    const customerIds = splitByKind(pending).entries.map(({ customerId }) => customerId);
+    const customerIds = splitChangesByKind(pending).entries.map(({ customerId }) => customerId);
     return new Set([...getRecordIds(pending), ...customerIds]);
   }
 

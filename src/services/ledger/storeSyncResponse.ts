@@ -38,9 +38,9 @@ function listServerVersions({ customers, entries }: SyncResponse): LedgerChange[
 }
 
 /** A rejection needs no attention if a newer version is queued, or if there was nothing to delete. */
-function listRejectedChanges({ batch, response }: SyncExchange, unsent: LedgerChange[]) {
+function listRejectedChanges({ batch, response }: SyncExchange, unsentChanges: LedgerChange[]) {
   const lastSentVersions = new Map(batch.changes.map((change) => [change.record.id, change]));
-  const unsentIds = new Set(getRecordIds(unsent));
+  const unsentIds = new Set(getRecordIds(unsentChanges));
   return response.rejected.flatMap(({ id, code }): RejectedChange[] => {
     const change = lastSentVersions.get(id);
     if (!change || unsentIds.has(id)) return [];
@@ -48,18 +48,20 @@ function listRejectedChanges({ batch, response }: SyncExchange, unsent: LedgerCh
   });
 }
 
-/** Stores the server's versions, with the versions that are still `unsent` on top of them. */
+/** Stores the server's versions, with `unsentChanges` on top of them. */
 async function storeRecords(
   executor: LedgerExecutor,
   response: SyncResponse,
-  unsent: LedgerChange[]
+  unsentChanges: LedgerChange[]
 ) {
   const rejectedIds = response.rejected.map(({ id }) => id);
   const serverVersions = listServerVersions(response);
   const affectedIds = new Set([...rejectedIds, ...getRecordIds(serverVersions)]);
   const { packedEntries } = response;
   // The ids in a packed page are not known here, so it may affect any unsent version.
-  const newerVersions = unsent.filter(({ record }) => packedEntries || affectedIds.has(record.id));
+  const newerVersions = unsentChanges.filter(
+    ({ record }) => packedEntries || affectedIds.has(record.id)
+  );
 
   if (packedEntries) await insertPackedEntries(executor, packedEntries);
   await discardRecords(executor, rejectedIds);
@@ -110,13 +112,16 @@ export function storeSyncResponse(local: LocalLedger, received: SyncExchange): P
 
     const sentCount = batch.resend ? 0 : batch.changes.length;
     const queue = local.queue.getState();
-    const unsent = queue.pending.slice(sentCount);
-    const rejected = listRejectedChanges(exchange, unsent);
-    const nextQueue = { pending: unsent, rejected: mergeRejections(queue.rejected, rejected) };
+    const unsentChanges = queue.pending.slice(sentCount);
+    const rejected = listRejectedChanges(exchange, unsentChanges);
+    const nextQueue = {
+      pending: unsentChanges,
+      rejected: mergeRejections(queue.rejected, rejected),
+    };
     // A resent record is not in the queue, so it must get there before it leaves the replica.
     if (batch.resend) await local.queue.acknowledgeChanges(0, rejected);
     await local.updateReplica(executor, getStateUpdate(state, exchange), nextQueue, async () => {
-      await storeRecords(executor, response, unsent);
+      await storeRecords(executor, response, unsentChanges);
       if (state.isRestoring) await storeServerSummaries(executor, response.customers);
     });
 

@@ -1,7 +1,7 @@
 import type { SyncRequest } from '@domain/contracts/ledger';
 import { readResendPage } from '@/storage/ledger/resendQueries';
 import type { ResendPosition } from '@/storage/ledger/tables';
-import { type LedgerChange, splitByKind } from '@/store/ledgerQueueSlice';
+import { type LedgerChange, splitChangesByKind } from '@/store/ledgerQueueSlice';
 import type { LocalLedger } from './LocalLedger';
 
 /** About 60 KB for a slow uplink, and half the body limit if every note is at its maximum. */
@@ -43,5 +43,10 @@ export function readNextBatch(local: LocalLedger): Promise<SyncBatch> {
 }
 
 export function toSyncRequest({ cursor, changes, resend }: SyncBatch): SyncRequest {
-  return { cursor, ...splitByKind(changes), compact: true, ...(resend && { pushOnly: true }) };
+  return {
+    cursor,
+    ...splitChangesByKind(changes),
+    compact: true,
+    ...(resend && { pushOnly: true }),
+  };
 }

@@ -8,7 +8,7 @@ import {
   splitIntoBuckets,
 } from './periods';
 
-const WEDNESDAY = '2028-03-08';
+const REFERENCE_WEDNESDAY = '2028-03-08';
 
 test.each([
   ['today', '2028-03-08', '2028-03-08'],
@@ -18,13 +18,13 @@ test.each([
   ['lastSixMonths', '2027-10-01', '2028-03-08'],
   ['thisYear', '2028-01-01', '2028-03-08'],
 ] as const)('%s is %s to %s', (period, from, to) => {
-  expect(getPeriodRange(period, WEDNESDAY)).toEqual({ from, to });
+  expect(getPeriodRange(period, REFERENCE_WEDNESDAY)).toEqual({ from, to });
 });
 
 test('the chart of a single day covers the seven days that end on it', () => {
-  expect(getKhataChartRange({ from: WEDNESDAY, to: WEDNESDAY })).toEqual({
+  expect(getKhataChartRange({ from: REFERENCE_WEDNESDAY, to: REFERENCE_WEDNESDAY })).toEqual({
     from: '2028-03-02',
-    to: WEDNESDAY,
+    to: REFERENCE_WEDNESDAY,
   });
 });
 

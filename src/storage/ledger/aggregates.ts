@@ -1,11 +1,11 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Poisha } from '@domain/money';
 
-export function sumWhere(amount: SQLWrapper, condition: SQL) {
+export function sumMatchingRows(amount: SQLWrapper, condition: SQL) {
   return sql<Poisha>`coalesce(sum(${amount}) filter (where ${condition}), 0)`;
 }
 
-export function countWhere(condition: SQL) {
+export function countMatchingRows(condition: SQL) {
   return sql<number>`count(*) filter (where ${condition})`;
 }
 

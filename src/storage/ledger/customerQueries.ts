@@ -4,7 +4,7 @@ import type { BalanceStatus } from '@domain/ledger/balance';
 import { toSearchKey } from '@domain/ledger/searchKey';
 import { type Poisha, ZERO_POISHA } from '@domain/money';
 import { parseContactPhone } from '@domain/phone';
-import { countWhere, getAggregateRow, sumWhere } from './aggregates';
+import { countMatchingRows, getAggregateRow, sumMatchingRows } from './aggregates';
 import { buildCustomerSearch } from './customerSearch';
 import type { LedgerExecutor } from './executor';
 import { toPage } from './page';
@@ -120,11 +120,11 @@ export async function findLikelyDuplicates(
 export async function getTotals(executor: LedgerExecutor) {
   const rows = await executor
     .select({
-      receivable: sumWhere(customers.balance, BALANCE_CONDITIONS.due),
-      advance: sql<Poisha>`abs(${sumWhere(customers.balance, BALANCE_CONDITIONS.advance)})`,
-      dueCount: countWhere(BALANCE_CONDITIONS.due),
-      advanceCount: countWhere(BALANCE_CONDITIONS.advance),
-      settledCount: countWhere(BALANCE_CONDITIONS.settled),
+      receivable: sumMatchingRows(customers.balance, BALANCE_CONDITIONS.due),
+      advance: sql<Poisha>`abs(${sumMatchingRows(customers.balance, BALANCE_CONDITIONS.advance)})`,
+      dueCount: countMatchingRows(BALANCE_CONDITIONS.due),
+      advanceCount: countMatchingRows(BALANCE_CONDITIONS.advance),
+      settledCount: countMatchingRows(BALANCE_CONDITIONS.settled),
       customerCount: count(),
       entryCount: sql<number>`coalesce(sum(${customers.entryCount}), 0)`,
     })

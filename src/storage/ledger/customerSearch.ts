@@ -56,7 +56,7 @@ export function buildCustomerSearch(search: string) {
 
   const words = searchKey.split(' ');
   const matchLiteral = (word: string) => matchSubstring(customers.searchKey, word);
-  const matchClosely = (word: string) => or(matchLiteral(word), matchSoundPrefix(word));
+  const matchLiteralOrSound = (word: string) => or(matchLiteral(word), matchSoundPrefix(word));
   const literalMatch = or(and(...words.map(matchLiteral)), matchPhone(searchKey));
   const nameStartMatch = matchSubstring(sql`' ' || ${customers.nameKey}`, ` ${searchKey}`);
   // "ala uddin" finds আলাউদ্দিন.
@@ -64,14 +64,14 @@ export function buildCustomerSearch(search: string) {
   return {
     condition: or(
       literalMatch,
-      and(...words.map((word) => or(matchClosely(word), matchLooseSound(word)))),
+      and(...words.map((word) => or(matchLiteralOrSound(word), matchLooseSound(word)))),
       compoundMatch
     ),
     rank: sql`case
       when ${nameStartMatch} then 0
       when ${literalMatch} then 1
       when ${matchSound(searchKey)} then 2
-      when ${or(and(...words.map(matchClosely)), compoundMatch)} then 3
+      when ${or(and(...words.map(matchLiteralOrSound)), compoundMatch)} then 3
       else 4 end`,
   };
 }

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { CustomerRecord, EntryRecord } from '@domain/contracts/ledger';
-import { getRecordIds, type LedgerChange, splitByKind } from '@/store/ledgerQueueSlice';
+import { getRecordIds, type LedgerChange, splitChangesByKind } from '@/store/ledgerQueueSlice';
 import { createSearchColumns } from './customerSearch';
 import { type LedgerExecutor, matchAnyId, toJsonTable } from './executor';
 import { customers, entries, tombstones } from './tables';
@@ -97,7 +97,7 @@ export async function storeChanges(executor: LedgerExecutor, changes: LedgerChan
     changes.filter(({ record }) => record.deleted)
   );
   const latestChanges = [...new Map(changes.map((change) => [change.record.id, change])).values()];
-  const records = splitByKind(latestChanges.filter(({ record }) => !record.deleted));
+  const records = splitChangesByKind(latestChanges.filter(({ record }) => !record.deleted));
   await upsertCustomers(executor, records.customers);
   await upsertEntries(executor, records.entries);
 }

@@ -5,7 +5,7 @@ import { cachedValues, syncState } from './tables';
 
 /** Deletes the replicas of accounts that are not signed in. */
 export function createReplicaFiles(driver: SqliteDriver) {
-  async function runOnFile<Result>(accountId: string, task: DatabaseTask<Result>) {
+  async function runReplicaTask<Result>(accountId: string, task: DatabaseTask<Result>) {
     const connection = await driver.openDatabase(getFileName(accountId));
     try {
       return await task(createExecutor(connection));
@@ -15,7 +15,7 @@ export function createReplicaFiles(driver: SqliteDriver) {
   }
 
   async function isResendIncomplete(accountId: string): Promise<boolean> {
-    const [state] = await runOnFile(accountId, (executor) =>
+    const [state] = await runReplicaTask(accountId, (executor) =>
       executor
         // The file is not migrated here, so it may lack newer columns.
         .select({ resendPosition: syncState.resendPosition })
@@ -29,7 +29,7 @@ export function createReplicaFiles(driver: SqliteDriver) {
   /** The replica must be closed. Another account's may be open. */
   async function deleteReplica(accountId: string): Promise<void> {
     // Opening creates a missing file, which `deleteDatabase` would reject.
-    await runOnFile(accountId, () => Promise.resolve());
+    await runReplicaTask(accountId, () => Promise.resolve());
     await driver.deleteDatabase(getFileName(accountId));
   }
 
@@ -40,7 +40,7 @@ export function createReplicaFiles(driver: SqliteDriver) {
   function deleteSyncedReplica(accountId: string): Promise<'deleted' | 'retained'> {
     return getDriverLock(driver).runExclusive(async () => {
       if (await isResendIncomplete(accountId)) {
-        await runOnFile(accountId, (executor) => executor.delete(cachedValues));
+        await runReplicaTask(accountId, (executor) => executor.delete(cachedValues));
         return 'retained';
       }
       await deleteReplica(accountId);

@@ -6,7 +6,7 @@ import type { LedgerChange, RejectedChange } from '@/store/ledgerQueueSlice';
 
 // The tables are created in migrations.ts, and their indexes and triggers in summaries.ts.
 
-const poishaColumn = () => integer().$type<Poisha>().notNull();
+const definePoishaColumn = () => integer().$type<Poisha>().notNull();
 const defineBooleanColumn = () => integer({ mode: 'boolean' }).notNull();
 
 /** ISO 8601 in code, epoch milliseconds in SQLite. */
@@ -28,8 +28,8 @@ export const customers = sqliteTable('customers', {
   searchKey: text().notNull(),
   soundKeys: text().notNull(),
   looseSoundKeys: text().notNull(),
-  serverBalance: poishaColumn(),
-  balance: poishaColumn(),
+  serverBalance: definePoishaColumn(),
+  balance: definePoishaColumn(),
   entryCount: integer().notNull(),
   lastEntryAt: defineInstantColumn(),
   lastPaymentDate: text(),
@@ -43,7 +43,7 @@ export const entries = sqliteTable('entries', {
   createdAt: defineInstantColumn().notNull(),
   id: text().notNull(),
   type: text({ enum: ENTRY_TYPES }).notNull(),
-  amount: poishaColumn(),
+  amount: definePoishaColumn(),
   note: text(),
   transactionId: text(),
   updatedAt: defineInstantColumn().notNull(),
@@ -55,8 +55,8 @@ export const signedAmount = sql<Poisha>`iif(${entries.type} = 'credit', 1, -1) *
 /** One row per date that has entries. */
 export const dailyTotals = sqliteTable('daily_totals', {
   date: text().notNull(),
-  credit: poishaColumn(),
-  payment: poishaColumn(),
+  credit: definePoishaColumn(),
+  payment: definePoishaColumn(),
   entryCount: integer().notNull(),
 });
 
@@ -64,7 +64,7 @@ export const dailyTotals = sqliteTable('daily_totals', {
 export const unpaidCredits = sqliteTable('unpaid_credits', {
   customerId: text().notNull(),
   date: text().notNull(),
-  amount: poishaColumn(),
+  amount: definePoishaColumn(),
 });
 
 /** Deletions, kept because they are final and because a restored server may need them again. */

@@ -6,7 +6,7 @@ import { openPromiseDate, selectCustomers } from '../ledger/customerQueries';
 import type { LedgerExecutor } from '../ledger/executor';
 import { toPage } from '../ledger/page';
 import { customers } from '../ledger/tables';
-import { countWhere, getAggregateRow, sumWhere } from '../ledger/aggregates';
+import { countMatchingRows, getAggregateRow, sumMatchingRows } from '../ledger/aggregates';
 
 interface CollectPageQuery {
   today: CalendarDate;
@@ -32,8 +32,8 @@ function buildGroupConditions(today: CalendarDate): Record<CollectGroup, SQL> {
 export async function getCollectSummary(executor: LedgerExecutor, today: CalendarDate) {
   const conditions = buildGroupConditions(today);
   const selectTotals = (condition: SQL) => ({
-    customerCount: countWhere(condition),
-    amount: sumWhere(balance, condition),
+    customerCount: countMatchingRows(condition),
+    amount: sumMatchingRows(balance, condition),
   });
   const rows = await executor
     .select({

@@ -5,7 +5,7 @@ import { type Poisha, ZERO_POISHA } from '@domain/money';
 import type { LedgerExecutor } from '../ledger/executor';
 import { toPage } from '../ledger/page';
 import { customers, unpaidCredits } from '../ledger/tables';
-import { getAggregateRow, sumWhere } from '../ledger/aggregates';
+import { getAggregateRow, sumMatchingRows } from '../ledger/aggregates';
 
 interface DuePageQuery {
   today: CalendarDate;
@@ -43,10 +43,10 @@ export async function sumDuesByAge(
   const conditions = buildAgeConditions(today);
   const rows = await executor
     .select({
-      upTo30: sumWhere(unpaidCredits.amount, conditions.upTo30),
-      upTo60: sumWhere(unpaidCredits.amount, conditions.upTo60),
-      upTo90: sumWhere(unpaidCredits.amount, conditions.upTo90),
-      over90: sumWhere(unpaidCredits.amount, conditions.over90),
+      upTo30: sumMatchingRows(unpaidCredits.amount, conditions.upTo30),
+      upTo60: sumMatchingRows(unpaidCredits.amount, conditions.upTo60),
+      upTo90: sumMatchingRows(unpaidCredits.amount, conditions.upTo90),
+      over90: sumMatchingRows(unpaidCredits.amount, conditions.over90),
     })
     .from(unpaidCredits);
   return getAggregateRow(rows);

@@ -2,7 +2,7 @@ import { and, eq, gte, lt, lte, max, min, sql } from 'drizzle-orm';
 import type { CalendarDate, DateRange } from '@domain/dates';
 import type { LedgerExecutor } from '../ledger/executor';
 import { entries, signedAmount } from '../ledger/tables';
-import { countWhere, getAggregateRow, sumWhere } from '../ledger/aggregates';
+import { countMatchingRows, getAggregateRow, sumMatchingRows } from '../ledger/aggregates';
 
 export interface StatementQuery {
   customerId: string;
@@ -19,11 +19,11 @@ export async function getStatementSummary(
   const isNotAfterRange = lte(entries.date, range.to);
   const rows = await executor
     .select({
-      openingBalance: sumWhere(signedAmount, lt(entries.date, range.from)),
-      credit: sumWhere(entries.amount, sql`${isInRange} and ${entries.type} = 'credit'`),
-      payment: sumWhere(entries.amount, sql`${isInRange} and ${entries.type} = 'payment'`),
-      closingBalance: sumWhere(signedAmount, isNotAfterRange),
-      entryCount: countWhere(isInRange),
+      openingBalance: sumMatchingRows(signedAmount, lt(entries.date, range.from)),
+      credit: sumMatchingRows(entries.amount, sql`${isInRange} and ${entries.type} = 'credit'`),
+      payment: sumMatchingRows(entries.amount, sql`${isInRange} and ${entries.type} = 'payment'`),
+      closingBalance: sumMatchingRows(signedAmount, isNotAfterRange),
+      entryCount: countMatchingRows(isInRange),
     })
     .from(entries)
     .where(and(eq(entries.customerId, customerId), isNotAfterRange));

@@ -28,10 +28,10 @@ test('L10: credits of 0.10 and 0.20 and a payment of 0.30 leave the customer set
 test('L11: moving an entry to a later date recalculates the running balances', async () => {
   const { phone, ledger, customer } = await openPhoneWithCustomer();
   await addEntry(phone, customer, 100, { date: '2025-03-01' });
-  const moved = await addEntry(phone, customer, -10, { date: '2025-03-02' });
+  const movedEntry = await addEntry(phone, customer, -10, { date: '2025-03-02' });
   await addEntry(phone, customer, -50, { date: '2025-03-03' });
 
-  await ledger.saveEntry({ ...moved, date: '2025-03-04' });
+  await ledger.saveEntry({ ...movedEntry, date: '2025-03-04' });
 
   const timeline = await getTimeline(phone, customer);
   expect(timeline.map(({ runningBalance }) => runningBalance).reverse()).toEqual([100, 50, 40]);
@@ -39,11 +39,11 @@ test('L11: moving an entry to a later date recalculates the running balances', a
 
 test('entries of one date are ordered by creation time, also after an edit', async () => {
   const { phone, ledger, customer } = await openPhoneWithCustomer();
-  const first = await addEntry(phone, customer, 1);
+  const firstEntry = await addEntry(phone, customer, 1);
   await addEntry(phone, customer, 2);
   await addEntry(phone, customer, 3);
 
-  await ledger.saveEntry({ ...first, note: 'Edited' });
+  await ledger.saveEntry({ ...firstEntry, note: 'Edited' });
 
   expect((await getTimeline(phone, customer)).map(({ amount }) => amount)).toEqual([3, 2, 1]);
 });

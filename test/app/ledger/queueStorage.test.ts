@@ -12,45 +12,45 @@ async function startStoreWithQueuedChange(beforeRead: () => Promise<unknown>) {
   await addCustomer(phone);
   phone.kill();
   const savedQueue = phone.storedValues.get('ledgerQueue');
-  const disk = createMemoryStorage(phone.storedValues);
+  const asyncStorage = createMemoryStorage(phone.storedValues);
 
   vi.useFakeTimers({ toFake: ['setTimeout', 'setInterval', 'clearInterval'] });
   const persistence = createAppStore({
-    ...disk,
+    ...asyncStorage,
     async getItem(key) {
       if (key === 'ledgerQueue') await beforeRead();
-      return disk.getItem(key);
+      return asyncStorage.getItem(key);
     },
   });
   const getPending = () =>
     persistence.store.getState().ledgerQueue.accounts[phone.account.userId]?.pending;
-  return { persistence, disk, savedQueue, getPending };
+  return { persistence, asyncStorage, savedQueue, getPending };
 }
 
-const createReadThatFailsOnce = () => vi.fn().mockRejectedValueOnce(new Error('I/O error'));
+const createFlakyRead = () => vi.fn().mockRejectedValueOnce(new Error('I/O error'));
 
 test('L2: a queued change survives a storage read that takes 6 s', async () => {
-  const { disk, savedQueue, getPending } = await startStoreWithQueuedChange(
+  const { asyncStorage, savedQueue, getPending } = await startStoreWithQueuedChange(
     () => new Promise((resolve) => setTimeout(resolve, 6 * SECOND_MS))
   );
   await vi.advanceTimersByTimeAsync(7 * SECOND_MS);
 
   expect(getPending()).toHaveLength(1);
-  expect(await disk.getItem('ledgerQueue')).toBe(savedQueue);
+  expect(await asyncStorage.getItem('ledgerQueue')).toBe(savedQueue);
 });
 
 test('L3: a failed read asks for a retry and leaves the disk untouched', async () => {
-  const { persistence, disk, savedQueue } =
-    await startStoreWithQueuedChange(createReadThatFailsOnce());
+  const { persistence, asyncStorage, savedQueue } =
+    await startStoreWithQueuedChange(createFlakyRead());
   await vi.advanceTimersByTimeAsync(60 * SECOND_MS);
 
   expect(persistence.storage.hasFailedRead()).toBe(true);
   expect(persistence.persistor.getState().bootstrapped).toBe(false);
-  expect(await disk.getItem('ledgerQueue')).toBe(savedQueue);
+  expect(await asyncStorage.getItem('ledgerQueue')).toBe(savedQueue);
 });
 
 test('L3: the retry loads the queue', async () => {
-  const { persistence, getPending } = await startStoreWithQueuedChange(createReadThatFailsOnce());
+  const { persistence, getPending } = await startStoreWithQueuedChange(createFlakyRead());
   await vi.advanceTimersByTimeAsync(SECOND_MS);
 
   persistence.storage.retryReads();

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { addCustomer, openTestPhone } from '@test/support/ledger/testPhone';
-import { openLedgerWith } from '../reports/ledgerFixtures';
+import { openLedgerWithCustomers } from '../reports/ledgerFixtures';
 
 const CUSTOMERS = [
   { name: 'রহিম উদ্দিন', phone: '01712345678' },
@@ -38,7 +38,7 @@ test.each([
 });
 
 async function searchNames(names: string[], search: string) {
-  const { ledger } = await openLedgerWith(names.map((name) => ({ name })));
+  const { ledger } = await openLedgerWithCustomers(names.map((name) => ({ name })));
   return (await ledger.listCustomers({ search, limit: 10 })).items.map(({ name }) => name);
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { openLedgerWith } from '../reports/ledgerFixtures';
+import { openLedgerWithCustomers } from '../reports/ledgerFixtures';
 
 /** Model-labelled spellings of people's and shops' names. The sound rules are not tuned to them. */
 const SPELLINGS = `
@@ -39,8 +39,8 @@ const DIRECTIONS = [
   ['Bangla', SPELLINGS.map(([latin, bangla]) => [bangla, latin])],
 ];
 
-async function searchAll(pairs: string[][]) {
-  const { ledger } = await openLedgerWith(pairs.map(([, name]) => ({ name })));
+async function collectSearchErrors(pairs: string[][]) {
+  const { ledger } = await openLedgerWithCustomers(pairs.map(([, name]) => ({ name })));
   const missedNames = [];
   const falseMatches = [];
   for (const [search, expectedName] of pairs) {
@@ -52,9 +52,9 @@ async function searchAll(pairs: string[][]) {
 }
 
 test.each(DIRECTIONS)('each %s spelling finds the other script', async (_script, pairs) => {
-  expect((await searchAll(pairs)).missedNames).toEqual([]);
+  expect((await collectSearchErrors(pairs)).missedNames).toEqual([]);
 });
 
 test.each(DIRECTIONS)('the 140 %s searches find at most 20 other names', async (_script, pairs) => {
-  expect((await searchAll(pairs)).falseMatches.length).toBeLessThanOrEqual(20);
+  expect((await collectSearchErrors(pairs)).falseMatches.length).toBeLessThanOrEqual(20);
 });

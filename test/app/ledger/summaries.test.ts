@@ -53,11 +53,11 @@ test('daily totals follow edits and deletions', async () => {
   const phone = await openTestPhone();
   const customer = await addCustomer(phone);
   const deleted = await addEntry(phone, customer, 100, { date: '2025-03-01' });
-  const edited = await addEntry(phone, customer, 40, { date: '2025-03-02' });
+  const editedEntry = await addEntry(phone, customer, 40, { date: '2025-03-02' });
   await addEntry(phone, customer, 300, { date: '2025-03-02' });
 
   await phone.ledger.deleteEntry(deleted.id);
-  await phone.ledger.saveEntry({ ...edited, type: 'payment' });
+  await phone.ledger.saveEntry({ ...editedEntry, type: 'payment' });
 
   expect(await phone.ledger.runQuery((executor) => executor.select().from(dailyTotals))).toEqual([
     { date: '2025-03-02', credit: 300, payment: 40, entryCount: 2 },

@@ -6,7 +6,7 @@ import {
   type CustomerSpec,
   getDateDaysAgo,
   ledgerArbitrary,
-  openLedgerWith,
+  openLedgerWithCustomers,
   PROPERTY_OPTIONS,
   sumNumbers,
   TODAY,
@@ -20,7 +20,7 @@ const createEntry = (poisha: number, dayCount: number) => ({
 });
 
 async function listNames(customers: CustomerSpec[]) {
-  const { ledger } = await openLedgerWith(customers);
+  const { ledger } = await openLedgerWithCustomers(customers);
   const { items } = await ledger.runQuery((executor) =>
     listCustomersToCollect(executor, FIRST_PAGE)
   );
@@ -79,7 +79,7 @@ test.each([
   ],
 ])('a promise is %s', async (_description, entries, isOpen) => {
   const promisedDate = getDateDaysAgo(5);
-  const { ledger, customerIds } = await openLedgerWith([{ promisedDate, entries }]);
+  const { ledger, customerIds } = await openLedgerWithCustomers([{ promisedDate, entries }]);
 
   const customer = await ledger.findCustomer(customerIds[0]);
 
@@ -88,7 +88,7 @@ test.each([
 
 test('the SQL groups agree with getCollectGroup', async () => {
   const property = fc.asyncProperty(ledgerArbitrary, async (customers) => {
-    const { ledger } = await openLedgerWith(customers);
+    const { ledger } = await openLedgerWithCustomers(customers);
     const { items: dueCustomers } = await ledger.listCustomers({ filter: 'due', limit: 100 });
     const summary = await ledger.runQuery((executor) => getCollectSummary(executor, TODAY));
 

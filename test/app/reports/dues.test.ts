@@ -6,7 +6,7 @@ import {
   type CustomerSpec,
   getDateDaysAgo,
   ledgerArbitrary,
-  openLedgerWith,
+  openLedgerWithCustomers,
   PROPERTY_OPTIONS,
   sumEntries,
   sumNumbers,
@@ -16,7 +16,7 @@ import {
 const NO_DUES = { upTo30: 0, upTo60: 0, upTo90: 0, over90: 0 };
 
 async function getDuesByAge(customers: CustomerSpec[]) {
-  const { ledger } = await openLedgerWith(customers);
+  const { ledger } = await openLedgerWithCustomers(customers);
   return ledger.runQuery((executor) => sumDuesByAge(executor, TODAY));
 }
 
@@ -36,7 +36,7 @@ test('the rows behind an age bucket sum to its figure', async () => {
     ledgerArbitrary,
     fc.constantFrom(...DUE_AGES),
     async (customers, age) => {
-      const { ledger } = await openLedgerWith(customers);
+      const { ledger } = await openLedgerWithCustomers(customers);
 
       const duesByAge = await ledger.runQuery((executor) => sumDuesByAge(executor, TODAY));
       const { items } = await ledger.runQuery((executor) =>
@@ -77,7 +77,7 @@ test('a payment clears the oldest credit first', async () => {
 });
 
 test('the largest dues leave out advances and settled customers', async () => {
-  const { ledger } = await openLedgerWith([
+  const { ledger } = await openLedgerWithCustomers([
     { name: 'Small', entries: [{ poisha: 100 }] },
     { name: 'Advance', entries: [{ poisha: -900 }] },
     { name: 'Settled' },

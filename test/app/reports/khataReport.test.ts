@@ -7,14 +7,14 @@ import { ENTRY_TYPES } from '@domain/contracts/ledger';
 import { toPoisha } from '@domain/money';
 import {
   ledgerArbitrary,
-  openLedgerWith,
+  openLedgerWithCustomers,
   PROPERTY_OPTIONS,
   rangeArbitrary,
   sumNumbers,
   TODAY,
 } from './ledgerFixtures';
 
-const AUGUST = { from: '2026-08-01', to: TODAY };
+const AUGUST_RANGE = { from: '2026-08-01', to: TODAY };
 
 const CUSTOMERS = [
   {
@@ -29,11 +29,18 @@ const CUSTOMERS = [
 ];
 
 test('totals and chart cover both ends of the range and nothing outside it', async () => {
-  const { ledger } = await openLedgerWith(CUSTOMERS);
+  const { ledger } = await openLedgerWithCustomers(CUSTOMERS);
 
-  const report = await ledger.runQuery((executor) => readKhataReport(executor, AUGUST, TODAY));
+  const report = await ledger.runQuery((executor) =>
+    readKhataReport(executor, AUGUST_RANGE, TODAY)
+  );
 
-  expect(report.periodTotals).toEqual({ ...AUGUST, credit: 1250, payment: 300, entryCount: 3 });
+  expect(report.periodTotals).toEqual({
+    ...AUGUST_RANGE,
+    credit: 1250,
+    payment: 300,
+    entryCount: 3,
+  });
   expect(report.chartBuckets).toEqual([
     { from: '2026-08-01', to: '2026-08-07', credit: 1250, payment: 0, entryCount: 2 },
     { from: '2026-08-08', to: '2026-08-14', credit: 0, payment: 0, entryCount: 0 },
@@ -42,12 +49,12 @@ test('totals and chart cover both ends of the range and nothing outside it', asy
 });
 
 test('a deleted customer leaves the report, before any sync', async () => {
-  const { ledger, customerIds } = await openLedgerWith(CUSTOMERS);
+  const { ledger, customerIds } = await openLedgerWithCustomers(CUSTOMERS);
 
   await ledger.deleteCustomer(customerIds[0], toPoisha(9700));
 
   expect(
-    await ledger.runQuery((executor) => readKhataReport(executor, AUGUST, TODAY))
+    await ledger.runQuery((executor) => readKhataReport(executor, AUGUST_RANGE, TODAY))
   ).toMatchObject({
     periodTotals: { credit: 250, payment: 0, entryCount: 1 },
     duesByAge: { upTo30: 250 },
@@ -57,10 +64,10 @@ test('a deleted customer leaves the report, before any sync', async () => {
 });
 
 test('the day book pages through all customers, newest first', async () => {
-  const { ledger } = await openLedgerWith(CUSTOMERS);
+  const { ledger } = await openLedgerWithCustomers(CUSTOMERS);
 
   const page = await ledger.runQuery((executor) =>
-    listDayBook(executor, { range: AUGUST, offset: 1, limit: 1 })
+    listDayBook(executor, { range: AUGUST_RANGE, offset: 1, limit: 1 })
   );
 
   expect(page).toMatchObject({
@@ -75,7 +82,7 @@ test('the rows behind a total sum to that total', async () => {
     rangeArbitrary,
     fc.constantFrom(...ENTRY_TYPES),
     async (customers, range, type) => {
-      const { ledger } = await openLedgerWith(customers);
+      const { ledger } = await openLedgerWithCustomers(customers);
 
       const totals = await ledger.runQuery((executor) => getPeriodTotals(executor, range));
       const { items } = await ledger.runQuery((executor) =>

@@ -4,12 +4,17 @@ import { exportBalances, exportEntries } from '@/services/exports/ledgerExports'
 import { ROWS_PER_BATCH } from '@/storage/reports/entryBatches';
 import { joinChunks, parseCsv, sumColumn } from '@test/support/csv';
 import { startNewPhone } from '@test/support/ledger/testPhone';
-import { ledgerArbitrary, openLedgerWith, PROPERTY_OPTIONS, sumEntries } from './ledgerFixtures';
+import {
+  ledgerArbitrary,
+  openLedgerWithCustomers,
+  PROPERTY_OPTIONS,
+  sumEntries,
+} from './ledgerFixtures';
 
 test('exported rows sum to the balances', async () => {
   const property = fc.asyncProperty(ledgerArbitrary, async (specs) => {
     const customers = specs.map((spec, index) => ({ ...spec, name: `Customer ${index}` }));
-    const { ledger } = await openLedgerWith(customers);
+    const { ledger } = await openLedgerWithCustomers(customers);
 
     const entryRows = parseCsv(await joinChunks(exportEntries(ledger, 'en')));
     const balanceRows = parseCsv(await joinChunks(exportBalances(ledger, 'en')));
@@ -31,7 +36,7 @@ test('exported rows sum to the balances', async () => {
 });
 
 test('R1: a Bangla name follows a byte order mark, and the note =1+1 stays text', async () => {
-  const { ledger } = await openLedgerWith([
+  const { ledger } = await openLedgerWithCustomers([
     { name: 'রহিম', note: '=1+1', entries: [{ poisha: 100, note: '=1+1' }] },
   ]);
 
@@ -44,7 +49,7 @@ test('R1: a Bangla name follows a byte order mark, and the note =1+1 stays text'
 });
 
 test('a customer with no entries is exported', async () => {
-  const { ledger } = await openLedgerWith([
+  const { ledger } = await openLedgerWithCustomers([
     { name: 'Karim', phone: '+8801712345678', note: 'Tailor' },
   ]);
 
@@ -56,7 +61,7 @@ test('a customer with no entries is exported', async () => {
 });
 
 test('a Bangla export keeps Latin digits in amounts and dates', async () => {
-  const { ledger } = await openLedgerWith([
+  const { ledger } = await openLedgerWithCustomers([
     { entries: [{ poisha: -1_23_456_50, date: '2026-08-01' }] },
   ]);
 
@@ -67,7 +72,7 @@ test('a Bangla export keeps Latin digits in amounts and dates', async () => {
 
 test('customers with the same name get different numbers, across batches too', async () => {
   const customers = Array.from({ length: ROWS_PER_BATCH + 2 }, () => ({ name: 'Rahim' }));
-  const { ledger } = await openLedgerWith(customers);
+  const { ledger } = await openLedgerWithCustomers(customers);
 
   const rows = parseCsv(await joinChunks(exportBalances(ledger, 'en')));
 
@@ -78,7 +83,7 @@ test('customers with the same name get different numbers, across batches too', a
 
 test('a running balance continues across batches and restarts for the next customer', async () => {
   const entries = Array.from({ length: 2 * ROWS_PER_BATCH }, () => ({ poisha: 100 }));
-  const { ledger } = await openLedgerWith([
+  const { ledger } = await openLedgerWithCustomers([
     { name: 'Abul', entries },
     { name: 'Babul', entries: [{ poisha: 700 }] },
   ]);
@@ -92,7 +97,7 @@ test('a running balance continues across batches and restarts for the next custo
 });
 
 test('a customer renamed during the export appears once', async () => {
-  const { ledger, customerIds } = await openLedgerWith([
+  const { ledger, customerIds } = await openLedgerWithCustomers([
     { name: 'Abul', entries: [{ poisha: 100 }] },
     { name: 'Babul', entries: [{ poisha: 200 }] },
   ]);

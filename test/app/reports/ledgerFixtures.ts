@@ -59,7 +59,7 @@ export const ledgerArbitrary = fc.array(
 export const PROPERTY_OPTIONS = { numRuns: 40 };
 
 /** A ledger restored from one sync response that holds these customers. */
-export async function openLedgerWith(
+export async function openLedgerWithCustomers(
   specs: CustomerSpec[]
 ): Promise<{ ledger: Ledger; customerIds: string[] }> {
   const phone = await startNewPhone();

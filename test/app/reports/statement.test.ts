@@ -7,7 +7,7 @@ import { getAllTimeRange } from '@/storage/reports/statementQueries';
 import {
   type CustomerSpec,
   entriesArbitrary,
-  openLedgerWith,
+  openLedgerWithCustomers,
   PROPERTY_OPTIONS,
   rangeArbitrary,
   sumEntries,
@@ -26,7 +26,7 @@ async function renderStatement(
   customerSpec: CustomerSpec,
   overrides: Partial<StatementRequest> = {}
 ) {
-  const { ledger, customerIds } = await openLedgerWith([customerSpec]);
+  const { ledger, customerIds } = await openLedgerWithCustomers([customerSpec]);
   const request: StatementRequest = {
     customer: { id: customerIds[0], name: customerSpec.name ?? 'Rahim', phone: null },
     sender: SENDER,
@@ -139,7 +139,7 @@ test("the all-time range covers an entry dated after the phone's today", async (
     { poisha: 100, date: '2026-07-01' },
     { poisha: 100, date: TODAY },
   ];
-  const { ledger, customerIds } = await openLedgerWith([{ entries }]);
+  const { ledger, customerIds } = await openLedgerWithCustomers([{ entries }]);
 
   const range = await ledger.runQuery((executor) =>
     getAllTimeRange(executor, customerIds[0], '2026-08-01')

@@ -22,9 +22,9 @@ async function createLedger() {
 
   /** Sends a version of the entry with a current cursor and returns the version in the response. */
   async function pushVersion(fields: object) {
-    const current = await pullLedger(api, cursor);
+    const currentLedger = await pullLedger(api, cursor);
     const response = await pushChanges(api, {
-      cursor: current.cursor,
+      cursor: currentLedger.cursor,
       entries: [{ ...entry, ...fields }],
     });
     expect(response.rejected).toEqual([]);
@@ -73,10 +73,10 @@ test('edits with the same updatedAt have the same winner in either order', async
 
 test('no timestamp is stored in the future', async () => {
   const { api, customer } = await createLedger();
-  const future = getTimeInOneHour();
+  const futureTime = getTimeInOneHour();
 
   const { entries, serverTime } = await pushChanges(api, {
-    entries: [buildEntry(customer, { createdAt: future, updatedAt: future })],
+    entries: [buildEntry(customer, { createdAt: futureTime, updatedAt: futureTime })],
   });
 
   const timestamps = entries.flatMap(({ createdAt, updatedAt }) => [createdAt, updatedAt]);

@@ -13,18 +13,18 @@ const server = setUpTestServer();
 
 async function createOwnerAndOther() {
   const owner = await server.createAccount({ pin: null });
-  const other = await server.createAccount({ pin: null });
+  const otherAccount = await server.createAccount({ pin: null });
   const customer = buildCustomer();
   const entry = buildEntry(customer);
   await pushChanges(owner.api, { customers: [customer], entries: [entry] });
-  return { owner, other, customer, entry, ownerLedger: await pullLedger(owner.api) };
+  return { owner, otherAccount, customer, entry, ownerLedger: await pullLedger(owner.api) };
 }
 
 test('two accounts can hold different records under the same ids', async () => {
-  const { owner, other, customer, entry, ownerLedger } = await createOwnerAndOther();
+  const { owner, otherAccount, customer, entry, ownerLedger } = await createOwnerAndOther();
   const updatedAt = getTimeMinutesAgo(1);
 
-  const response = await pushChanges(other.api, {
+  const response = await pushChanges(otherAccount.api, {
     customers: [{ ...customer, name: 'Karim', updatedAt }],
     entries: [{ ...entry, amount: 7, updatedAt }],
   });
@@ -34,9 +34,9 @@ test('two accounts can hold different records under the same ids', async () => {
 });
 
 test("deleting another account's ids leaves its records", async () => {
-  const { owner, other, customer, entry, ownerLedger } = await createOwnerAndOther();
+  const { owner, otherAccount, customer, entry, ownerLedger } = await createOwnerAndOther();
 
-  await pushChanges(other.api, {
+  await pushChanges(otherAccount.api, {
     customers: [{ ...customer, deleted: true }],
     entries: [{ ...entry, deleted: true }],
   });
@@ -45,9 +45,9 @@ test("deleting another account's ids leaves its records", async () => {
 });
 
 test("rejected rows with another account's ids reveal nothing", async () => {
-  const { other, customer, entry } = await createOwnerAndOther();
+  const { otherAccount, customer, entry } = await createOwnerAndOther();
 
-  const response = await pushChanges(other.api, {
+  const response = await pushChanges(otherAccount.api, {
     customers: [{ id: customer.id }],
     entries: [entry],
   });
@@ -60,9 +60,9 @@ test("rejected rows with another account's ids reveal nothing", async () => {
 });
 
 test("another account's cursor reveals nothing", async () => {
-  const { other, ownerLedger } = await createOwnerAndOther();
+  const { otherAccount, ownerLedger } = await createOwnerAndOther();
 
-  expect(await pullLedger(other.api, ownerLedger.cursor)).toMatchObject({
+  expect(await pullLedger(otherAccount.api, ownerLedger.cursor)).toMatchObject({
     customers: [],
     entries: [],
   });

@@ -24,7 +24,7 @@ const TABLES = [
 const server = setUpTestServer();
 
 /** Copies the ledger tables and returns the function that restores them. */
-async function takeBackup() {
+async function createBackup() {
   for (const table of TABLES) {
     await server.queryRows(`drop table if exists backup_${table}`);
     await server.queryRows(`create table backup_${table} as table ${table}`);
@@ -38,12 +38,12 @@ async function takeBackup() {
 
 test('a phone sends back what the server lost, with its timestamps', async () => {
   const { account, customer, phoneA } = await createTwoPhoneAccount(server);
-  const edited = await addEntry(phoneA, customer, 100);
+  const editedEntry = await addEntry(phoneA, customer, 100);
   const deleted = await addEntry(phoneA, customer, 200);
   const deletedCustomer = await addCustomer(phoneA);
   await syncPhones(phoneA);
-  const restoreBackup = await takeBackup();
-  await phoneA.ledger.saveEntry({ ...edited, amount: toPoisha(150) });
+  const restoreBackup = await createBackup();
+  await phoneA.ledger.saveEntry({ ...editedEntry, amount: toPoisha(150) });
   await phoneA.ledger.deleteEntry(deleted.id);
   await phoneA.ledger.deleteCustomer(deletedCustomer.id, ZERO_POISHA);
   await addEntry(phoneA, await addCustomer(phoneA), 400);
@@ -58,7 +58,7 @@ test('a phone sends back what the server lost, with its timestamps', async () =>
 
 test('a queued entry for a customer that the server lost is not rejected', async () => {
   const { phoneA, phoneB } = await createTwoPhoneAccount(server);
-  const restoreBackup = await takeBackup();
+  const restoreBackup = await createBackup();
   const customer = await addCustomer(phoneA);
   await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA);
@@ -73,7 +73,7 @@ test('a queued entry for a customer that the server lost is not rejected', async
 
 test('a phone detects the restore even after another has raised the counter past its cursor', async () => {
   const { account, customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
-  const restoreBackup = await takeBackup();
+  const restoreBackup = await createBackup();
   await addEntry(phoneA, customer, 100);
   await addEntry(phoneB, customer, 20);
   await syncPhones(phoneA, phoneB);
@@ -88,7 +88,7 @@ test('a phone detects the restore even after another has raised the counter past
 
 test('a new epoch triggers a resend from a phone whose cursor is not ahead', async () => {
   const { account, customer, phoneA } = await createTwoPhoneAccount(server);
-  const restoreBackup = await takeBackup();
+  const restoreBackup = await createBackup();
   await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA);
 
@@ -103,7 +103,7 @@ test('a new epoch triggers a resend from a phone whose cursor is not ahead', asy
 
 test('a resend of several requests continues after an interruption and a restart', async () => {
   const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
-  const restoreBackup = await takeBackup();
+  const restoreBackup = await createBackup();
   await phoneA.duplicateQueuedChange((await addEntry(phoneA, customer, 1)).id, 449);
   await syncPhones(phoneA);
   await restoreBackup();
@@ -122,7 +122,7 @@ test('a resend of several requests continues after an interruption and a restart
 
 test('sign-out sends back what the server lost, although the queue is empty', async () => {
   const { account, customer, phoneA } = await createTwoPhoneAccount(server);
-  const restoreBackup = await takeBackup();
+  const restoreBackup = await createBackup();
   await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA);
   await restoreBackup();
@@ -134,7 +134,7 @@ test('sign-out sends back what the server lost, although the queue is empty', as
 
 test('a lost entry whose customer was deleted since needs attention', async () => {
   const { customer, phoneA, phoneB } = await createTwoPhoneAccount(server);
-  const restoreBackup = await takeBackup();
+  const restoreBackup = await createBackup();
   const entry = await addEntry(phoneA, customer, 100);
   await syncPhones(phoneA);
 
@@ -148,7 +148,7 @@ test('a lost entry whose customer was deleted since needs attention', async () =
 /** The server has lost an entry of 100. The phone goes offline as soon as it detects that. */
 async function createInterruptedResend() {
   const { account, customer, phoneA: phone } = await createTwoPhoneAccount(server);
-  const restoreBackup = await takeBackup();
+  const restoreBackup = await createBackup();
   await addEntry(phone, customer, 100);
   await syncPhones(phone);
   await restoreBackup();

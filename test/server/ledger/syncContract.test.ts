@@ -37,23 +37,28 @@ test('an entry changes the balance and last activity of its customer, and not up
 
 test('deleting the latest entry moves the last activity back', async () => {
   const { api, customer } = await createLedger();
-  const earlier = buildEntry(customer, { createdAt: getTimeMinutesAgo(30) });
-  const latest = buildEntry(customer, { createdAt: getTimeMinutesAgo(5) });
-  const { cursor } = await pushChanges(api, { entries: [earlier, latest] });
+  const earlierEntry = buildEntry(customer, { createdAt: getTimeMinutesAgo(30) });
+  const latestEntry = buildEntry(customer, { createdAt: getTimeMinutesAgo(5) });
+  const { cursor } = await pushChanges(api, { entries: [earlierEntry, latestEntry] });
 
-  const { customers } = await pushChanges(api, { cursor, entries: [{ ...latest, deleted: true }] });
+  const { customers } = await pushChanges(api, {
+    cursor,
+    entries: [{ ...latestEntry, deleted: true }],
+  });
 
-  expect(customers).toMatchObject([{ balance: earlier.amount, lastActivityAt: earlier.createdAt }]);
+  expect(customers).toMatchObject([
+    { balance: earlierEntry.amount, lastActivityAt: earlierEntry.createdAt },
+  ]);
 });
 
 test('an entry that moves to another customer changes both balances', async () => {
   const { api, customer } = await createLedger();
-  const other = buildCustomer({ name: 'Karim' });
+  const otherCustomer = buildCustomer({ name: 'Karim' });
   const entry = buildEntry(customer);
-  await pushChanges(api, { customers: [other], entries: [entry] });
+  await pushChanges(api, { customers: [otherCustomer], entries: [entry] });
 
-  const moved = { ...entry, customerId: other.id, updatedAt: getTimeMinutesAgo(1) };
-  const { customers } = await pushChanges(api, { entries: [moved] });
+  const movedEntry = { ...entry, customerId: otherCustomer.id, updatedAt: getTimeMinutesAgo(1) };
+  const { customers } = await pushChanges(api, { entries: [movedEntry] });
 
   expect(Object.fromEntries(customers.map(({ name, balance }) => [name, balance]))).toEqual({
     Rahim: 0,
@@ -88,8 +93,8 @@ test('a client that omits the promised date does not clear it', async () => {
     customers: [{ ...customer, promisedDate, updatedAt: getTimeMinutesAgo(2) }],
   });
 
-  const renamed = { ...customer, name: 'Rahim Mia', updatedAt: getTimeMinutesAgo(1) };
-  const { customers } = await pushChanges(api, { customers: [renamed] });
+  const renamedCustomer = { ...customer, name: 'Rahim Mia', updatedAt: getTimeMinutesAgo(1) };
+  const { customers } = await pushChanges(api, { customers: [renamedCustomer] });
 
   expect(customers).toMatchObject([{ name: 'Rahim Mia', promisedDate }]);
 });
