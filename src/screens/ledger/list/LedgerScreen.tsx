@@ -44,8 +44,6 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>) {
             label={t('ledger.list.search')}
             value={search}
             onChangeText={setSearch}
-            // The next customer's name then replaces the previous search.
-            selectTextOnFocus
             style={styles.searchField}
           />
           <SortButton sort={sort} onChange={(value) => setCachedValue(SORT_CACHE_KEY, value)} />
