@@ -6,6 +6,8 @@ const SEPARATOR = /[\s().\-\u2010-\u2015\u2212]/g;
 /** An optional country code, an optional trunk prefix 0, then the 10-digit subscriber number. */
 const MOBILE_NUMBER = /^(?:(?:\+|00)?880)?0?(1\d{9})$/;
 const ALLOCATED_MOBILE_RANGE = /^\+8801[3-9]/;
+/** No landline begins with 01. */
+const MOBILE_PREFIX = /^(?:\+8800?|0)1/;
 const LANDLINE_OR_FOREIGN_NUMBER = /^\+?\d{5,15}$/;
 
 function stripSeparators(input: string): string {
@@ -29,6 +31,11 @@ export function parseContactPhone(input: string): string | null {
   const dialledNumber = stripSeparators(input).replace(/^00/, '+');
   if (!LANDLINE_OR_FOREIGN_NUMBER.test(dialledNumber)) return null;
   return parseMobileNumber(dialledNumber) ?? dialledNumber;
+}
+
+/** True for a number that begins like a national mobile but has too few or too many digits. */
+export function isMistypedMobileNumber(input: string): boolean {
+  return MOBILE_PREFIX.test(stripSeparators(input)) && parseMobileNumber(input) === null;
 }
 
 /** `+8801712345678` becomes `01712-345678`. Any other number is returned unchanged. */

@@ -16,6 +16,7 @@ it('needs only a name', () => {
 it.each([
   ['০১৭১২৩৪৫৬৭৮', '+8801712345678'],
   ['02-9551234', '029551234'],
+  ['+1 718 555 0123', '+17185550123'],
   ['+966 50 123 4567', '+966501234567'],
 ])('accepts the phone number %s', (phone, expectedPhone) => {
   expect(parseForm({ phone }).data?.phone).toBe(expectedPhone);
@@ -26,6 +27,16 @@ it.each([
   ['a 61-character name', { name: 'র'.repeat(61) }, 'ledger.customerForm.tooLong'],
   ['a 501-character note', { note: 'a'.repeat(501) }, 'ledger.customerForm.tooLong'],
   ['a 3-digit phone number', { phone: '017' }, 'common.phoneErrors.invalidContact'],
+  [
+    'a mobile number with a digit missing',
+    { phone: '০১৭১২-৩৪৫৬৭' },
+    'common.phoneErrors.invalidMobile',
+  ],
+  [
+    'a mobile number with an extra digit',
+    { phone: '+880 1712-3456789' },
+    'common.phoneErrors.invalidMobile',
+  ],
   ['a negative opening amount', { openingAmount: '-5' }, 'common.amountErrors.amount_negative'],
 ])('rejects %s', (_description, fields, expectedMessage) => {
   expect(parseForm(fields).error?.issues).toMatchObject([{ message: expectedMessage }]);

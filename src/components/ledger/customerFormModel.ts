@@ -9,7 +9,7 @@ import { customerChangeSchema, type CustomerRecord, ENTRY_TYPES } from '@domain/
 import type { Language } from '@domain/language';
 import { MAX_ENTRY_AMOUNT } from '@domain/ledger/limits';
 import { toAbsolutePoisha, ZERO_POISHA } from '@domain/money';
-import { formatPhone, parseContactPhone } from '@domain/phone';
+import { formatPhone, isMistypedMobileNumber, parseContactPhone } from '@domain/phone';
 import { localizeDigits, normalizeLine } from '@domain/text';
 import { noteFieldSchema } from './fieldSchemas';
 
@@ -30,7 +30,7 @@ export const customerFormSchema = z.object({
   }),
   phone: createFieldSchema(customerChangeSchema.shape.phone, {
     invalid: 'common.phoneErrors.invalidContact',
-  }),
+  }).refine((phone) => !isMistypedMobileNumber(phone ?? ''), 'common.phoneErrors.invalidMobile'),
   note: noteFieldSchema,
   promisedDate: z.string().nullable(),
   openingAmount: openingAmountFieldSchema,
