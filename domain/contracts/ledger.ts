@@ -106,11 +106,11 @@ const rejectionSchema = z.object({ id: z.string(), code: z.enum(REJECTION_CODES)
 
 export const syncResponseSchema = z.object({
   cursor: z.string(),
-  predictedCursor: z
-    .string()
+  predictedCursors: z
+    .array(z.string())
     .optional()
     .describe(
-      'The `cursor` that the next restore page is expected to return. A page requested early with it is valid only if that page does.'
+      'The `cursor` that each of the next restore pages is expected to return. A page requested early with one is valid only if its preceding page does return it.'
     ),
   hasMore: z.boolean(),
   serverTime: instantSchema,

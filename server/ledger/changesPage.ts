@@ -10,10 +10,10 @@ const VERSIONS_PER_PAGE = 2000;
 
 export interface SyncPage extends Omit<
   SyncResponse,
-  'cursor' | 'predictedCursor' | 'serverTime' | 'rejected'
+  'cursor' | 'predictedCursors' | 'serverTime' | 'rejected'
 > {
   cursor: SyncCursor;
-  predictedCursor?: SyncCursor;
+  predictedCursors?: SyncCursor[];
 }
 
 /** The records, deleted ones included, that changed in the next versions after `cursor`. */

@@ -15,6 +15,7 @@ import { type CounterRow, ledgerCustomers } from './tables';
 
 const CUSTOMERS_PER_PAGE = 2500;
 const ENTRIES_PER_PAGE = 5000;
+const PREDICTED_PAGE_COUNT = 2;
 
 interface RestoreContext {
   executor: QueryExecutor;
@@ -53,15 +54,18 @@ function createPageQuery({ counter, pinnedVersion }: RestoreContext, after?: Tim
   return { ownerId: counter.ownerId, maxVersion: pinnedVersion, after, limit: ENTRIES_PER_PAGE };
 }
 
-/** The cursor that the next page returns if it is full and none of its entries changes first. */
-async function predictNextCursor(
-  context: RestoreContext,
-  restoredCount: number,
-  after: TimelineKey
-) {
-  const lastEntry = await findLastPageEntry(context.executor, createPageQuery(context, after));
-  const nextCount = restoredCount + ENTRIES_PER_PAGE;
-  return lastEntry && createCursor(context, ['entries', nextCount, ...getTimelineKey(lastEntry)]);
+/** The cursors that the next full pages return if none of their entries changes first. */
+async function predictCursors(context: RestoreContext, restoredCount: number, after: TimelineKey) {
+  const cursors: SyncCursor[] = [];
+  let lastKey = after;
+  for (let pageCount = 1; pageCount <= PREDICTED_PAGE_COUNT; pageCount++) {
+    const lastEntry = await findLastPageEntry(context.executor, createPageQuery(context, lastKey));
+    if (!lastEntry) break;
+    lastKey = getTimelineKey(lastEntry);
+    const nextCount = restoredCount + pageCount * ENTRIES_PER_PAGE;
+    cursors.push(createCursor(context, ['entries', nextCount, ...lastKey]));
+  }
+  return cursors;
 }
 
 export async function readRestoreEntries(
@@ -82,7 +86,7 @@ export async function readRestoreEntries(
 
   const page = {
     ...buildProgressFields(context, restoredCount, position),
-    predictedCursor: lastKey && (await predictNextCursor(context, restoredCount, lastKey)),
+    predictedCursors: lastKey && (await predictCursors(context, restoredCount, lastKey)),
     customers: [],
   };
   return context.compact

@@ -130,7 +130,7 @@ export async function syncLedger(
   return {
     ...page,
     cursor: encodeCursor(page.cursor),
-    predictedCursor: page.predictedCursor && encodeCursor(page.predictedCursor),
+    predictedCursors: page.predictedCursors?.map(encodeCursor),
     serverTime,
     rejected,
   };

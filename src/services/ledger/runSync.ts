@@ -4,8 +4,8 @@ import type { LocalLedger } from './LocalLedger';
 import { storeSyncResponse, type SyncExchange } from './storeSyncResponse';
 import { readNextBatch, type SyncBatch, toSyncRequest } from './syncBatch';
 
-/** On a slower connection, two pages that share the bandwidth could both reach the timeout. */
-const MAX_RESPONSE_TIME_FOR_TWO_PAGES_MS = 2 * SECOND_MS;
+/** On a slower connection, pages that share the bandwidth could all reach the timeout. */
+const MAX_RESPONSE_TIME_FOR_PARALLEL_PAGES_MS = 2 * SECOND_MS;
 
 interface Prefetch {
   cursor: string;
@@ -18,10 +18,9 @@ function listPrefetchCursors(local: LocalLedger, exchange: SyncExchange): string
   const hasUnsentChanges = local.queue.getState().pending.length > batch.changes.length;
   if (!response.hasMore || response.resendRequired || batch.resend || hasUnsentChanges) return [];
 
-  const isConnectionFast = receivedAtMs - sentAtMs <= MAX_RESPONSE_TIME_FOR_TWO_PAGES_MS;
-  return isConnectionFast && response.predictedCursor
-    ? [response.cursor, response.predictedCursor]
-    : [response.cursor];
+  const isConnectionFast = receivedAtMs - sentAtMs <= MAX_RESPONSE_TIME_FOR_PARALLEL_PAGES_MS;
+  const { cursor, predictedCursors = [] } = response;
+  return isConnectionFast ? [cursor, ...predictedCursors] : [cursor];
 }
 
 /** Sends the queue and pulls until neither side has anything left. */

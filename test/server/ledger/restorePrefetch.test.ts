@@ -42,8 +42,8 @@ async function getMaxConcurrentRequestCount(responseTimeMs: number) {
   return maxActiveCount;
 }
 
-test('a fast connection downloads two pages at a time', async () => {
-  expect(await getMaxConcurrentRequestCount(100)).toBe(2);
+test('a fast connection downloads three pages at a time', async () => {
+  expect(await getMaxConcurrentRequestCount(100)).toBe(3);
 });
 
 test('a slow connection downloads one page at a time', async () => {
@@ -67,7 +67,7 @@ test('no entry is missed when a deletion invalidates the predicted cursor', asyn
   const phone = await startNewPhone(account);
   phone.network = async (request, deliverRequest) => {
     const response = await deliverRequest(request);
-    if (response.predictedCursor) {
+    if (response.predictedCursors) {
       await pushChanges(account.api, { entries: [{ ...entry, deleted: true }] });
     }
     return response;
