@@ -23,6 +23,20 @@ test.describe('with animations', () => {
   });
 });
 
+test('the sheet moves up when the keyboard leaves less room than it needs', async ({
+  page,
+  phone,
+  rechargeSheet,
+}) => {
+  await phone.getButton('Use password').click();
+  await rechargeSheet.passwordField.click();
+
+  // On a phone, `UiProvider` shortens the sheet's host by the keyboard's height.
+  await page.setViewportSize({ width: 412, height: 400 });
+
+  await expect(phone.getButton('Pay ৳100')).toBeInViewport({ ratio: 1 });
+});
+
 test('a repeat of a pending recharge gets a warning and needs an extra confirmation', async ({
   account,
   phone,

@@ -2,9 +2,9 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, use, useEffect, useRef } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme/createStyles';
@@ -18,6 +18,7 @@ import { useAndroidBack } from './useAndroidBack';
 
 const ANIMATION_CONFIG = { duration: OVERLAY_TRANSITION_MS };
 const CLOSED_INDEX = -1;
+const TOP_GAP = spacing.sm;
 
 export interface SheetSurfaceProps {
   title: string;
@@ -34,6 +35,7 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
   const insets = useSafeAreaInsets();
   const isOpen = use(IsOverlayOpenContext);
   const sheetRef = useRef<BottomSheet>(null);
+  const [maxHeight, setMaxHeight] = useState<number>();
   const { contentRef, scrollViewProps } = useScrollToFocusedInput();
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
@@ -45,6 +47,13 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
   // The second tap of a double tap on the opening button lands on the scrim while it fades in.
   function handleScrimPress() {
     if (Math.round(animatedIndex.get()) !== CLOSED_INDEX) requestClose();
+  }
+
+  // The library ignores a move to offset 0 after its container shrinks, which would leave a tall
+  // sheet behind the keyboard. The gap keeps the offset above 0.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // Behind the lock, the height is zero.
+    if (layout.height > 0) setMaxHeight(layout.height - insets.top - TOP_GAP);
   }
 
   useAnnouncement(title);
@@ -59,6 +68,7 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
       aria-modal
       aria-label={title}
       onAccessibilityEscape={requestClose}
+      onLayout={handleLayout}
       style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
@@ -73,7 +83,8 @@ export function SheetSurface({ title, onClose, dismissible = true, children }: S
         ref={sheetRef}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION_CONFIG}
-        topInset={insets.top + spacing.sm}
+        topInset={insets.top}
+        maxDynamicContentSize={maxHeight}
         enablePanDownToClose={dismissible}
         enableOverDrag={false}
         // Removes the off-screen padding that the library reserves for over-drag.
