@@ -65,6 +65,7 @@ export { DetailRow } from './rows/DetailRow';
 export { GroupedRow } from './rows/GroupedRow';
 export { ListHeading } from './rows/ListHeading';
 export { ListRow } from './rows/ListRow';
+export { rowColumnStyles } from './rows/rowColumnStyles';
 export { RowGroup } from './rows/RowGroup';
 export { SettingsRow } from './rows/SettingsRow';
 export { SwitchRow } from './rows/SwitchRow';

@@ -6,6 +6,7 @@ import { Badge, type BadgeProps } from '../basics/Badge';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
+import { rowColumnStyles } from './rowColumnStyles';
 
 export interface ListRowProps {
   leading?: ReactNode;
@@ -46,8 +47,8 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.columns}>
-        <View style={styles.description}>
+      <View style={rowColumnStyles.columns}>
+        <View style={rowColumnStyles.description}>
           <Text variant="row" color={titleColor}>
             {title}
           </Text>
@@ -58,7 +59,7 @@ export function ListRow({
           ) : null}
         </View>
         {hasValueColumn && (
-          <View style={styles.valueColumn}>
+          <View style={[rowColumnStyles.values, styles.values]}>
             {value ? (
               <Text variant="row" color={valueColor}>
                 {value}
@@ -105,16 +106,6 @@ const useStyles = createStyles(({ tones, spacing }) => ({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.panelHorizontal,
   },
-  // A value that would leave the description less than its basis wraps below it.
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
-  },
-  description: { flexGrow: 1, flexBasis: '45%' },
-  valueColumn: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  values: { gap: 2 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 }));

@@ -1,16 +1,16 @@
-import { sizes } from '@/theme/metrics';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ENTRY_ICONS, ENTRY_TONES } from '@/components/ledger/ledgerTones';
 import { UnsyncedBadge } from '@/components/ledger/UnsyncedBadge';
-import { IconTile, ListHeading, Text, Touchable } from '@/components/ui';
+import { IconTile, ListHeading, rowColumnStyles, Text, Touchable } from '@/components/ui';
 import { useFormatBalance } from '@/hooks/ledger/useFormatBalance';
 import { useToday } from '@/hooks/ledger/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { TimelineEntry } from '@/services/ledger/ledgerReads';
 import { createStyles } from '@/theme/createStyles';
+import { sizes } from '@/theme/metrics';
 import { arePropsDeeplyEqual } from '@/utils/arePropsDeeplyEqual';
 import { getSignedAmount } from '@domain/ledger/balance';
 import type { MonthBoundaries } from './timelineViewModel';
@@ -56,8 +56,8 @@ export const TimelineRow = memo(function TimelineRow({
           </View>
           <View style={[styles.connector, !isLastOfMonth && styles.visibleConnector]} />
         </View>
-        <View style={styles.columns}>
-          <View style={styles.description}>
+        <View style={[rowColumnStyles.columns, styles.columns]}>
+          <View style={rowColumnStyles.description}>
             <Text variant="row" numberOfLines={2}>
               {entry.note ?? typeLabel}
             </Text>
@@ -65,7 +65,7 @@ export const TimelineRow = memo(function TimelineRow({
               {entry.note ? `${day} · ${typeLabel}` : day}
             </Text>
           </View>
-          <View style={styles.amounts}>
+          <View style={rowColumnStyles.values}>
             <Text variant="row" color={tone}>
               {formatSignedTaka(getSignedAmount(entry))}
             </Text>
@@ -106,16 +106,5 @@ const useStyles = createStyles(({ colors, spacing, radii, borders }) => ({
   marker: { zIndex: 1 },
   connector: { flex: 1, width: borders.hairline },
   visibleConnector: { backgroundColor: colors.border },
-  // Amounts that would leave the description less than its basis wrap below it.
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
-    paddingVertical: spacing.panelVertical,
-  },
-  description: { flexGrow: 1, flexBasis: '50%' },
-  amounts: { maxWidth: '100%', alignItems: 'flex-end' },
+  columns: { paddingVertical: spacing.panelVertical },
 }));
