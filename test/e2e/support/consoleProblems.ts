@@ -10,6 +10,8 @@ const THIRD_PARTY_MESSAGES = [
   /Blocked call to navigator\.vibrate/,
   // expo-sqlite's browser storage, after a reload interrupts its creation of a file.
   /^Disassociating file with bad digest/,
+  // redux-persist in a development export, when a test fills the disk.
+  /^Error storing data QuotaExceededError/,
   // A development export looks for Metro, which is not running.
   /^WebSocket connection to/,
   /Failed to initialize devtools client/,
