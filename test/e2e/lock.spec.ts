@@ -58,6 +58,8 @@ test('the sign-in password opens the lock after a cold start offline', async ({
   await phone.openApp();
   await signIn.signIn(account);
   await signIn.enterReceivedCode(server, account.phone);
+  // In a browser, expo-sqlite's storage does not survive a reload during its first initialisation.
+  await phone.getTab('Home').waitFor();
   await phone.waitForSavedText('dev.secureStore.offlineCredentials', 'digest');
 
   await phone.setSwitches({ isOffline: true });
